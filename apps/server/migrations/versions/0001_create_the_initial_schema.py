@@ -1,0 +1,585 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "idempotency_records",
+        sa.Column("key_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("request_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("response_body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_idempotency_records")),
+    )
+    op.create_index(
+        op.f("ix_idempotency_records_created_at"),
+        "idempotency_records",
+        ["created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(op.f("ix_sign_in_codes_email"), "sign_in_codes", ["email"], unique=False)
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "role_default",
+            sa.Enum(
+                "resident",
+                "manager",
+                "company",
+                "provider",
+                name="accountrole",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "language",
+            sa.Enum("en", "pt", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "companies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("tax_id", sa.Text(), nullable=False),
+        sa.Column("owner_user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_user_id"], ["users.id"], name=op.f("fk_companies_owner_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
+    )
+    op.create_table(
+        "muted_topics",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "topic",
+            sa.Enum(
+                "urgent_notices",
+                "notices",
+                "community",
+                "charges",
+                "spending",
+                "purchases",
+                "packages",
+                "bookings",
+                "requests",
+                "quotes",
+                "messages",
+                "membership",
+                name="topic",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_muted_topics_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "topic", name=op.f("pk_muted_topics")),
+    )
+    op.create_table(
+        "stored_files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["users.id"], name=op.f("fk_stored_files_uploader_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stored_files")),
+    )
+    op.create_index(
+        op.f("ix_stored_files_uploader_id"), "stored_files", ["uploader_id"], unique=False
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("socket_id", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "condos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("invite_code", sa.Text(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=True),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_condos_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_condos")),
+        sa.UniqueConstraint("invite_code", name=op.f("uq_condos_invite_code")),
+    )
+    op.create_index(op.f("ix_condos_company_id"), "condos", ["company_id"], unique=False)
+    op.create_table(
+        "devices",
+        sa.Column("push_token", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_devices_session_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_devices_user_id")),
+        sa.PrimaryKeyConstraint("push_token", name=op.f("pk_devices")),
+    )
+    op.create_index(op.f("ix_devices_session_id"), "devices", ["session_id"], unique=False)
+    op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "area",
+            sa.Enum("money", "members", "settings", name="auditarea", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("summary", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_audit_entries_actor_id")),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_audit_entries_condo_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_id"], ["users.id"], name=op.f("fk_audit_entries_subject_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_condo_id_created_at_id"),
+        "audit_entries",
+        ["condo_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "fee_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("ordinary", "extra", name="feerunkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("reference_month", sa.Date(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("total_cents", sa.BigInteger(), nullable=False),
+        sa.Column("reserve_cents", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "reserve_cents BETWEEN 0 AND total_cents", name=op.f("ck_fee_runs_reserve_within_total")
+        ),
+        sa.ForeignKeyConstraint(["condo_id"], ["condos.id"], name=op.f("fk_fee_runs_condo_id")),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_fee_runs_created_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fee_runs")),
+    )
+    op.create_index(
+        op.f("ix_fee_runs_condo_id_due_date_id"),
+        "fee_runs",
+        ["condo_id", "due_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_fee_runs_ordinary_month",
+        "fee_runs",
+        ["condo_id", "reference_month"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'ordinary' AND cancelled_at IS NULL"),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "topic",
+            sa.Enum(
+                "urgent_notices",
+                "notices",
+                "community",
+                "charges",
+                "spending",
+                "purchases",
+                "packages",
+                "bookings",
+                "requests",
+                "quotes",
+                "messages",
+                "membership",
+                name="topic",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("body", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_notifications_condo_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_next_attempt_at"),
+        "notifications",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id"),
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "units",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("block", sa.Text(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column(
+            "label",
+            sa.Text(),
+            sa.Computed(
+                "CASE WHEN block = '' THEN number ELSE block || '-' || number END", persisted=True
+            ),
+            nullable=False,
+        ),
+        sa.Column("fraction", sa.Numeric(precision=13, scale=12), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.CheckConstraint("fraction > 0", name=op.f("ck_units_positive_fraction")),
+        sa.ForeignKeyConstraint(["condo_id"], ["condos.id"], name=op.f("fk_units_condo_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_units")),
+        sa.UniqueConstraint(
+            "condo_id",
+            "block",
+            "number",
+            deferrable=True,
+            initially="DEFERRED",
+            name=op.f("uq_units_condo_id_block_number"),
+        ),
+    )
+    op.create_table(
+        "charges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("fee_run_id", sa.Uuid(), nullable=True),
+        sa.Column("payer_id", sa.Uuid(), nullable=True),
+        sa.Column("is_owner_only", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "fee",
+                "booking",
+                "purchase",
+                "other",
+                name="chargekind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), server_default="", nullable=False),
+        sa.Column("reference_month", sa.Date(), nullable=True),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("reserve_cents", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("refunded_cents", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "paid",
+                "overdue",
+                "cancelled",
+                name="chargestatus",
+                native_enum=False,
+                length=40,
+            ),
+            server_default="open",
+            nullable=False,
+        ),
+        sa.Column("payment_ref", sa.Text(), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "cancel_reason",
+            sa.Enum(
+                "withdrawn",
+                "settled_outside",
+                "renegotiated",
+                name="cancelreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("cancel_note", sa.Text(), nullable=True),
+        sa.Column("proof_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "status != 'paid' OR paid_at IS NOT NULL", name=op.f("ck_charges_paid_has_time")
+        ),
+        sa.CheckConstraint("amount_cents > 0", name=op.f("ck_charges_positive_amount")),
+        sa.ForeignKeyConstraint(["condo_id"], ["condos.id"], name=op.f("fk_charges_condo_id")),
+        sa.ForeignKeyConstraint(
+            ["fee_run_id"], ["fee_runs.id"], name=op.f("fk_charges_fee_run_id")
+        ),
+        sa.ForeignKeyConstraint(["payer_id"], ["users.id"], name=op.f("fk_charges_payer_id")),
+        sa.ForeignKeyConstraint(
+            ["proof_id"], ["stored_files.id"], name=op.f("fk_charges_proof_id")
+        ),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_charges_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_charges")),
+        sa.UniqueConstraint("fee_run_id", "unit_id", name=op.f("uq_charges_fee_run_id_unit_id")),
+    )
+    op.create_index(
+        op.f("ix_charges_condo_id_due_date_id"),
+        "charges",
+        ["condo_id", "due_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_charges_condo_id_status"),
+        "charges",
+        ["condo_id", "status"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('open', 'overdue')"),
+    )
+    op.create_index(
+        op.f("ix_charges_payer_id"),
+        "charges",
+        ["payer_id"],
+        unique=False,
+        postgresql_where=sa.text("payer_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_charges_unit_id_due_date_id"),
+        "charges",
+        ["unit_id", "due_date", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "memberships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "manager",
+                "company_staff",
+                "resident",
+                "concierge",
+                name="role",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "occupancy",
+            sa.Enum("owner", "tenant", name="occupancy", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "active",
+                "removed",
+                name="membershipstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["condo_id"], ["condos.id"], name=op.f("fk_memberships_condo_id")),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_memberships_unit_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
+    )
+    op.create_index(
+        op.f("ix_memberships_condo_id_status"), "memberships", ["condo_id", "status"], unique=False
+    )
+    op.create_index(
+        op.f("ix_memberships_user_id_condo_id"),
+        "memberships",
+        ["user_id", "condo_id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_memberships_current_unit",
+        "memberships",
+        ["unit_id", "user_id"],
+        unique=True,
+        postgresql_where=sa.text("status != 'removed'"),
+    )
+    op.create_table(
+        "income_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("charge_id", sa.Uuid(), nullable=True),
+        sa.Column("description", sa.Text(), server_default="", nullable=False),
+        sa.Column(
+            "fund",
+            sa.Enum("ordinary", "reserve", name="fund", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("received_on", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["charge_id"], ["charges.id"], name=op.f("fk_income_entries_charge_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_income_entries_condo_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_income_entries")),
+    )
+    op.create_index(
+        op.f("ix_income_entries_charge_id"), "income_entries", ["charge_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_income_entries_condo_id_received_on"),
+        "income_entries",
+        ["condo_id", "received_on"],
+        unique=False,
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("charge_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("card", "pix", name="paymentmethod", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "succeeded",
+                "failed",
+                "returned",
+                name="paymentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=True),
+        sa.Column("checkout_url", sa.Text(), nullable=True),
+        sa.Column("pix_payload", sa.Text(), nullable=True),
+        sa.Column(
+            "decline_reason",
+            sa.Enum(
+                "insufficient_funds",
+                "expired_card",
+                "invalid_card",
+                "declined",
+                name="declinereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(["charge_id"], ["charges.id"], name=op.f("fk_payments_charge_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_payments_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(op.f("ix_payments_charge_id"), "payments", ["charge_id"], unique=False)
+    op.create_index(
+        "uq_payments_succeeded_charge",
+        "payments",
+        ["charge_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'succeeded'"),
+    )
+    op.create_table(
+        "refunds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("amount_cents > 0", name=op.f("ck_refunds_positive_amount")),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_refunds_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refunds")),
+    )
+    op.create_index(
+        op.f("ix_refunds_created_at"),
+        "refunds",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("sent_at IS NULL"),
+    )
+    op.create_index(op.f("ix_refunds_payment_id"), "refunds", ["payment_id"], unique=False)

@@ -1,0 +1,7 @@
+"""Signals through which dependent features react to membership changes without an import cycle."""
+
+from blinker import Signal
+
+# Sent with the ended `Membership`, inside the transaction, when an active membership ends.
+# The keyword `has_left_condo` is False if the user keeps another active membership there.
+membership_ended = Signal()

@@ -1,0 +1,129 @@
+from collections.abc import Callable
+from datetime import datetime
+from enum import Enum
+from typing import Annotated, Any, ClassVar, TypeVar
+from uuid import UUID
+
+import sqlalchemy as sa
+from flask_sqlalchemy import SQLAlchemy
+from pydantic import BaseModel
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+from uuid_utils.compat import uuid7
+
+from varanda.core.clock import get_now
+from varanda.core.errors import NotFoundError
+
+AnySelect = sa.Select[*tuple[Any, ...]]
+Cents = Annotated[int, mapped_column(sa.BigInteger)]
+
+
+class Base(DeclarativeBase):
+    metadata = sa.MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: sa.Text,
+        datetime: sa.DateTime(timezone=True),
+        list[UUID]: ARRAY(sa.Uuid),
+        list[str]: ARRAY(sa.Text),
+        dict[str, str]: JSONB,
+        Enum: sa.Enum(
+            Enum,
+            native_enum=False,
+            length=40,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+class Entity(Base):
+    """A table with a time-ordered UUID key. Models declare no relationships; queries join."""
+
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=lambda: uuid7(), sort_order=-3)
+    created_at: Mapped[datetime] = mapped_column(default=get_now, sort_order=-1)
+
+
+class CondoEntity(Entity):
+    """An entity that belongs to one condo, and can therefore scope an access rule."""
+
+    __abstract__ = True
+
+    condo_id: Mapped[UUID] = mapped_column(sa.ForeignKey("condos.id"), sort_order=-2)
+
+
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+session = db.session
+
+AnyRow = TypeVar("AnyRow", bound=Base)
+AnyEntity = TypeVar("AnyEntity", bound=Entity)
+AnySchema = TypeVar("AnySchema", bound=BaseModel)
+
+
+def insert_row(row: AnyRow) -> AnyRow:
+    """Insert `row` immediately, so that its defaults are set and other rows can reference it."""
+    session.add(row)
+    session.flush()
+    return row
+
+
+def insert_rows(model: type[Base], rows: list[dict[str, Any]]) -> None:
+    """Insert `rows` in bulk. Every dictionary must have the same keys."""
+    if rows:
+        session.execute(sa.insert(Base.metadata.tables[model.__tablename__]), rows)
+
+
+def get_row(model: type[AnyEntity], row_id: UUID) -> AnyEntity:
+    row = session.get(model, row_id)
+    if row is None:
+        raise NotFoundError(f"{model.__name__} {row_id} does not exist")
+    return row
+
+
+def lock_row(model: type[AnyEntity], row_id: UUID) -> AnyEntity:
+    """Reload a row with FOR NO KEY UPDATE, which does not block inserts that reference it."""
+    session.flush()
+    row = session.get(model, row_id, with_for_update={"key_share": True}, populate_existing=True)
+    if row is None:
+        raise NotFoundError(f"{model.__name__} {row_id} does not exist")
+    return row
+
+
+def get_columns(model: type[Base], schema: type[BaseModel]) -> list[Any]:
+    """Return the columns of `model` that are named like fields of `schema`."""
+    return [getattr(model, name) for name in schema.model_fields if name in model.__table__.c]
+
+
+def fetch_all(statement: AnySelect, schema: type[AnySchema]) -> list[AnySchema]:
+    return [schema.model_validate(row) for row in session.execute(statement)]
+
+
+def fetch_one(statement: AnySelect, schema: type[AnySchema]) -> AnySchema:
+    row = session.execute(statement).one_or_none()
+    if row is None:
+        raise NotFoundError(f"No {schema.__name__} matches the request")
+    return schema.model_validate(row)
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Queue `callback` for the next `commit`. It is discarded if the transaction rolls back."""
+    session.info.setdefault("after_commit", []).append(callback)
+
+
+def commit() -> None:
+    session.commit()
+    for callback in session.info.pop("after_commit", []):
+        callback()
+
+
+def rollback() -> None:
+    session.rollback()
+    session.info.pop("after_commit", None)

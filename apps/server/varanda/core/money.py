@@ -1,0 +1,16 @@
+from collections.abc import Sequence
+from decimal import ROUND_HALF_UP, Decimal
+
+
+def round_cents(value: Decimal) -> int:
+    return int(value.to_integral_value(ROUND_HALF_UP))
+
+
+def split_amount(total_cents: int, fractions: Sequence[Decimal]) -> list[int]:
+    """Split `total_cents` by `fractions`, adding the rounding remainder to the first part.
+
+    The first part is negative when the total is too small for the number of parts.
+    """
+    parts = [round_cents(total_cents * fraction) for fraction in fractions]
+    parts[0] += total_cents - sum(parts)
+    return parts

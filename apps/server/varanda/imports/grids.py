@@ -1,0 +1,82 @@
+"""Turns an uploaded CSV or spreadsheet file into grids of cells."""
+
+import csv
+from collections.abc import Iterator
+from datetime import date
+from decimal import Decimal
+from io import BytesIO, StringIO
+from itertools import islice
+from zipfile import BadZipFile, ZipFile
+
+from charset_normalizer import from_bytes
+from python_calamine import CalamineError, CalamineWorkbook
+
+from varanda.core.errors import InvalidInputError, TooLargeError
+from varanda.core.routing import MEGABYTE
+
+# Spreadsheet numbers and dates keep their type, so they need no locale-dependent parsing.
+Cell = str | Decimal | date
+Grid = list[list[Cell]]
+
+MAX_ROW_COUNT = 20_000
+# Title, header, blank and total rows do not count against MAX_ROW_COUNT.
+MAX_GRID_ROW_COUNT = 3 * MAX_ROW_COUNT
+MAX_COLUMN_COUNT = 100
+MAX_UNPACKED_BYTES = 50 * MEGABYTE
+DELIMITERS = ";\t,|"
+ZIP_SIGNATURE = b"PK\x03\x04"
+
+
+def decode_text(content: bytes) -> str:
+    match = from_bytes(content, cp_isolation=["utf_8", "utf_16", "cp1252"]).best()
+    if match is None:
+        raise InvalidInputError("import_unreadable", "file is not UTF-8, UTF-16 or Windows-1252")
+    return str(match)
+
+
+def check_row_count(row_count: int, max_count: int) -> None:
+    if row_count > max_count:
+        raise TooLargeError("import_too_large", f"file has more than {MAX_ROW_COUNT} rows")
+
+
+def clean_cell(value: object) -> Cell:
+    if isinstance(value, date):
+        return date(value.year, value.month, value.day)
+    if isinstance(value, int | float) and not isinstance(value, bool):
+        return Decimal(f"{value:.15g}")
+    return " ".join(str(value).replace("\ufeff", "").replace("\u200b", "").split())
+
+
+def split_text(text: str) -> Iterator[Grid]:
+    """Yield one grid per possible delimiter; the table reader picks the one with a header."""
+    for delimiter in DELIMITERS:
+        reader = csv.reader(StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
+        try:
+            rows = list(islice(reader, MAX_GRID_ROW_COUNT + 1))
+        except csv.Error as error:
+            message = f"line {reader.line_num} is not valid CSV: {error}"
+            raise InvalidInputError("import_unreadable", message) from error
+        check_row_count(len(rows), MAX_GRID_ROW_COUNT)
+        yield [[clean_cell(value) for value in row[:MAX_COLUMN_COUNT]] for row in rows]
+
+
+def read_workbook(content: bytes) -> Iterator[Grid]:
+    """Yield one grid per non-empty sheet."""
+    try:
+        unpacked_bytes = sum(entry.file_size for entry in ZipFile(BytesIO(content)).infolist())
+        if unpacked_bytes > MAX_UNPACKED_BYTES:
+            message = f"workbook unpacks to {unpacked_bytes} bytes; max {MAX_UNPACKED_BYTES}"
+            raise TooLargeError("import_too_large", message)
+        workbook = CalamineWorkbook.from_filelike(BytesIO(content))
+        for name in workbook.sheet_names:
+            sheet = workbook.get_sheet_by_name(name)
+            check_row_count(sheet.total_height, MAX_GRID_ROW_COUNT)
+            rows = sheet.to_python(skip_empty_area=False)
+            yield [[clean_cell(value) for value in row[:MAX_COLUMN_COUNT]] for row in rows]
+    except (BadZipFile, CalamineError) as error:
+        raise InvalidInputError("import_unreadable", f"file is not XLSX: {error}") from error
+
+
+def read_grids(content: bytes) -> Iterator[Grid]:
+    is_workbook = content.startswith(ZIP_SIGNATURE)
+    return read_workbook(content) if is_workbook else split_text(decode_text(content))

@@ -1,0 +1,31 @@
+"""The production entry: `gunicorn varanda.wsgi:app`, configured by gunicorn.conf.py."""
+
+from pkgutil import resolve_name
+
+from varanda.adapters.mail import SmtpMailSender
+from varanda.adapters.registry import Adapters
+from varanda.adapters.storage import DirectoryStorage
+from varanda.app import create_app
+from varanda.core.jobs import start_scheduler
+from varanda.core.settings import ProductionSettings
+
+
+def build_adapters(settings: ProductionSettings) -> Adapters:
+    return Adapters(
+        mail=SmtpMailSender(
+            host=settings.smtp_host,
+            port=settings.smtp_port,
+            sender=settings.smtp_from,
+            security=settings.smtp_security,
+            username=settings.smtp_username,
+            password=settings.smtp_password.get_secret_value(),
+        ),
+        storage=DirectoryStorage(settings.storage_directory),
+        push=resolve_name(settings.push_sender)() if settings.push_sender else None,
+        gateway=resolve_name(settings.payment_gateway)() if settings.payment_gateway else None,
+    )
+
+
+settings = ProductionSettings()
+app = create_app(settings, build_adapters(settings))
+scheduler = start_scheduler(app)

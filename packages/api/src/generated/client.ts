@@ -1,0 +1,4956 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery
+} from '@tanstack/react-query';
+import type {
+  DataTag,
+  DefinedInitialDataOptions,
+  DefinedUseInfiniteQueryResult,
+  DefinedUseQueryResult,
+  InfiniteData,
+  MutationFunction,
+  QueryClient,
+  QueryFunction,
+  QueryKey,
+  UndefinedInitialDataOptions,
+  UseInfiniteQueryOptions,
+  UseInfiniteQueryResult,
+  UseMutationOptions,
+  UseMutationResult,
+  UseQueryOptions,
+  UseQueryResult
+} from '@tanstack/react-query';
+
+import { sendRequest } from '../http';
+import type { ErrorType } from '../http';
+export type AccountRole = typeof AccountRole[keyof typeof AccountRole];
+
+
+export const AccountRole = {
+  resident: 'resident',
+  manager: 'manager',
+  company: 'company',
+  provider: 'provider',
+} as const;
+
+/**
+ * An image or a PDF. `thumbnailUrl` serves a PDF unchanged.
+ */
+export interface Attachment {
+  id: string;
+  name: string;
+  contentType: string;
+  readonly url: string;
+  readonly thumbnailUrl: string;
+}
+
+export type AuditArea = typeof AuditArea[keyof typeof AuditArea];
+
+
+export const AuditArea = {
+  money: 'money',
+  members: 'members',
+  settings: 'settings',
+} as const;
+
+/**
+ * Signed URLs of an image. Validates from a bare file id, so lists need no join.
+ */
+export interface Photo {
+  id: string;
+  url: string;
+  thumbnailUrl: string;
+}
+
+/**
+ * What other users may see of a user.
+ */
+export interface Person {
+  id: string;
+  name: string;
+  photo: Photo | null;
+}
+
+export interface AuditLine {
+  id: string;
+  createdAt: string;
+  area: AuditArea;
+  summary: string;
+  actor: Person;
+  subject: Person | null;
+}
+
+export interface AuditLinePage {
+  items: AuditLine[];
+  nextCursor: string | null;
+}
+
+export interface AuditQuery {
+  cursor?: string | null;
+  /**
+     * @minimum 1
+     * @maximum 200
+     */
+  limit?: number;
+  area?: AuditArea | null;
+}
+
+export type CancelReason = typeof CancelReason[keyof typeof CancelReason];
+
+
+export const CancelReason = {
+  withdrawn: 'withdrawn',
+  settled_outside: 'settled_outside',
+  renegotiated: 'renegotiated',
+} as const;
+
+export interface Cancellation {
+  /**
+     * @minLength 1
+     * @maxLength 1000
+     */
+  note: string;
+}
+
+export type ChargeKind = typeof ChargeKind[keyof typeof ChargeKind];
+
+
+export const ChargeKind = {
+  fee: 'fee',
+  booking: 'booking',
+  purchase: 'purchase',
+  other: 'other',
+} as const;
+
+export type ChargeStatus = typeof ChargeStatus[keyof typeof ChargeStatus];
+
+
+export const ChargeStatus = {
+  open: 'open',
+  paid: 'paid',
+  overdue: 'overdue',
+  cancelled: 'cancelled',
+} as const;
+
+export interface ChargeLine {
+  id: string;
+  unitId: string;
+  unitLabel: string;
+  kind: ChargeKind;
+  description: string;
+  referenceMonth: string | null;
+  amountCents: number;
+  dueDate: string;
+  status: ChargeStatus;
+  paidAt: string | null;
+  cancelReason: CancelReason | null;
+}
+
+/**
+ * What the caller has to pay. `nextCharge` is the unpaid charge that is due first.
+ */
+export interface ChargeBalance {
+  unpaidCents: number;
+  overdueCents: number;
+  unpaidCount: number;
+  nextCharge: ChargeLine | null;
+}
+
+export type PaymentMethod = typeof PaymentMethod[keyof typeof PaymentMethod];
+
+
+export const PaymentMethod = {
+  card: 'card',
+  pix: 'pix',
+} as const;
+
+export type PaymentStatus = typeof PaymentStatus[keyof typeof PaymentStatus];
+
+
+export const PaymentStatus = {
+  pending: 'pending',
+  succeeded: 'succeeded',
+  failed: 'failed',
+  returned: 'returned',
+} as const;
+
+export type DeclineReason = typeof DeclineReason[keyof typeof DeclineReason];
+
+
+export const DeclineReason = {
+  insufficient_funds: 'insufficient_funds',
+  expired_card: 'expired_card',
+  invalid_card: 'invalid_card',
+  declined: 'declined',
+} as const;
+
+export interface PaymentAttempt {
+  id: string;
+  method: PaymentMethod;
+  status: PaymentStatus;
+  amountCents: number;
+  expiresAt: string;
+  checkoutUrl: string | null;
+  pixPayload: string | null;
+  declineReason: DeclineReason | null;
+}
+
+/**
+ * `payment` is the attempt that paid the charge, or else the caller's latest live one.
+ */
+export interface ChargeDetail {
+  id: string;
+  unitId: string;
+  unitLabel: string;
+  kind: ChargeKind;
+  description: string;
+  referenceMonth: string | null;
+  amountCents: number;
+  dueDate: string;
+  status: ChargeStatus;
+  paidAt: string | null;
+  cancelReason: CancelReason | null;
+  condoId: string;
+  reserveCents: number;
+  refundedCents: number;
+  paymentRef: string | null;
+  cancelNote: string | null;
+  isOwn: boolean;
+  proof: Attachment | null;
+  payment: PaymentAttempt | null;
+  isOnlinePaymentAvailable: boolean;
+}
+
+export interface ChargeLinePage {
+  items: ChargeLine[];
+  nextCursor: string | null;
+}
+
+/**
+ * `mine` limits a manager to their own charges. `search` matches the unit.
+ */
+export interface ChargeQuery {
+  cursor?: string | null;
+  /**
+     * @minimum 1
+     * @maximum 200
+     */
+  limit?: number;
+  /** @maxLength 120 */
+  search?: string;
+  mine?: boolean;
+  isUnpaid?: boolean | null;
+  status?: ChargeStatus | null;
+  feeRunId?: string | null;
+  unitId?: string | null;
+}
+
+export type Language = typeof Language[keyof typeof Language];
+
+
+export const Language = {
+  en: 'en',
+  pt: 'pt',
+} as const;
+
+export interface CodeRequest {
+  email: string;
+  language?: Language;
+}
+
+export interface CodeSent {
+  expiresInSeconds: number;
+}
+
+export interface CodeVerification {
+  email: string;
+  /**
+     * @minLength 1
+     * @maxLength 20
+     */
+  code: string;
+  language?: Language;
+}
+
+export type State = typeof State[keyof typeof State];
+
+
+export const State = {
+  AC: 'AC',
+  AL: 'AL',
+  AM: 'AM',
+  AP: 'AP',
+  BA: 'BA',
+  CE: 'CE',
+  DF: 'DF',
+  ES: 'ES',
+  GO: 'GO',
+  MA: 'MA',
+  MG: 'MG',
+  MS: 'MS',
+  MT: 'MT',
+  PA: 'PA',
+  PB: 'PB',
+  PE: 'PE',
+  PI: 'PI',
+  PR: 'PR',
+  RJ: 'RJ',
+  RN: 'RN',
+  RO: 'RO',
+  RR: 'RR',
+  RS: 'RS',
+  SC: 'SC',
+  SE: 'SE',
+  SP: 'SP',
+  TO: 'TO',
+} as const;
+
+/**
+ * One IANA zone for each of Brazil's four offsets.
+ */
+export type TimeZone = typeof TimeZone[keyof typeof TimeZone];
+
+
+export const TimeZone = {
+  'America/Noronha': 'America/Noronha',
+  'America/Sao_Paulo': 'America/Sao_Paulo',
+  'America/Manaus': 'America/Manaus',
+  'America/Rio_Branco': 'America/Rio_Branco',
+} as const;
+
+/**
+ * `inviteCode` is null for members who are not managers.
+ */
+export interface CondoDetail {
+  id: string;
+  name: string;
+  city: string;
+  state: State;
+  timeZone: TimeZone;
+  currency: string;
+  companyId: string | null;
+  inviteCode: string | null;
+  unitCount: number;
+}
+
+/**
+ * `fraction` is a decimal, a percentage or a ratio. Omit it everywhere for equal shares.
+ */
+export interface UnitInput {
+  id?: string | null;
+  /** @maxLength 40 */
+  block?: string;
+  /**
+     * @minLength 1
+     * @maxLength 40
+     */
+  number: string;
+  fraction?: string | null;
+}
+
+export interface CondoInput {
+  /**
+     * @minItems 1
+     * @maxItems 5000
+     */
+  units: UnitInput[];
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  name: string;
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  city: string;
+  state: State;
+  timeZone?: TimeZone | null;
+}
+
+export interface CondoUpdate {
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  name: string;
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  city: string;
+  state: State;
+  timeZone?: TimeZone | null;
+}
+
+export type DevicePlatform = typeof DevicePlatform[keyof typeof DevicePlatform];
+
+
+export const DevicePlatform = {
+  ios: 'ios',
+  android: 'android',
+} as const;
+
+export interface DeviceInput {
+  /**
+     * @minLength 1
+     * @maxLength 1000
+     */
+  pushToken: string;
+  platform: DevicePlatform;
+}
+
+export type ErrorBodyFields = {[key: string]: string} | null;
+
+export interface ErrorBody {
+  code: string;
+  message: string;
+  fields?: ErrorBodyFields;
+}
+
+/**
+ * The next ordinary fee, continuing from the latest one. `totalCents` is 0 for the first.
+ */
+export interface FeeDraft {
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  referenceMonth: string;
+  dueDate: string;
+  totalCents: number;
+  reserveCents: number;
+}
+
+/**
+ * `reserveCents` is the part of `totalCents` that goes to the reserve fund.
+ */
+export interface FeeRunInput {
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  referenceMonth: string;
+  dueDate: string;
+  /**
+     * @minimum 1
+     * @maximum 99999999999
+     */
+  totalCents: number;
+  /**
+     * @minimum 0
+     * @maximum 99999999999
+     */
+  reserveCents?: number;
+}
+
+export type FeeRunKind = typeof FeeRunKind[keyof typeof FeeRunKind];
+
+
+export const FeeRunKind = {
+  ordinary: 'ordinary',
+  extra: 'extra',
+} as const;
+
+export interface FeeShare {
+  unitId: string;
+  unitLabel: string;
+  fraction: string;
+  amountCents: number;
+  roundingCents: number;
+  previousCents: number | null;
+}
+
+export interface FeeRunPreview {
+  charges: FeeShare[];
+}
+
+/**
+ * `collectedCents` includes charges that were settled outside the app.
+ */
+export interface FeeRunSummary {
+  id: string;
+  kind: FeeRunKind;
+  title: string;
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  referenceMonth: string;
+  dueDate: string;
+  totalCents: number;
+  reserveCents: number;
+  cancelledAt: string | null;
+  chargeCount: number;
+  collectedCount: number;
+  collectedCents: number;
+  openCents: number;
+  overdueCents: number;
+}
+
+export interface FeeRunSummaryPage {
+  items: FeeRunSummary[];
+  nextCursor: string | null;
+}
+
+export interface FileQuery {
+  expires: number;
+  signature: string;
+  thumbnail?: boolean;
+}
+
+export type FractionSource = typeof FractionSource[keyof typeof FractionSource];
+
+
+export const FractionSource = {
+  given: 'given',
+  area: 'area',
+  equal: 'equal',
+} as const;
+
+export type ProblemCode = typeof ProblemCode[keyof typeof ProblemCode];
+
+
+export const ProblemCode = {
+  missing_columns: 'missing_columns',
+  duplicate_column: 'duplicate_column',
+  no_rows: 'no_rows',
+  missing_value: 'missing_value',
+  extra_cells: 'extra_cells',
+  too_long: 'too_long',
+  invalid_number: 'invalid_number',
+  ambiguous_number: 'ambiguous_number',
+  not_positive: 'not_positive',
+  invalid_date: 'invalid_date',
+  duplicate_unit: 'duplicate_unit',
+  unknown_unit: 'unknown_unit',
+  too_many_units: 'too_many_units',
+  fraction_sum: 'fraction_sum',
+} as const;
+
+/**
+ * `row` is the 1-based row in the file; it is null for a problem of the whole file.
+ */
+export interface ImportProblem {
+  code: ProblemCode;
+  message: string;
+  row: number | null;
+  column: string | null;
+  value: string | null;
+}
+
+/**
+ * The kinds of notification. A user can mute the pushes of each except urgent notices.
+ */
+export type Topic = typeof Topic[keyof typeof Topic];
+
+
+export const Topic = {
+  urgent_notices: 'urgent_notices',
+  notices: 'notices',
+  community: 'community',
+  charges: 'charges',
+  spending: 'spending',
+  purchases: 'purchases',
+  packages: 'packages',
+  bookings: 'bookings',
+  requests: 'requests',
+  quotes: 'quotes',
+  messages: 'messages',
+  membership: 'membership',
+} as const;
+
+export interface InboxItem {
+  id: string;
+  createdAt: string;
+  condoId: string | null;
+  topic: Topic;
+  title: string;
+  body: string;
+  path: string;
+  readAt: string | null;
+}
+
+export interface InboxItemPage {
+  items: InboxItem[];
+  nextCursor: string | null;
+}
+
+export interface UnitOption {
+  id: string;
+  block: string;
+  number: string;
+  label: string;
+}
+
+export interface Invite {
+  name: string;
+  city: string;
+  state: State;
+  units: UnitOption[];
+}
+
+export type Occupancy = typeof Occupancy[keyof typeof Occupancy];
+
+
+export const Occupancy = {
+  owner: 'owner',
+  tenant: 'tenant',
+} as const;
+
+/**
+ * Staff such as a concierge omit `unitId` and `occupancy`.
+ */
+export interface JoinRequest {
+  /** @maxLength 40 */
+  inviteCode: string;
+  unitId?: string | null;
+  occupancy?: Occupancy | null;
+}
+
+/**
+ * Declared in descending precedence, for users with several memberships in one condo.
+ */
+export type Role = typeof Role[keyof typeof Role];
+
+
+export const Role = {
+  manager: 'manager',
+  company_staff: 'company_staff',
+  resident: 'resident',
+  concierge: 'concierge',
+} as const;
+
+export type MembershipStatus = typeof MembershipStatus[keyof typeof MembershipStatus];
+
+
+export const MembershipStatus = {
+  pending: 'pending',
+  active: 'active',
+  removed: 'removed',
+} as const;
+
+export interface MemberLine {
+  id: string;
+  createdAt: string;
+  person: Person;
+  email: string;
+  role: Role;
+  status: MembershipStatus;
+  occupancy: Occupancy | null;
+  unitId: string | null;
+  unitLabel: string | null;
+}
+
+export interface MemberLinePage {
+  items: MemberLine[];
+  nextCursor: string | null;
+}
+
+export type MemberQueryStatus = typeof MemberQueryStatus[keyof typeof MemberQueryStatus] | null;
+
+
+export const MemberQueryStatus = {
+  pending: 'pending',
+  active: 'active',
+} as const;
+
+export interface MemberQuery {
+  cursor?: string | null;
+  /**
+     * @minimum 1
+     * @maximum 200
+     */
+  limit?: number;
+  /** @maxLength 120 */
+  search?: string;
+  status?: MemberQueryStatus;
+}
+
+/**
+ * Payload of `membership`: the user's role or status in a condo changed.
+ */
+export interface MembershipEvent {
+  condoId: string;
+}
+
+export interface MembershipState {
+  id: string;
+  condoId: string;
+  status: MembershipStatus;
+}
+
+/**
+ * Payload of `notification`: the user's inbox has a new item.
+ */
+export interface NotificationEvent {
+  topic: Topic;
+}
+
+export interface NotificationSettings {
+  /** @maxItems 12 */
+  mutedTopics: Topic[];
+}
+
+export interface OwnMembership {
+  id: string;
+  condoId: string;
+  condoName: string;
+  city: string;
+  timeZone: string;
+  companyId: string | null;
+  role: Role;
+  status: MembershipStatus;
+  occupancy: Occupancy | null;
+  unitId: string | null;
+  unitLabel: string | null;
+}
+
+export interface PageQuery {
+  cursor?: string | null;
+  /**
+     * @minimum 1
+     * @maximum 200
+     */
+  limit?: number;
+}
+
+export interface PastedUnits {
+  /** @minLength 1 */
+  text: string;
+}
+
+export interface PaymentInput {
+  method: PaymentMethod;
+}
+
+export interface Profile {
+  id: string;
+  email: string;
+  name: string;
+  photo: Photo | null;
+  roleDefault: AccountRole | null;
+  language: Language;
+  memberships: OwnMembership[];
+}
+
+/**
+ * An omitted field keeps its value. `photoId: null` removes the photo.
+ */
+export interface ProfileUpdate {
+  name?: string | null;
+  roleDefault?: AccountRole | null;
+  language?: Language | null;
+  photoId?: string | null;
+}
+
+export type RoleChangeRole = typeof RoleChangeRole[keyof typeof RoleChangeRole];
+
+
+export const RoleChangeRole = {
+  resident: 'resident',
+  manager: 'manager',
+  concierge: 'concierge',
+} as const;
+
+export interface RoleChange {
+  role: RoleChangeRole;
+}
+
+export interface SessionToken {
+  token: string;
+}
+
+export interface Settlement {
+  proofId: string;
+  note?: string | null;
+}
+
+export interface UnitDetail {
+  id: string;
+  block: string;
+  number: string;
+  label: string;
+  fraction: string;
+}
+
+export interface UnitDetailItems {
+  items: UnitDetail[];
+}
+
+export interface UnitDraft {
+  id: string | null;
+  block: string;
+  number: string;
+  fraction: string;
+}
+
+export interface UnitList {
+  /**
+     * @minItems 1
+     * @maxItems 5000
+     */
+  units: UnitInput[];
+}
+
+/**
+ * `units` is empty while there are `errors`. `originalSum` is set if it was not exactly 1.
+ */
+export interface UnitPreview {
+  units: UnitDraft[];
+  errors: ImportProblem[];
+  fractionSource: FractionSource;
+  originalSum: string | null;
+}
+
+export interface UnreadNotifications {
+  count: number;
+}
+
+export type ListAuditEntriesParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+  area?: AuditArea;
+};
+
+export type ListChargesParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+  /** @maxLength 120 */
+  search?: string;
+  mine?: boolean;
+  isUnpaid?: boolean;
+  status?: ChargeStatus;
+  feeRunId?: string;
+  unitId?: string;
+};
+
+export type ListFeeRunsParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+};
+
+export type ListMembersParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+  /** @maxLength 120 */
+  search?: string;
+  status?: ListMembersStatus;
+};
+
+export type ListMembersStatus = typeof ListMembersStatus[keyof typeof ListMembersStatus];
+
+
+export const ListMembersStatus = {
+  pending: 'pending',
+  active: 'active',
+} as const;
+
+export type UploadFileBody = {
+  file: Blob | File;
+};
+
+export type DownloadFileParams = {
+  expires: number;
+  signature: string;
+  thumbnail?: boolean;
+};
+
+export type ListNotificationsParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+};
+
+export type PreviewUnitFileBody = {
+  file: Blob | File;
+};
+
+type SecondParameter<T extends (...args: never) => unknown> = Parameters<T>[1];
+
+
+
+const withQueryKey = <T extends object, K>(query: T, queryKey: K): T & { queryKey: K } => {
+  const result = { queryKey } as T & { queryKey: K };
+  for (const key of Object.keys(query)) {
+    // The explicit queryKey always wins, matching the previous
+    // `{ ...query, queryKey }` spread where it was set last.
+    if (key === 'queryKey') continue;
+    Object.defineProperty(result, key, {
+      enumerable: true,
+      configurable: true,
+      get: () => (query as Record<string, unknown>)[key],
+    });
+  }
+  return result;
+};
+
+export const requestCode = (
+    codeRequest: CodeRequest,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<CodeSent>(
+      {url: `/auth/request-code`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: codeRequest, signal
+    },
+      options);
+    }
+
+
+
+
+export const getRequestCodeMutationKey = () => ['requestCode'] as const;
+
+export const getRequestCodeMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof requestCode>>, TError,RequestCodeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof requestCode>>, TError,RequestCodeMutationVariables, TContext> => {
+
+const mutationKey = getRequestCodeMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof requestCode>>, RequestCodeMutationVariables> = (props) => {
+          const {data} = props ?? {};
+
+          return  requestCode(data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RequestCodeMutationResult = NonNullable<Awaited<ReturnType<typeof requestCode>>>
+    export type RequestCodeMutationBody = CodeRequest
+    export type RequestCodeMutationError = ErrorType<ErrorBody>
+    export type RequestCodeMutationVariables = {data: CodeRequest}
+
+    export const useRequestCode = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof requestCode>>, TError,RequestCodeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof requestCode>>,
+        TError,
+        RequestCodeMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRequestCodeMutationOptions(options), queryClient);
+    }
+
+export const signOut = (
+
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/auth/sign-out`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getSignOutMutationKey = () => ['signOut'] as const;
+
+export const getSignOutMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof signOut>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof signOut>>, TError,void, TContext> => {
+
+const mutationKey = getSignOutMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof signOut>>, void> = () => {
+
+
+          return  signOut(requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SignOutMutationResult = NonNullable<Awaited<ReturnType<typeof signOut>>>
+
+    export type SignOutMutationError = ErrorType<ErrorBody>
+
+
+    export const useSignOut = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof signOut>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof signOut>>,
+        TError,
+        void,
+        TContext
+      > => {
+      return useMutation(getSignOutMutationOptions(options), queryClient);
+    }
+
+export const signOutOtherDevices = (
+
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/auth/sign-out-others`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getSignOutOtherDevicesMutationKey = () => ['signOutOtherDevices'] as const;
+
+export const getSignOutOtherDevicesMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof signOutOtherDevices>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof signOutOtherDevices>>, TError,void, TContext> => {
+
+const mutationKey = getSignOutOtherDevicesMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof signOutOtherDevices>>, void> = () => {
+
+
+          return  signOutOtherDevices(requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SignOutOtherDevicesMutationResult = NonNullable<Awaited<ReturnType<typeof signOutOtherDevices>>>
+
+    export type SignOutOtherDevicesMutationError = ErrorType<ErrorBody>
+
+
+    export const useSignOutOtherDevices = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof signOutOtherDevices>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof signOutOtherDevices>>,
+        TError,
+        void,
+        TContext
+      > => {
+      return useMutation(getSignOutOtherDevicesMutationOptions(options), queryClient);
+    }
+
+export const verifyCode = (
+    codeVerification: CodeVerification,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<SessionToken>(
+      {url: `/auth/verify`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: codeVerification, signal
+    },
+      options);
+    }
+
+
+
+
+export const getVerifyCodeMutationKey = () => ['verifyCode'] as const;
+
+export const getVerifyCodeMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof verifyCode>>, TError,VerifyCodeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof verifyCode>>, TError,VerifyCodeMutationVariables, TContext> => {
+
+const mutationKey = getVerifyCodeMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof verifyCode>>, VerifyCodeMutationVariables> = (props) => {
+          const {data} = props ?? {};
+
+          return  verifyCode(data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type VerifyCodeMutationResult = NonNullable<Awaited<ReturnType<typeof verifyCode>>>
+    export type VerifyCodeMutationBody = CodeVerification
+    export type VerifyCodeMutationError = ErrorType<ErrorBody>
+    export type VerifyCodeMutationVariables = {data: CodeVerification}
+
+    export const useVerifyCode = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof verifyCode>>, TError,VerifyCodeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof verifyCode>>,
+        TError,
+        VerifyCodeMutationVariables,
+        TContext
+      > => {
+      return useMutation(getVerifyCodeMutationOptions(options), queryClient);
+    }
+
+export const getCharge = (
+    chargeId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ChargeDetail>(
+      {url: `/charges/${encodeURIComponent(String(chargeId))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetChargeQueryKey = (chargeId: string,) => {
+    const queryKey = [
+    `/charges/${chargeId}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getCharge>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetChargeQueryOptions = <TData = Awaited<ReturnType<typeof getCharge>>, TError = ErrorType<ErrorBody>>(chargeId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCharge>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetChargeQueryKey(chargeId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getCharge>>> = ({ signal }) => getCharge(chargeId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: chargeId !== null && chargeId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getCharge>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCharge>>, TError> }
+}
+
+export type GetChargeQueryResult = NonNullable<Awaited<ReturnType<typeof getCharge>>>
+export type GetChargeQueryError = ErrorType<ErrorBody>
+
+
+export function useGetCharge<TData = Awaited<ReturnType<typeof getCharge>>, TError = ErrorType<ErrorBody>>(
+ chargeId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCharge>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getCharge>>,
+          TError,
+          Awaited<ReturnType<typeof getCharge>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCharge>>, TError> }
+export function useGetCharge<TData = Awaited<ReturnType<typeof getCharge>>, TError = ErrorType<ErrorBody>>(
+ chargeId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCharge>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getCharge>>,
+          TError,
+          Awaited<ReturnType<typeof getCharge>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCharge>>, TError> }
+export function useGetCharge<TData = Awaited<ReturnType<typeof getCharge>>, TError = ErrorType<ErrorBody>>(
+ chargeId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCharge>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCharge>>, TError> }
+export function useGetCharge<TData = Awaited<ReturnType<typeof getCharge>>, TError = ErrorType<ErrorBody>>(
+ chargeId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCharge>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCharge>>, TError> } {
+
+  const queryOptions = getGetChargeQueryOptions(chargeId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCharge>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const cancelCharge = (
+    chargeId: string,
+    cancellation: Cancellation,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/charges/${encodeURIComponent(String(chargeId))}/cancel`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: cancellation, signal
+    },
+      options);
+    }
+
+
+
+
+export const getCancelChargeMutationKey = () => ['cancelCharge'] as const;
+
+export const getCancelChargeMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof cancelCharge>>, TError,CancelChargeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof cancelCharge>>, TError,CancelChargeMutationVariables, TContext> => {
+
+const mutationKey = getCancelChargeMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof cancelCharge>>, CancelChargeMutationVariables> = (props) => {
+          const {chargeId,data} = props ?? {};
+
+          return  cancelCharge(chargeId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CancelChargeMutationResult = NonNullable<Awaited<ReturnType<typeof cancelCharge>>>
+    export type CancelChargeMutationBody = Cancellation
+    export type CancelChargeMutationError = ErrorType<ErrorBody>
+    export type CancelChargeMutationVariables = {chargeId: string;data: Cancellation}
+
+    export const useCancelCharge = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof cancelCharge>>, TError,CancelChargeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof cancelCharge>>,
+        TError,
+        CancelChargeMutationVariables,
+        TContext
+      > => {
+      return useMutation(getCancelChargeMutationOptions(options), queryClient);
+    }
+
+/**
+ * Start an attempt and return its checkout URL or Pix payload. The charge stays open.
+ */
+export const payCharge = (
+    chargeId: string,
+    paymentInput: PaymentInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<PaymentAttempt>(
+      {url: `/charges/${encodeURIComponent(String(chargeId))}/pay`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: paymentInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getPayChargeMutationKey = () => ['payCharge'] as const;
+
+export const getPayChargeMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof payCharge>>, TError,PayChargeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof payCharge>>, TError,PayChargeMutationVariables, TContext> => {
+
+const mutationKey = getPayChargeMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof payCharge>>, PayChargeMutationVariables> = (props) => {
+          const {chargeId,data} = props ?? {};
+
+          return  payCharge(chargeId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type PayChargeMutationResult = NonNullable<Awaited<ReturnType<typeof payCharge>>>
+    export type PayChargeMutationBody = PaymentInput
+    export type PayChargeMutationError = ErrorType<ErrorBody>
+    export type PayChargeMutationVariables = {chargeId: string;data: PaymentInput}
+
+    /** Start an attempt and return its checkout URL or Pix payload. The charge stays open. */
+export const usePayCharge = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof payCharge>>, TError,PayChargeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof payCharge>>,
+        TError,
+        PayChargeMutationVariables,
+        TContext
+      > => {
+      return useMutation(getPayChargeMutationOptions(options), queryClient);
+    }
+
+export const downloadReceipt = (
+    chargeId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<Blob>(
+      {url: `/charges/${encodeURIComponent(String(chargeId))}/receipt`, method: 'GET',
+        responseType: 'blob', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDownloadReceiptQueryKey = (chargeId: string,) => {
+    const queryKey = [
+    `/charges/${chargeId}/receipt`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof downloadReceipt>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getDownloadReceiptQueryOptions = <TData = Awaited<ReturnType<typeof downloadReceipt>>, TError = ErrorType<ErrorBody>>(chargeId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadReceipt>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getDownloadReceiptQueryKey(chargeId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof downloadReceipt>>> = ({ signal }) => downloadReceipt(chargeId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: chargeId !== null && chargeId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof downloadReceipt>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadReceipt>>, TError> }
+}
+
+export type DownloadReceiptQueryResult = NonNullable<Awaited<ReturnType<typeof downloadReceipt>>>
+export type DownloadReceiptQueryError = ErrorType<ErrorBody>
+
+
+export function useDownloadReceipt<TData = Awaited<ReturnType<typeof downloadReceipt>>, TError = ErrorType<ErrorBody>>(
+ chargeId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadReceipt>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof downloadReceipt>>,
+          TError,
+          Awaited<ReturnType<typeof downloadReceipt>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadReceipt>>, TError> }
+export function useDownloadReceipt<TData = Awaited<ReturnType<typeof downloadReceipt>>, TError = ErrorType<ErrorBody>>(
+ chargeId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadReceipt>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof downloadReceipt>>,
+          TError,
+          Awaited<ReturnType<typeof downloadReceipt>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadReceipt>>, TError> }
+export function useDownloadReceipt<TData = Awaited<ReturnType<typeof downloadReceipt>>, TError = ErrorType<ErrorBody>>(
+ chargeId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadReceipt>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadReceipt>>, TError> }
+export function useDownloadReceipt<TData = Awaited<ReturnType<typeof downloadReceipt>>, TError = ErrorType<ErrorBody>>(
+ chargeId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadReceipt>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadReceipt>>, TError> } {
+
+  const queryOptions = getDownloadReceiptQueryOptions(chargeId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadReceipt>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const settleCharge = (
+    chargeId: string,
+    settlement: Settlement,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/charges/${encodeURIComponent(String(chargeId))}/settle`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: settlement, signal
+    },
+      options);
+    }
+
+
+
+
+export const getSettleChargeMutationKey = () => ['settleCharge'] as const;
+
+export const getSettleChargeMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof settleCharge>>, TError,SettleChargeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof settleCharge>>, TError,SettleChargeMutationVariables, TContext> => {
+
+const mutationKey = getSettleChargeMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof settleCharge>>, SettleChargeMutationVariables> = (props) => {
+          const {chargeId,data} = props ?? {};
+
+          return  settleCharge(chargeId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SettleChargeMutationResult = NonNullable<Awaited<ReturnType<typeof settleCharge>>>
+    export type SettleChargeMutationBody = Settlement
+    export type SettleChargeMutationError = ErrorType<ErrorBody>
+    export type SettleChargeMutationVariables = {chargeId: string;data: Settlement}
+
+    export const useSettleCharge = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof settleCharge>>, TError,SettleChargeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof settleCharge>>,
+        TError,
+        SettleChargeMutationVariables,
+        TContext
+      > => {
+      return useMutation(getSettleChargeMutationOptions(options), queryClient);
+    }
+
+export const createCondo = (
+    condoInput: CondoInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<CondoDetail>(
+      {url: `/condos`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: condoInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getCreateCondoMutationKey = () => ['createCondo'] as const;
+
+export const getCreateCondoMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createCondo>>, TError,CreateCondoMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof createCondo>>, TError,CreateCondoMutationVariables, TContext> => {
+
+const mutationKey = getCreateCondoMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof createCondo>>, CreateCondoMutationVariables> = (props) => {
+          const {data} = props ?? {};
+
+          return  createCondo(data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CreateCondoMutationResult = NonNullable<Awaited<ReturnType<typeof createCondo>>>
+    export type CreateCondoMutationBody = CondoInput
+    export type CreateCondoMutationError = ErrorType<ErrorBody>
+    export type CreateCondoMutationVariables = {data: CondoInput}
+
+    export const useCreateCondo = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createCondo>>, TError,CreateCondoMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof createCondo>>,
+        TError,
+        CreateCondoMutationVariables,
+        TContext
+      > => {
+      return useMutation(getCreateCondoMutationOptions(options), queryClient);
+    }
+
+export const getCondo = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<CondoDetail>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetCondoQueryKey = (condoId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getCondo>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetCondoQueryOptions = <TData = Awaited<ReturnType<typeof getCondo>>, TError = ErrorType<ErrorBody>>(condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCondo>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetCondoQueryKey(condoId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getCondo>>> = ({ signal }) => getCondo(condoId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getCondo>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCondo>>, TError> }
+}
+
+export type GetCondoQueryResult = NonNullable<Awaited<ReturnType<typeof getCondo>>>
+export type GetCondoQueryError = ErrorType<ErrorBody>
+
+
+export function useGetCondo<TData = Awaited<ReturnType<typeof getCondo>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCondo>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getCondo>>,
+          TError,
+          Awaited<ReturnType<typeof getCondo>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCondo>>, TError> }
+export function useGetCondo<TData = Awaited<ReturnType<typeof getCondo>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCondo>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getCondo>>,
+          TError,
+          Awaited<ReturnType<typeof getCondo>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCondo>>, TError> }
+export function useGetCondo<TData = Awaited<ReturnType<typeof getCondo>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCondo>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCondo>>, TError> }
+export function useGetCondo<TData = Awaited<ReturnType<typeof getCondo>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCondo>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCondo>>, TError> } {
+
+  const queryOptions = getGetCondoQueryOptions(condoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCondo>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const updateCondo = (
+    condoId: string,
+    condoUpdate: CondoUpdate,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<CondoDetail>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: condoUpdate, signal
+    },
+      options);
+    }
+
+
+
+
+export const getUpdateCondoMutationKey = () => ['updateCondo'] as const;
+
+export const getUpdateCondoMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof updateCondo>>, TError,UpdateCondoMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof updateCondo>>, TError,UpdateCondoMutationVariables, TContext> => {
+
+const mutationKey = getUpdateCondoMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof updateCondo>>, UpdateCondoMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  updateCondo(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type UpdateCondoMutationResult = NonNullable<Awaited<ReturnType<typeof updateCondo>>>
+    export type UpdateCondoMutationBody = CondoUpdate
+    export type UpdateCondoMutationError = ErrorType<ErrorBody>
+    export type UpdateCondoMutationVariables = {condoId: string;data: CondoUpdate}
+
+    export const useUpdateCondo = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof updateCondo>>, TError,UpdateCondoMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof updateCondo>>,
+        TError,
+        UpdateCondoMutationVariables,
+        TContext
+      > => {
+      return useMutation(getUpdateCondoMutationOptions(options), queryClient);
+    }
+
+export const listAuditEntries = (
+    condoId: string,
+    params?: ListAuditEntriesParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<AuditLinePage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/audit-entries`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListAuditEntriesInfiniteQueryKey = (condoId: string,
+    params?: ListAuditEntriesParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/audit-entries`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listAuditEntries>>, ListAuditEntriesParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListAuditEntriesQueryKey = (condoId: string,
+    params?: ListAuditEntriesParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/audit-entries`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listAuditEntries>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListAuditEntriesInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listAuditEntries>>, ListAuditEntriesParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListAuditEntriesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listAuditEntries>>, TError, TData, QueryKey, ListAuditEntriesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListAuditEntriesInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listAuditEntries>>, QueryKey, ListAuditEntriesParams['cursor']> = ({ signal, pageParam }) => listAuditEntries(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listAuditEntries>>, TError, TData, QueryKey, ListAuditEntriesParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listAuditEntries>>, ListAuditEntriesParams['cursor']>, TError> }
+}
+
+export type ListAuditEntriesInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listAuditEntries>>>
+export type ListAuditEntriesInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListAuditEntriesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listAuditEntries>>, ListAuditEntriesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListAuditEntriesParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listAuditEntries>>, TError, TData, QueryKey, ListAuditEntriesParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listAuditEntries>>,
+          TError,
+          Awaited<ReturnType<typeof listAuditEntries>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listAuditEntries>>, ListAuditEntriesParams['cursor']>, TError> }
+export function useListAuditEntriesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listAuditEntries>>, ListAuditEntriesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListAuditEntriesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listAuditEntries>>, TError, TData, QueryKey, ListAuditEntriesParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listAuditEntries>>,
+          TError,
+          Awaited<ReturnType<typeof listAuditEntries>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listAuditEntries>>, ListAuditEntriesParams['cursor']>, TError> }
+export function useListAuditEntriesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listAuditEntries>>, ListAuditEntriesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListAuditEntriesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listAuditEntries>>, TError, TData, QueryKey, ListAuditEntriesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listAuditEntries>>, ListAuditEntriesParams['cursor']>, TError> }
+export function useListAuditEntriesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listAuditEntries>>, ListAuditEntriesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListAuditEntriesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listAuditEntries>>, TError, TData, QueryKey, ListAuditEntriesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listAuditEntries>>, ListAuditEntriesParams['cursor']>, TError> } {
+
+  const queryOptions = getListAuditEntriesInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listAuditEntries>>, ListAuditEntriesParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListAuditEntriesQueryOptions = <TData = Awaited<ReturnType<typeof listAuditEntries>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListAuditEntriesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAuditEntries>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListAuditEntriesQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listAuditEntries>>> = ({ signal }) => listAuditEntries(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listAuditEntries>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAuditEntries>>, TError> }
+}
+
+export type ListAuditEntriesQueryResult = NonNullable<Awaited<ReturnType<typeof listAuditEntries>>>
+export type ListAuditEntriesQueryError = ErrorType<ErrorBody>
+
+
+export function useListAuditEntries<TData = Awaited<ReturnType<typeof listAuditEntries>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListAuditEntriesParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAuditEntries>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listAuditEntries>>,
+          TError,
+          Awaited<ReturnType<typeof listAuditEntries>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAuditEntries>>, TError> }
+export function useListAuditEntries<TData = Awaited<ReturnType<typeof listAuditEntries>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListAuditEntriesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAuditEntries>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listAuditEntries>>,
+          TError,
+          Awaited<ReturnType<typeof listAuditEntries>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAuditEntries>>, TError> }
+export function useListAuditEntries<TData = Awaited<ReturnType<typeof listAuditEntries>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListAuditEntriesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAuditEntries>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAuditEntries>>, TError> }
+export function useListAuditEntries<TData = Awaited<ReturnType<typeof listAuditEntries>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListAuditEntriesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAuditEntries>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAuditEntries>>, TError> } {
+
+  const queryOptions = getListAuditEntriesQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAuditEntries>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const listCharges = (
+    condoId: string,
+    params?: ListChargesParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ChargeLinePage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/charges`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListChargesInfiniteQueryKey = (condoId: string,
+    params?: ListChargesParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/charges`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listCharges>>, ListChargesParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListChargesQueryKey = (condoId: string,
+    params?: ListChargesParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/charges`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listCharges>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListChargesInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listCharges>>, ListChargesParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListChargesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listCharges>>, TError, TData, QueryKey, ListChargesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListChargesInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listCharges>>, QueryKey, ListChargesParams['cursor']> = ({ signal, pageParam }) => listCharges(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listCharges>>, TError, TData, QueryKey, ListChargesParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listCharges>>, ListChargesParams['cursor']>, TError> }
+}
+
+export type ListChargesInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listCharges>>>
+export type ListChargesInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListChargesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listCharges>>, ListChargesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListChargesParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listCharges>>, TError, TData, QueryKey, ListChargesParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listCharges>>,
+          TError,
+          Awaited<ReturnType<typeof listCharges>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listCharges>>, ListChargesParams['cursor']>, TError> }
+export function useListChargesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listCharges>>, ListChargesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListChargesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listCharges>>, TError, TData, QueryKey, ListChargesParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listCharges>>,
+          TError,
+          Awaited<ReturnType<typeof listCharges>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listCharges>>, ListChargesParams['cursor']>, TError> }
+export function useListChargesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listCharges>>, ListChargesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListChargesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listCharges>>, TError, TData, QueryKey, ListChargesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listCharges>>, ListChargesParams['cursor']>, TError> }
+export function useListChargesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listCharges>>, ListChargesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListChargesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listCharges>>, TError, TData, QueryKey, ListChargesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listCharges>>, ListChargesParams['cursor']>, TError> } {
+
+  const queryOptions = getListChargesInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listCharges>>, ListChargesParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListChargesQueryOptions = <TData = Awaited<ReturnType<typeof listCharges>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListChargesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listCharges>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListChargesQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listCharges>>> = ({ signal }) => listCharges(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listCharges>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listCharges>>, TError> }
+}
+
+export type ListChargesQueryResult = NonNullable<Awaited<ReturnType<typeof listCharges>>>
+export type ListChargesQueryError = ErrorType<ErrorBody>
+
+
+export function useListCharges<TData = Awaited<ReturnType<typeof listCharges>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListChargesParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listCharges>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listCharges>>,
+          TError,
+          Awaited<ReturnType<typeof listCharges>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listCharges>>, TError> }
+export function useListCharges<TData = Awaited<ReturnType<typeof listCharges>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListChargesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listCharges>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listCharges>>,
+          TError,
+          Awaited<ReturnType<typeof listCharges>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listCharges>>, TError> }
+export function useListCharges<TData = Awaited<ReturnType<typeof listCharges>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListChargesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listCharges>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listCharges>>, TError> }
+export function useListCharges<TData = Awaited<ReturnType<typeof listCharges>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListChargesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listCharges>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listCharges>>, TError> } {
+
+  const queryOptions = getListChargesQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listCharges>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const getFeeDraft = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<FeeDraft>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/fee-draft`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetFeeDraftQueryKey = (condoId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}/fee-draft`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getFeeDraft>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetFeeDraftQueryOptions = <TData = Awaited<ReturnType<typeof getFeeDraft>>, TError = ErrorType<ErrorBody>>(condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getFeeDraft>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetFeeDraftQueryKey(condoId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getFeeDraft>>> = ({ signal }) => getFeeDraft(condoId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getFeeDraft>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFeeDraft>>, TError> }
+}
+
+export type GetFeeDraftQueryResult = NonNullable<Awaited<ReturnType<typeof getFeeDraft>>>
+export type GetFeeDraftQueryError = ErrorType<ErrorBody>
+
+
+export function useGetFeeDraft<TData = Awaited<ReturnType<typeof getFeeDraft>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getFeeDraft>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getFeeDraft>>,
+          TError,
+          Awaited<ReturnType<typeof getFeeDraft>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFeeDraft>>, TError> }
+export function useGetFeeDraft<TData = Awaited<ReturnType<typeof getFeeDraft>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getFeeDraft>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getFeeDraft>>,
+          TError,
+          Awaited<ReturnType<typeof getFeeDraft>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFeeDraft>>, TError> }
+export function useGetFeeDraft<TData = Awaited<ReturnType<typeof getFeeDraft>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getFeeDraft>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFeeDraft>>, TError> }
+export function useGetFeeDraft<TData = Awaited<ReturnType<typeof getFeeDraft>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getFeeDraft>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFeeDraft>>, TError> } {
+
+  const queryOptions = getGetFeeDraftQueryOptions(condoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFeeDraft>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const listFeeRuns = (
+    condoId: string,
+    params?: ListFeeRunsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<FeeRunSummaryPage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/fee-runs`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListFeeRunsInfiniteQueryKey = (condoId: string,
+    params?: ListFeeRunsParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/fee-runs`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listFeeRuns>>, ListFeeRunsParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListFeeRunsQueryKey = (condoId: string,
+    params?: ListFeeRunsParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/fee-runs`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listFeeRuns>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListFeeRunsInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listFeeRuns>>, ListFeeRunsParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListFeeRunsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listFeeRuns>>, TError, TData, QueryKey, ListFeeRunsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListFeeRunsInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listFeeRuns>>, QueryKey, ListFeeRunsParams['cursor']> = ({ signal, pageParam }) => listFeeRuns(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listFeeRuns>>, TError, TData, QueryKey, ListFeeRunsParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listFeeRuns>>, ListFeeRunsParams['cursor']>, TError> }
+}
+
+export type ListFeeRunsInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listFeeRuns>>>
+export type ListFeeRunsInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListFeeRunsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listFeeRuns>>, ListFeeRunsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListFeeRunsParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listFeeRuns>>, TError, TData, QueryKey, ListFeeRunsParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listFeeRuns>>,
+          TError,
+          Awaited<ReturnType<typeof listFeeRuns>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listFeeRuns>>, ListFeeRunsParams['cursor']>, TError> }
+export function useListFeeRunsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listFeeRuns>>, ListFeeRunsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListFeeRunsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listFeeRuns>>, TError, TData, QueryKey, ListFeeRunsParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listFeeRuns>>,
+          TError,
+          Awaited<ReturnType<typeof listFeeRuns>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listFeeRuns>>, ListFeeRunsParams['cursor']>, TError> }
+export function useListFeeRunsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listFeeRuns>>, ListFeeRunsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListFeeRunsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listFeeRuns>>, TError, TData, QueryKey, ListFeeRunsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listFeeRuns>>, ListFeeRunsParams['cursor']>, TError> }
+export function useListFeeRunsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listFeeRuns>>, ListFeeRunsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListFeeRunsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listFeeRuns>>, TError, TData, QueryKey, ListFeeRunsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listFeeRuns>>, ListFeeRunsParams['cursor']>, TError> } {
+
+  const queryOptions = getListFeeRunsInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listFeeRuns>>, ListFeeRunsParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListFeeRunsQueryOptions = <TData = Awaited<ReturnType<typeof listFeeRuns>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListFeeRunsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listFeeRuns>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListFeeRunsQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listFeeRuns>>> = ({ signal }) => listFeeRuns(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listFeeRuns>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listFeeRuns>>, TError> }
+}
+
+export type ListFeeRunsQueryResult = NonNullable<Awaited<ReturnType<typeof listFeeRuns>>>
+export type ListFeeRunsQueryError = ErrorType<ErrorBody>
+
+
+export function useListFeeRuns<TData = Awaited<ReturnType<typeof listFeeRuns>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListFeeRunsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listFeeRuns>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listFeeRuns>>,
+          TError,
+          Awaited<ReturnType<typeof listFeeRuns>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listFeeRuns>>, TError> }
+export function useListFeeRuns<TData = Awaited<ReturnType<typeof listFeeRuns>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListFeeRunsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listFeeRuns>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listFeeRuns>>,
+          TError,
+          Awaited<ReturnType<typeof listFeeRuns>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listFeeRuns>>, TError> }
+export function useListFeeRuns<TData = Awaited<ReturnType<typeof listFeeRuns>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListFeeRunsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listFeeRuns>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listFeeRuns>>, TError> }
+export function useListFeeRuns<TData = Awaited<ReturnType<typeof listFeeRuns>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListFeeRunsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listFeeRuns>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listFeeRuns>>, TError> } {
+
+  const queryOptions = getListFeeRunsQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listFeeRuns>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const issueFeeRun = (
+    condoId: string,
+    feeRunInput: FeeRunInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<FeeRunSummary>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/fee-runs`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: feeRunInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getIssueFeeRunMutationKey = () => ['issueFeeRun'] as const;
+
+export const getIssueFeeRunMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof issueFeeRun>>, TError,IssueFeeRunMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof issueFeeRun>>, TError,IssueFeeRunMutationVariables, TContext> => {
+
+const mutationKey = getIssueFeeRunMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof issueFeeRun>>, IssueFeeRunMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  issueFeeRun(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type IssueFeeRunMutationResult = NonNullable<Awaited<ReturnType<typeof issueFeeRun>>>
+    export type IssueFeeRunMutationBody = FeeRunInput
+    export type IssueFeeRunMutationError = ErrorType<ErrorBody>
+    export type IssueFeeRunMutationVariables = {condoId: string;data: FeeRunInput}
+
+    export const useIssueFeeRun = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof issueFeeRun>>, TError,IssueFeeRunMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof issueFeeRun>>,
+        TError,
+        IssueFeeRunMutationVariables,
+        TContext
+      > => {
+      return useMutation(getIssueFeeRunMutationOptions(options), queryClient);
+    }
+
+export const previewFeeRun = (
+    condoId: string,
+    feeRunInput: FeeRunInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<FeeRunPreview>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/fee-runs/preview`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: feeRunInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getPreviewFeeRunMutationKey = () => ['previewFeeRun'] as const;
+
+export const getPreviewFeeRunMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof previewFeeRun>>, TError,PreviewFeeRunMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof previewFeeRun>>, TError,PreviewFeeRunMutationVariables, TContext> => {
+
+const mutationKey = getPreviewFeeRunMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof previewFeeRun>>, PreviewFeeRunMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  previewFeeRun(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type PreviewFeeRunMutationResult = NonNullable<Awaited<ReturnType<typeof previewFeeRun>>>
+    export type PreviewFeeRunMutationBody = FeeRunInput
+    export type PreviewFeeRunMutationError = ErrorType<ErrorBody>
+    export type PreviewFeeRunMutationVariables = {condoId: string;data: FeeRunInput}
+
+    export const usePreviewFeeRun = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof previewFeeRun>>, TError,PreviewFeeRunMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof previewFeeRun>>,
+        TError,
+        PreviewFeeRunMutationVariables,
+        TContext
+      > => {
+      return useMutation(getPreviewFeeRunMutationOptions(options), queryClient);
+    }
+
+export const regenerateInviteCode = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<CondoDetail>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/invite-code`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getRegenerateInviteCodeMutationKey = () => ['regenerateInviteCode'] as const;
+
+export const getRegenerateInviteCodeMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof regenerateInviteCode>>, TError,RegenerateInviteCodeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof regenerateInviteCode>>, TError,RegenerateInviteCodeMutationVariables, TContext> => {
+
+const mutationKey = getRegenerateInviteCodeMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof regenerateInviteCode>>, RegenerateInviteCodeMutationVariables> = (props) => {
+          const {condoId} = props ?? {};
+
+          return  regenerateInviteCode(condoId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RegenerateInviteCodeMutationResult = NonNullable<Awaited<ReturnType<typeof regenerateInviteCode>>>
+
+    export type RegenerateInviteCodeMutationError = ErrorType<ErrorBody>
+    export type RegenerateInviteCodeMutationVariables = {condoId: string}
+
+    export const useRegenerateInviteCode = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof regenerateInviteCode>>, TError,RegenerateInviteCodeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof regenerateInviteCode>>,
+        TError,
+        RegenerateInviteCodeMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRegenerateInviteCodeMutationOptions(options), queryClient);
+    }
+
+export const listMembers = (
+    condoId: string,
+    params?: ListMembersParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<MemberLinePage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/memberships`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListMembersInfiniteQueryKey = (condoId: string,
+    params?: ListMembersParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/memberships`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listMembers>>, ListMembersParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListMembersQueryKey = (condoId: string,
+    params?: ListMembersParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/memberships`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listMembers>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListMembersInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listMembers>>, ListMembersParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListMembersParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listMembers>>, TError, TData, QueryKey, ListMembersParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListMembersInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listMembers>>, QueryKey, ListMembersParams['cursor']> = ({ signal, pageParam }) => listMembers(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listMembers>>, TError, TData, QueryKey, ListMembersParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listMembers>>, ListMembersParams['cursor']>, TError> }
+}
+
+export type ListMembersInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listMembers>>>
+export type ListMembersInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListMembersInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listMembers>>, ListMembersParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListMembersParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listMembers>>, TError, TData, QueryKey, ListMembersParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listMembers>>,
+          TError,
+          Awaited<ReturnType<typeof listMembers>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listMembers>>, ListMembersParams['cursor']>, TError> }
+export function useListMembersInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listMembers>>, ListMembersParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListMembersParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listMembers>>, TError, TData, QueryKey, ListMembersParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listMembers>>,
+          TError,
+          Awaited<ReturnType<typeof listMembers>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listMembers>>, ListMembersParams['cursor']>, TError> }
+export function useListMembersInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listMembers>>, ListMembersParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListMembersParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listMembers>>, TError, TData, QueryKey, ListMembersParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listMembers>>, ListMembersParams['cursor']>, TError> }
+export function useListMembersInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listMembers>>, ListMembersParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListMembersParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listMembers>>, TError, TData, QueryKey, ListMembersParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listMembers>>, ListMembersParams['cursor']>, TError> } {
+
+  const queryOptions = getListMembersInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listMembers>>, ListMembersParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListMembersQueryOptions = <TData = Awaited<ReturnType<typeof listMembers>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListMembersParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listMembers>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListMembersQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listMembers>>> = ({ signal }) => listMembers(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listMembers>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMembers>>, TError> }
+}
+
+export type ListMembersQueryResult = NonNullable<Awaited<ReturnType<typeof listMembers>>>
+export type ListMembersQueryError = ErrorType<ErrorBody>
+
+
+export function useListMembers<TData = Awaited<ReturnType<typeof listMembers>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListMembersParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listMembers>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listMembers>>,
+          TError,
+          Awaited<ReturnType<typeof listMembers>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMembers>>, TError> }
+export function useListMembers<TData = Awaited<ReturnType<typeof listMembers>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListMembersParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listMembers>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listMembers>>,
+          TError,
+          Awaited<ReturnType<typeof listMembers>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMembers>>, TError> }
+export function useListMembers<TData = Awaited<ReturnType<typeof listMembers>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListMembersParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listMembers>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMembers>>, TError> }
+export function useListMembers<TData = Awaited<ReturnType<typeof listMembers>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListMembersParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listMembers>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMembers>>, TError> } {
+
+  const queryOptions = getListMembersQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMembers>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const getChargeBalance = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ChargeBalance>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/my-balance`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetChargeBalanceQueryKey = (condoId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}/my-balance`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getChargeBalance>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetChargeBalanceQueryOptions = <TData = Awaited<ReturnType<typeof getChargeBalance>>, TError = ErrorType<ErrorBody>>(condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getChargeBalance>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetChargeBalanceQueryKey(condoId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getChargeBalance>>> = ({ signal }) => getChargeBalance(condoId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getChargeBalance>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getChargeBalance>>, TError> }
+}
+
+export type GetChargeBalanceQueryResult = NonNullable<Awaited<ReturnType<typeof getChargeBalance>>>
+export type GetChargeBalanceQueryError = ErrorType<ErrorBody>
+
+
+export function useGetChargeBalance<TData = Awaited<ReturnType<typeof getChargeBalance>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getChargeBalance>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getChargeBalance>>,
+          TError,
+          Awaited<ReturnType<typeof getChargeBalance>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getChargeBalance>>, TError> }
+export function useGetChargeBalance<TData = Awaited<ReturnType<typeof getChargeBalance>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getChargeBalance>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getChargeBalance>>,
+          TError,
+          Awaited<ReturnType<typeof getChargeBalance>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getChargeBalance>>, TError> }
+export function useGetChargeBalance<TData = Awaited<ReturnType<typeof getChargeBalance>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getChargeBalance>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getChargeBalance>>, TError> }
+export function useGetChargeBalance<TData = Awaited<ReturnType<typeof getChargeBalance>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getChargeBalance>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getChargeBalance>>, TError> } {
+
+  const queryOptions = getGetChargeBalanceQueryOptions(condoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getChargeBalance>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const listUnits = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<UnitDetailItems>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/units`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getListUnitsQueryKey = (condoId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}/units`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listUnits>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListUnitsQueryOptions = <TData = Awaited<ReturnType<typeof listUnits>>, TError = ErrorType<ErrorBody>>(condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listUnits>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListUnitsQueryKey(condoId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listUnits>>> = ({ signal }) => listUnits(condoId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listUnits>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listUnits>>, TError> }
+}
+
+export type ListUnitsQueryResult = NonNullable<Awaited<ReturnType<typeof listUnits>>>
+export type ListUnitsQueryError = ErrorType<ErrorBody>
+
+
+export function useListUnits<TData = Awaited<ReturnType<typeof listUnits>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listUnits>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listUnits>>,
+          TError,
+          Awaited<ReturnType<typeof listUnits>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listUnits>>, TError> }
+export function useListUnits<TData = Awaited<ReturnType<typeof listUnits>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listUnits>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listUnits>>,
+          TError,
+          Awaited<ReturnType<typeof listUnits>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listUnits>>, TError> }
+export function useListUnits<TData = Awaited<ReturnType<typeof listUnits>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listUnits>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listUnits>>, TError> }
+export function useListUnits<TData = Awaited<ReturnType<typeof listUnits>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listUnits>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listUnits>>, TError> } {
+
+  const queryOptions = getListUnitsQueryOptions(condoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listUnits>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const replaceUnits = (
+    condoId: string,
+    unitList: UnitList,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/units`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: unitList, signal
+    },
+      options);
+    }
+
+
+
+
+export const getReplaceUnitsMutationKey = () => ['replaceUnits'] as const;
+
+export const getReplaceUnitsMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof replaceUnits>>, TError,ReplaceUnitsMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof replaceUnits>>, TError,ReplaceUnitsMutationVariables, TContext> => {
+
+const mutationKey = getReplaceUnitsMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof replaceUnits>>, ReplaceUnitsMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  replaceUnits(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ReplaceUnitsMutationResult = NonNullable<Awaited<ReturnType<typeof replaceUnits>>>
+    export type ReplaceUnitsMutationBody = UnitList
+    export type ReplaceUnitsMutationError = ErrorType<ErrorBody>
+    export type ReplaceUnitsMutationVariables = {condoId: string;data: UnitList}
+
+    export const useReplaceUnits = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof replaceUnits>>, TError,ReplaceUnitsMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof replaceUnits>>,
+        TError,
+        ReplaceUnitsMutationVariables,
+        TContext
+      > => {
+      return useMutation(getReplaceUnitsMutationOptions(options), queryClient);
+    }
+
+export const getFeeRun = (
+    feeRunId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<FeeRunSummary>(
+      {url: `/fee-runs/${encodeURIComponent(String(feeRunId))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetFeeRunQueryKey = (feeRunId: string,) => {
+    const queryKey = [
+    `/fee-runs/${feeRunId}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getFeeRun>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetFeeRunQueryOptions = <TData = Awaited<ReturnType<typeof getFeeRun>>, TError = ErrorType<ErrorBody>>(feeRunId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getFeeRun>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetFeeRunQueryKey(feeRunId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getFeeRun>>> = ({ signal }) => getFeeRun(feeRunId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: feeRunId !== null && feeRunId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getFeeRun>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFeeRun>>, TError> }
+}
+
+export type GetFeeRunQueryResult = NonNullable<Awaited<ReturnType<typeof getFeeRun>>>
+export type GetFeeRunQueryError = ErrorType<ErrorBody>
+
+
+export function useGetFeeRun<TData = Awaited<ReturnType<typeof getFeeRun>>, TError = ErrorType<ErrorBody>>(
+ feeRunId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getFeeRun>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getFeeRun>>,
+          TError,
+          Awaited<ReturnType<typeof getFeeRun>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFeeRun>>, TError> }
+export function useGetFeeRun<TData = Awaited<ReturnType<typeof getFeeRun>>, TError = ErrorType<ErrorBody>>(
+ feeRunId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getFeeRun>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getFeeRun>>,
+          TError,
+          Awaited<ReturnType<typeof getFeeRun>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFeeRun>>, TError> }
+export function useGetFeeRun<TData = Awaited<ReturnType<typeof getFeeRun>>, TError = ErrorType<ErrorBody>>(
+ feeRunId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getFeeRun>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFeeRun>>, TError> }
+export function useGetFeeRun<TData = Awaited<ReturnType<typeof getFeeRun>>, TError = ErrorType<ErrorBody>>(
+ feeRunId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getFeeRun>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFeeRun>>, TError> } {
+
+  const queryOptions = getGetFeeRunQueryOptions(feeRunId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFeeRun>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const cancelFeeRun = (
+    feeRunId: string,
+    cancellation: Cancellation,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/fee-runs/${encodeURIComponent(String(feeRunId))}/cancel`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: cancellation, signal
+    },
+      options);
+    }
+
+
+
+
+export const getCancelFeeRunMutationKey = () => ['cancelFeeRun'] as const;
+
+export const getCancelFeeRunMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof cancelFeeRun>>, TError,CancelFeeRunMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof cancelFeeRun>>, TError,CancelFeeRunMutationVariables, TContext> => {
+
+const mutationKey = getCancelFeeRunMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof cancelFeeRun>>, CancelFeeRunMutationVariables> = (props) => {
+          const {feeRunId,data} = props ?? {};
+
+          return  cancelFeeRun(feeRunId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CancelFeeRunMutationResult = NonNullable<Awaited<ReturnType<typeof cancelFeeRun>>>
+    export type CancelFeeRunMutationBody = Cancellation
+    export type CancelFeeRunMutationError = ErrorType<ErrorBody>
+    export type CancelFeeRunMutationVariables = {feeRunId: string;data: Cancellation}
+
+    export const useCancelFeeRun = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof cancelFeeRun>>, TError,CancelFeeRunMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof cancelFeeRun>>,
+        TError,
+        CancelFeeRunMutationVariables,
+        TContext
+      > => {
+      return useMutation(getCancelFeeRunMutationOptions(options), queryClient);
+    }
+
+/**
+ * Store a photo (5 MB, 50 megapixels) or a PDF (10 MB) to attach by its id.
+ */
+export const uploadFile = (
+    uploadFileBody: UploadFileBody,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+      const formData = new FormData();
+formData.append(`file`, uploadFileBody.file);
+
+      return sendRequest<Attachment>(
+      {url: `/files`, method: 'POST',
+      headers: {'Content-Type': 'multipart/form-data', },
+       data: formData, signal
+    },
+      options);
+    }
+
+
+
+
+export const getUploadFileMutationKey = () => ['uploadFile'] as const;
+
+export const getUploadFileMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof uploadFile>>, TError,UploadFileMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof uploadFile>>, TError,UploadFileMutationVariables, TContext> => {
+
+const mutationKey = getUploadFileMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof uploadFile>>, UploadFileMutationVariables> = (props) => {
+          const {data} = props ?? {};
+
+          return  uploadFile(data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type UploadFileMutationResult = NonNullable<Awaited<ReturnType<typeof uploadFile>>>
+    export type UploadFileMutationBody = UploadFileBody
+    export type UploadFileMutationError = ErrorType<ErrorBody>
+    export type UploadFileMutationVariables = {data: UploadFileBody}
+
+    /** Store a photo (5 MB, 50 megapixels) or a PDF (10 MB) to attach by its id. */
+export const useUploadFile = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof uploadFile>>, TError,UploadFileMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof uploadFile>>,
+        TError,
+        UploadFileMutationVariables,
+        TContext
+      > => {
+      return useMutation(getUploadFileMutationOptions(options), queryClient);
+    }
+
+/**
+ * Serve a file to the holder of a signed URL.
+ */
+export const downloadFile = (
+    fileId: string,
+    params: DownloadFileParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<Blob>(
+      {url: `/files/${encodeURIComponent(String(fileId))}`, method: 'GET',
+        params,
+        responseType: 'blob', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDownloadFileQueryKey = (fileId: string,
+    params?: DownloadFileParams,) => {
+    const queryKey = [
+    `/files/${fileId}`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof downloadFile>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getDownloadFileQueryOptions = <TData = Awaited<ReturnType<typeof downloadFile>>, TError = ErrorType<ErrorBody>>(fileId: string,
+    params: DownloadFileParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadFile>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getDownloadFileQueryKey(fileId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof downloadFile>>> = ({ signal }) => downloadFile(fileId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: fileId !== null && fileId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof downloadFile>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadFile>>, TError> }
+}
+
+export type DownloadFileQueryResult = NonNullable<Awaited<ReturnType<typeof downloadFile>>>
+export type DownloadFileQueryError = ErrorType<ErrorBody>
+
+
+/** Serve a file to the holder of a signed URL. */
+export function useDownloadFile<TData = Awaited<ReturnType<typeof downloadFile>>, TError = ErrorType<ErrorBody>>(
+ fileId: string,
+    params: DownloadFileParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadFile>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof downloadFile>>,
+          TError,
+          Awaited<ReturnType<typeof downloadFile>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadFile>>, TError> }
+/** Serve a file to the holder of a signed URL. */
+export function useDownloadFile<TData = Awaited<ReturnType<typeof downloadFile>>, TError = ErrorType<ErrorBody>>(
+ fileId: string,
+    params: DownloadFileParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadFile>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof downloadFile>>,
+          TError,
+          Awaited<ReturnType<typeof downloadFile>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadFile>>, TError> }
+/** Serve a file to the holder of a signed URL. */
+export function useDownloadFile<TData = Awaited<ReturnType<typeof downloadFile>>, TError = ErrorType<ErrorBody>>(
+ fileId: string,
+    params: DownloadFileParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadFile>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadFile>>, TError> }
+/** Serve a file to the holder of a signed URL. */
+export function useDownloadFile<TData = Awaited<ReturnType<typeof downloadFile>>, TError = ErrorType<ErrorBody>>(
+ fileId: string,
+    params: DownloadFileParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadFile>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadFile>>, TError> } {
+
+  const queryOptions = getDownloadFileQueryOptions(fileId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadFile>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+/**
+ * Liveness: the process answers.
+ */
+export const checkHealth = (
+
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/health`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getCheckHealthQueryKey = () => {
+    const queryKey = [
+    `/health`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof checkHealth>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getCheckHealthQueryOptions = <TData = Awaited<ReturnType<typeof checkHealth>>, TError = ErrorType<ErrorBody>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof checkHealth>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getCheckHealthQueryKey();
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof checkHealth>>> = ({ signal }) => checkHealth(requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof checkHealth>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof checkHealth>>, TError> }
+}
+
+export type CheckHealthQueryResult = NonNullable<Awaited<ReturnType<typeof checkHealth>>>
+export type CheckHealthQueryError = ErrorType<ErrorBody>
+
+
+/** Liveness: the process answers. */
+export function useCheckHealth<TData = Awaited<ReturnType<typeof checkHealth>>, TError = ErrorType<ErrorBody>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof checkHealth>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof checkHealth>>,
+          TError,
+          Awaited<ReturnType<typeof checkHealth>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof checkHealth>>, TError> }
+/** Liveness: the process answers. */
+export function useCheckHealth<TData = Awaited<ReturnType<typeof checkHealth>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof checkHealth>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof checkHealth>>,
+          TError,
+          Awaited<ReturnType<typeof checkHealth>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof checkHealth>>, TError> }
+/** Liveness: the process answers. */
+export function useCheckHealth<TData = Awaited<ReturnType<typeof checkHealth>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof checkHealth>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof checkHealth>>, TError> }
+/** Liveness: the process answers. */
+export function useCheckHealth<TData = Awaited<ReturnType<typeof checkHealth>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof checkHealth>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof checkHealth>>, TError> } {
+
+  const queryOptions = getCheckHealthQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof checkHealth>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const getInvite = (
+    code: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<Invite>(
+      {url: `/invites/${encodeURIComponent(String(code))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetInviteQueryKey = (code: string,) => {
+    const queryKey = [
+    `/invites/${code}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getInvite>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetInviteQueryOptions = <TData = Awaited<ReturnType<typeof getInvite>>, TError = ErrorType<ErrorBody>>(code: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getInvite>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetInviteQueryKey(code);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getInvite>>> = ({ signal }) => getInvite(code, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: code !== null && code !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getInvite>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getInvite>>, TError> }
+}
+
+export type GetInviteQueryResult = NonNullable<Awaited<ReturnType<typeof getInvite>>>
+export type GetInviteQueryError = ErrorType<ErrorBody>
+
+
+export function useGetInvite<TData = Awaited<ReturnType<typeof getInvite>>, TError = ErrorType<ErrorBody>>(
+ code: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getInvite>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getInvite>>,
+          TError,
+          Awaited<ReturnType<typeof getInvite>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getInvite>>, TError> }
+export function useGetInvite<TData = Awaited<ReturnType<typeof getInvite>>, TError = ErrorType<ErrorBody>>(
+ code: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getInvite>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getInvite>>,
+          TError,
+          Awaited<ReturnType<typeof getInvite>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getInvite>>, TError> }
+export function useGetInvite<TData = Awaited<ReturnType<typeof getInvite>>, TError = ErrorType<ErrorBody>>(
+ code: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getInvite>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getInvite>>, TError> }
+export function useGetInvite<TData = Awaited<ReturnType<typeof getInvite>>, TError = ErrorType<ErrorBody>>(
+ code: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getInvite>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getInvite>>, TError> } {
+
+  const queryOptions = getGetInviteQueryOptions(code,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getInvite>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const getProfile = (
+
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<Profile>(
+      {url: `/me`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetProfileQueryKey = () => {
+    const queryKey = [
+    `/me`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getProfile>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetProfileQueryOptions = <TData = Awaited<ReturnType<typeof getProfile>>, TError = ErrorType<ErrorBody>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getProfile>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetProfileQueryKey();
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getProfile>>> = ({ signal }) => getProfile(requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getProfile>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getProfile>>, TError> }
+}
+
+export type GetProfileQueryResult = NonNullable<Awaited<ReturnType<typeof getProfile>>>
+export type GetProfileQueryError = ErrorType<ErrorBody>
+
+
+export function useGetProfile<TData = Awaited<ReturnType<typeof getProfile>>, TError = ErrorType<ErrorBody>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getProfile>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getProfile>>,
+          TError,
+          Awaited<ReturnType<typeof getProfile>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getProfile>>, TError> }
+export function useGetProfile<TData = Awaited<ReturnType<typeof getProfile>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getProfile>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getProfile>>,
+          TError,
+          Awaited<ReturnType<typeof getProfile>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getProfile>>, TError> }
+export function useGetProfile<TData = Awaited<ReturnType<typeof getProfile>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getProfile>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getProfile>>, TError> }
+export function useGetProfile<TData = Awaited<ReturnType<typeof getProfile>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getProfile>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getProfile>>, TError> } {
+
+  const queryOptions = getGetProfileQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getProfile>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const updateProfile = (
+    profileUpdate: ProfileUpdate,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<Profile>(
+      {url: `/me`, method: 'PATCH',
+      headers: {'Content-Type': 'application/json', },
+      data: profileUpdate, signal
+    },
+      options);
+    }
+
+
+
+
+export const getUpdateProfileMutationKey = () => ['updateProfile'] as const;
+
+export const getUpdateProfileMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof updateProfile>>, TError,UpdateProfileMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof updateProfile>>, TError,UpdateProfileMutationVariables, TContext> => {
+
+const mutationKey = getUpdateProfileMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof updateProfile>>, UpdateProfileMutationVariables> = (props) => {
+          const {data} = props ?? {};
+
+          return  updateProfile(data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type UpdateProfileMutationResult = NonNullable<Awaited<ReturnType<typeof updateProfile>>>
+    export type UpdateProfileMutationBody = ProfileUpdate
+    export type UpdateProfileMutationError = ErrorType<ErrorBody>
+    export type UpdateProfileMutationVariables = {data: ProfileUpdate}
+
+    export const useUpdateProfile = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof updateProfile>>, TError,UpdateProfileMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof updateProfile>>,
+        TError,
+        UpdateProfileMutationVariables,
+        TContext
+      > => {
+      return useMutation(getUpdateProfileMutationOptions(options), queryClient);
+    }
+
+export const registerDevice = (
+    deviceInput: DeviceInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/me/device`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: deviceInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getRegisterDeviceMutationKey = () => ['registerDevice'] as const;
+
+export const getRegisterDeviceMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof registerDevice>>, TError,RegisterDeviceMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof registerDevice>>, TError,RegisterDeviceMutationVariables, TContext> => {
+
+const mutationKey = getRegisterDeviceMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof registerDevice>>, RegisterDeviceMutationVariables> = (props) => {
+          const {data} = props ?? {};
+
+          return  registerDevice(data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RegisterDeviceMutationResult = NonNullable<Awaited<ReturnType<typeof registerDevice>>>
+    export type RegisterDeviceMutationBody = DeviceInput
+    export type RegisterDeviceMutationError = ErrorType<ErrorBody>
+    export type RegisterDeviceMutationVariables = {data: DeviceInput}
+
+    export const useRegisterDevice = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof registerDevice>>, TError,RegisterDeviceMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof registerDevice>>,
+        TError,
+        RegisterDeviceMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRegisterDeviceMutationOptions(options), queryClient);
+    }
+
+export const getNotificationSettings = (
+
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<NotificationSettings>(
+      {url: `/me/notification-settings`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetNotificationSettingsQueryKey = () => {
+    const queryKey = [
+    `/me/notification-settings`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getNotificationSettings>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetNotificationSettingsQueryOptions = <TData = Awaited<ReturnType<typeof getNotificationSettings>>, TError = ErrorType<ErrorBody>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getNotificationSettings>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetNotificationSettingsQueryKey();
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getNotificationSettings>>> = ({ signal }) => getNotificationSettings(requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getNotificationSettings>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getNotificationSettings>>, TError> }
+}
+
+export type GetNotificationSettingsQueryResult = NonNullable<Awaited<ReturnType<typeof getNotificationSettings>>>
+export type GetNotificationSettingsQueryError = ErrorType<ErrorBody>
+
+
+export function useGetNotificationSettings<TData = Awaited<ReturnType<typeof getNotificationSettings>>, TError = ErrorType<ErrorBody>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getNotificationSettings>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getNotificationSettings>>,
+          TError,
+          Awaited<ReturnType<typeof getNotificationSettings>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getNotificationSettings>>, TError> }
+export function useGetNotificationSettings<TData = Awaited<ReturnType<typeof getNotificationSettings>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getNotificationSettings>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getNotificationSettings>>,
+          TError,
+          Awaited<ReturnType<typeof getNotificationSettings>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getNotificationSettings>>, TError> }
+export function useGetNotificationSettings<TData = Awaited<ReturnType<typeof getNotificationSettings>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getNotificationSettings>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getNotificationSettings>>, TError> }
+export function useGetNotificationSettings<TData = Awaited<ReturnType<typeof getNotificationSettings>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getNotificationSettings>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getNotificationSettings>>, TError> } {
+
+  const queryOptions = getGetNotificationSettingsQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getNotificationSettings>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const setNotificationSettings = (
+    notificationSettings: NotificationSettings,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/me/notification-settings`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: notificationSettings, signal
+    },
+      options);
+    }
+
+
+
+
+export const getSetNotificationSettingsMutationKey = () => ['setNotificationSettings'] as const;
+
+export const getSetNotificationSettingsMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setNotificationSettings>>, TError,SetNotificationSettingsMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof setNotificationSettings>>, TError,SetNotificationSettingsMutationVariables, TContext> => {
+
+const mutationKey = getSetNotificationSettingsMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof setNotificationSettings>>, SetNotificationSettingsMutationVariables> = (props) => {
+          const {data} = props ?? {};
+
+          return  setNotificationSettings(data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SetNotificationSettingsMutationResult = NonNullable<Awaited<ReturnType<typeof setNotificationSettings>>>
+    export type SetNotificationSettingsMutationBody = NotificationSettings
+    export type SetNotificationSettingsMutationError = ErrorType<ErrorBody>
+    export type SetNotificationSettingsMutationVariables = {data: NotificationSettings}
+
+    export const useSetNotificationSettings = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setNotificationSettings>>, TError,SetNotificationSettingsMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof setNotificationSettings>>,
+        TError,
+        SetNotificationSettingsMutationVariables,
+        TContext
+      > => {
+      return useMutation(getSetNotificationSettingsMutationOptions(options), queryClient);
+    }
+
+export const requestMembership = (
+    joinRequest: JoinRequest,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<MembershipState>(
+      {url: `/memberships`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: joinRequest, signal
+    },
+      options);
+    }
+
+
+
+
+export const getRequestMembershipMutationKey = () => ['requestMembership'] as const;
+
+export const getRequestMembershipMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof requestMembership>>, TError,RequestMembershipMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof requestMembership>>, TError,RequestMembershipMutationVariables, TContext> => {
+
+const mutationKey = getRequestMembershipMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof requestMembership>>, RequestMembershipMutationVariables> = (props) => {
+          const {data} = props ?? {};
+
+          return  requestMembership(data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RequestMembershipMutationResult = NonNullable<Awaited<ReturnType<typeof requestMembership>>>
+    export type RequestMembershipMutationBody = JoinRequest
+    export type RequestMembershipMutationError = ErrorType<ErrorBody>
+    export type RequestMembershipMutationVariables = {data: JoinRequest}
+
+    export const useRequestMembership = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof requestMembership>>, TError,RequestMembershipMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof requestMembership>>,
+        TError,
+        RequestMembershipMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRequestMembershipMutationOptions(options), queryClient);
+    }
+
+export const approveMembership = (
+    membershipId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<MembershipState>(
+      {url: `/memberships/${encodeURIComponent(String(membershipId))}/approve`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getApproveMembershipMutationKey = () => ['approveMembership'] as const;
+
+export const getApproveMembershipMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof approveMembership>>, TError,ApproveMembershipMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof approveMembership>>, TError,ApproveMembershipMutationVariables, TContext> => {
+
+const mutationKey = getApproveMembershipMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof approveMembership>>, ApproveMembershipMutationVariables> = (props) => {
+          const {membershipId} = props ?? {};
+
+          return  approveMembership(membershipId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ApproveMembershipMutationResult = NonNullable<Awaited<ReturnType<typeof approveMembership>>>
+
+    export type ApproveMembershipMutationError = ErrorType<ErrorBody>
+    export type ApproveMembershipMutationVariables = {membershipId: string}
+
+    export const useApproveMembership = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof approveMembership>>, TError,ApproveMembershipMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof approveMembership>>,
+        TError,
+        ApproveMembershipMutationVariables,
+        TContext
+      > => {
+      return useMutation(getApproveMembershipMutationOptions(options), queryClient);
+    }
+
+export const leaveMembership = (
+    membershipId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<MembershipState>(
+      {url: `/memberships/${encodeURIComponent(String(membershipId))}/leave`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getLeaveMembershipMutationKey = () => ['leaveMembership'] as const;
+
+export const getLeaveMembershipMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof leaveMembership>>, TError,LeaveMembershipMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof leaveMembership>>, TError,LeaveMembershipMutationVariables, TContext> => {
+
+const mutationKey = getLeaveMembershipMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof leaveMembership>>, LeaveMembershipMutationVariables> = (props) => {
+          const {membershipId} = props ?? {};
+
+          return  leaveMembership(membershipId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type LeaveMembershipMutationResult = NonNullable<Awaited<ReturnType<typeof leaveMembership>>>
+
+    export type LeaveMembershipMutationError = ErrorType<ErrorBody>
+    export type LeaveMembershipMutationVariables = {membershipId: string}
+
+    export const useLeaveMembership = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof leaveMembership>>, TError,LeaveMembershipMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof leaveMembership>>,
+        TError,
+        LeaveMembershipMutationVariables,
+        TContext
+      > => {
+      return useMutation(getLeaveMembershipMutationOptions(options), queryClient);
+    }
+
+export const rejectMembership = (
+    membershipId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<MembershipState>(
+      {url: `/memberships/${encodeURIComponent(String(membershipId))}/reject`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getRejectMembershipMutationKey = () => ['rejectMembership'] as const;
+
+export const getRejectMembershipMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof rejectMembership>>, TError,RejectMembershipMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof rejectMembership>>, TError,RejectMembershipMutationVariables, TContext> => {
+
+const mutationKey = getRejectMembershipMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof rejectMembership>>, RejectMembershipMutationVariables> = (props) => {
+          const {membershipId} = props ?? {};
+
+          return  rejectMembership(membershipId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RejectMembershipMutationResult = NonNullable<Awaited<ReturnType<typeof rejectMembership>>>
+
+    export type RejectMembershipMutationError = ErrorType<ErrorBody>
+    export type RejectMembershipMutationVariables = {membershipId: string}
+
+    export const useRejectMembership = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof rejectMembership>>, TError,RejectMembershipMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof rejectMembership>>,
+        TError,
+        RejectMembershipMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRejectMembershipMutationOptions(options), queryClient);
+    }
+
+export const removeMembership = (
+    membershipId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<MembershipState>(
+      {url: `/memberships/${encodeURIComponent(String(membershipId))}/remove`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getRemoveMembershipMutationKey = () => ['removeMembership'] as const;
+
+export const getRemoveMembershipMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof removeMembership>>, TError,RemoveMembershipMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof removeMembership>>, TError,RemoveMembershipMutationVariables, TContext> => {
+
+const mutationKey = getRemoveMembershipMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof removeMembership>>, RemoveMembershipMutationVariables> = (props) => {
+          const {membershipId} = props ?? {};
+
+          return  removeMembership(membershipId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RemoveMembershipMutationResult = NonNullable<Awaited<ReturnType<typeof removeMembership>>>
+
+    export type RemoveMembershipMutationError = ErrorType<ErrorBody>
+    export type RemoveMembershipMutationVariables = {membershipId: string}
+
+    export const useRemoveMembership = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof removeMembership>>, TError,RemoveMembershipMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof removeMembership>>,
+        TError,
+        RemoveMembershipMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRemoveMembershipMutationOptions(options), queryClient);
+    }
+
+export const changeRole = (
+    membershipId: string,
+    roleChange: RoleChange,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<MembershipState>(
+      {url: `/memberships/${encodeURIComponent(String(membershipId))}/role`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: roleChange, signal
+    },
+      options);
+    }
+
+
+
+
+export const getChangeRoleMutationKey = () => ['changeRole'] as const;
+
+export const getChangeRoleMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof changeRole>>, TError,ChangeRoleMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof changeRole>>, TError,ChangeRoleMutationVariables, TContext> => {
+
+const mutationKey = getChangeRoleMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof changeRole>>, ChangeRoleMutationVariables> = (props) => {
+          const {membershipId,data} = props ?? {};
+
+          return  changeRole(membershipId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ChangeRoleMutationResult = NonNullable<Awaited<ReturnType<typeof changeRole>>>
+    export type ChangeRoleMutationBody = RoleChange
+    export type ChangeRoleMutationError = ErrorType<ErrorBody>
+    export type ChangeRoleMutationVariables = {membershipId: string;data: RoleChange}
+
+    export const useChangeRole = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof changeRole>>, TError,ChangeRoleMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof changeRole>>,
+        TError,
+        ChangeRoleMutationVariables,
+        TContext
+      > => {
+      return useMutation(getChangeRoleMutationOptions(options), queryClient);
+    }
+
+export const listNotifications = (
+    params?: ListNotificationsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<InboxItemPage>(
+      {url: `/notifications`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListNotificationsInfiniteQueryKey = (params?: ListNotificationsParams,) => {
+    const queryKey = [
+    'infinite', `/notifications`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listNotifications>>, ListNotificationsParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListNotificationsQueryKey = (params?: ListNotificationsParams,) => {
+    const queryKey = [
+    `/notifications`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listNotifications>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListNotificationsInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listNotifications>>, ListNotificationsParams['cursor']>, TError = ErrorType<ErrorBody>>(params?: ListNotificationsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listNotifications>>, TError, TData, QueryKey, ListNotificationsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListNotificationsInfiniteQueryKey(params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listNotifications>>, QueryKey, ListNotificationsParams['cursor']> = ({ signal, pageParam }) => listNotifications({...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listNotifications>>, TError, TData, QueryKey, ListNotificationsParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listNotifications>>, ListNotificationsParams['cursor']>, TError> }
+}
+
+export type ListNotificationsInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listNotifications>>>
+export type ListNotificationsInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListNotificationsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listNotifications>>, ListNotificationsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ params: undefined |  ListNotificationsParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listNotifications>>, TError, TData, QueryKey, ListNotificationsParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listNotifications>>,
+          TError,
+          Awaited<ReturnType<typeof listNotifications>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listNotifications>>, ListNotificationsParams['cursor']>, TError> }
+export function useListNotificationsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listNotifications>>, ListNotificationsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ params?: ListNotificationsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listNotifications>>, TError, TData, QueryKey, ListNotificationsParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listNotifications>>,
+          TError,
+          Awaited<ReturnType<typeof listNotifications>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listNotifications>>, ListNotificationsParams['cursor']>, TError> }
+export function useListNotificationsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listNotifications>>, ListNotificationsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ params?: ListNotificationsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listNotifications>>, TError, TData, QueryKey, ListNotificationsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listNotifications>>, ListNotificationsParams['cursor']>, TError> }
+export function useListNotificationsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listNotifications>>, ListNotificationsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ params?: ListNotificationsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listNotifications>>, TError, TData, QueryKey, ListNotificationsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listNotifications>>, ListNotificationsParams['cursor']>, TError> } {
+
+  const queryOptions = getListNotificationsInfiniteQueryOptions(params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listNotifications>>, ListNotificationsParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListNotificationsQueryOptions = <TData = Awaited<ReturnType<typeof listNotifications>>, TError = ErrorType<ErrorBody>>(params?: ListNotificationsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listNotifications>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListNotificationsQueryKey(params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listNotifications>>> = ({ signal }) => listNotifications(params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listNotifications>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listNotifications>>, TError> }
+}
+
+export type ListNotificationsQueryResult = NonNullable<Awaited<ReturnType<typeof listNotifications>>>
+export type ListNotificationsQueryError = ErrorType<ErrorBody>
+
+
+export function useListNotifications<TData = Awaited<ReturnType<typeof listNotifications>>, TError = ErrorType<ErrorBody>>(
+ params: undefined |  ListNotificationsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listNotifications>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listNotifications>>,
+          TError,
+          Awaited<ReturnType<typeof listNotifications>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listNotifications>>, TError> }
+export function useListNotifications<TData = Awaited<ReturnType<typeof listNotifications>>, TError = ErrorType<ErrorBody>>(
+ params?: ListNotificationsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listNotifications>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listNotifications>>,
+          TError,
+          Awaited<ReturnType<typeof listNotifications>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listNotifications>>, TError> }
+export function useListNotifications<TData = Awaited<ReturnType<typeof listNotifications>>, TError = ErrorType<ErrorBody>>(
+ params?: ListNotificationsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listNotifications>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listNotifications>>, TError> }
+export function useListNotifications<TData = Awaited<ReturnType<typeof listNotifications>>, TError = ErrorType<ErrorBody>>(
+ params?: ListNotificationsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listNotifications>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listNotifications>>, TError> } {
+
+  const queryOptions = getListNotificationsQueryOptions(params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listNotifications>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const markNotificationRead = (
+    notificationId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/notifications/${encodeURIComponent(String(notificationId))}/read`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getMarkNotificationReadMutationKey = () => ['markNotificationRead'] as const;
+
+export const getMarkNotificationReadMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof markNotificationRead>>, TError,MarkNotificationReadMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof markNotificationRead>>, TError,MarkNotificationReadMutationVariables, TContext> => {
+
+const mutationKey = getMarkNotificationReadMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof markNotificationRead>>, MarkNotificationReadMutationVariables> = (props) => {
+          const {notificationId} = props ?? {};
+
+          return  markNotificationRead(notificationId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type MarkNotificationReadMutationResult = NonNullable<Awaited<ReturnType<typeof markNotificationRead>>>
+
+    export type MarkNotificationReadMutationError = ErrorType<ErrorBody>
+    export type MarkNotificationReadMutationVariables = {notificationId: string}
+
+    export const useMarkNotificationRead = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof markNotificationRead>>, TError,MarkNotificationReadMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof markNotificationRead>>,
+        TError,
+        MarkNotificationReadMutationVariables,
+        TContext
+      > => {
+      return useMutation(getMarkNotificationReadMutationOptions(options), queryClient);
+    }
+
+export const markAllNotificationsRead = (
+
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/notifications/read`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getMarkAllNotificationsReadMutationKey = () => ['markAllNotificationsRead'] as const;
+
+export const getMarkAllNotificationsReadMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof markAllNotificationsRead>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof markAllNotificationsRead>>, TError,void, TContext> => {
+
+const mutationKey = getMarkAllNotificationsReadMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof markAllNotificationsRead>>, void> = () => {
+
+
+          return  markAllNotificationsRead(requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type MarkAllNotificationsReadMutationResult = NonNullable<Awaited<ReturnType<typeof markAllNotificationsRead>>>
+
+    export type MarkAllNotificationsReadMutationError = ErrorType<ErrorBody>
+
+
+    export const useMarkAllNotificationsRead = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof markAllNotificationsRead>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof markAllNotificationsRead>>,
+        TError,
+        void,
+        TContext
+      > => {
+      return useMutation(getMarkAllNotificationsReadMutationOptions(options), queryClient);
+    }
+
+export const countUnreadNotifications = (
+
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<UnreadNotifications>(
+      {url: `/notifications/unread`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getCountUnreadNotificationsQueryKey = () => {
+    const queryKey = [
+    `/notifications/unread`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof countUnreadNotifications>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getCountUnreadNotificationsQueryOptions = <TData = Awaited<ReturnType<typeof countUnreadNotifications>>, TError = ErrorType<ErrorBody>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof countUnreadNotifications>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getCountUnreadNotificationsQueryKey();
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof countUnreadNotifications>>> = ({ signal }) => countUnreadNotifications(requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof countUnreadNotifications>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof countUnreadNotifications>>, TError> }
+}
+
+export type CountUnreadNotificationsQueryResult = NonNullable<Awaited<ReturnType<typeof countUnreadNotifications>>>
+export type CountUnreadNotificationsQueryError = ErrorType<ErrorBody>
+
+
+export function useCountUnreadNotifications<TData = Awaited<ReturnType<typeof countUnreadNotifications>>, TError = ErrorType<ErrorBody>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof countUnreadNotifications>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof countUnreadNotifications>>,
+          TError,
+          Awaited<ReturnType<typeof countUnreadNotifications>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof countUnreadNotifications>>, TError> }
+export function useCountUnreadNotifications<TData = Awaited<ReturnType<typeof countUnreadNotifications>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof countUnreadNotifications>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof countUnreadNotifications>>,
+          TError,
+          Awaited<ReturnType<typeof countUnreadNotifications>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof countUnreadNotifications>>, TError> }
+export function useCountUnreadNotifications<TData = Awaited<ReturnType<typeof countUnreadNotifications>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof countUnreadNotifications>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof countUnreadNotifications>>, TError> }
+export function useCountUnreadNotifications<TData = Awaited<ReturnType<typeof countUnreadNotifications>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof countUnreadNotifications>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof countUnreadNotifications>>, TError> } {
+
+  const queryOptions = getCountUnreadNotificationsQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof countUnreadNotifications>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+/**
+ * Redirect to an app route. Mail and chat apps make only https links tappable.
+ */
+export const openApp = (
+    appPath: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ErrorBody>(
+      {url: `/open/${encodeURIComponent(String(appPath))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getOpenAppQueryKey = (appPath: string,) => {
+    const queryKey = [
+    `/open/${appPath}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof openApp>>, ErrorType<Blob | ErrorBody>>;
+    }
+
+
+export const getOpenAppQueryOptions = <TData = Awaited<ReturnType<typeof openApp>>, TError = ErrorType<Blob | ErrorBody>>(appPath: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof openApp>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getOpenAppQueryKey(appPath);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof openApp>>> = ({ signal }) => openApp(appPath, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: appPath !== null && appPath !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof openApp>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof openApp>>, TError> }
+}
+
+export type OpenAppQueryResult = NonNullable<Awaited<ReturnType<typeof openApp>>>
+export type OpenAppQueryError = ErrorType<Blob | ErrorBody>
+
+
+/** Redirect to an app route. Mail and chat apps make only https links tappable. */
+export function useOpenApp<TData = Awaited<ReturnType<typeof openApp>>, TError = ErrorType<Blob | ErrorBody>>(
+ appPath: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof openApp>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof openApp>>,
+          TError,
+          Awaited<ReturnType<typeof openApp>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof openApp>>, TError> }
+/** Redirect to an app route. Mail and chat apps make only https links tappable. */
+export function useOpenApp<TData = Awaited<ReturnType<typeof openApp>>, TError = ErrorType<Blob | ErrorBody>>(
+ appPath: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof openApp>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof openApp>>,
+          TError,
+          Awaited<ReturnType<typeof openApp>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof openApp>>, TError> }
+/** Redirect to an app route. Mail and chat apps make only https links tappable. */
+export function useOpenApp<TData = Awaited<ReturnType<typeof openApp>>, TError = ErrorType<Blob | ErrorBody>>(
+ appPath: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof openApp>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof openApp>>, TError> }
+/** Redirect to an app route. Mail and chat apps make only https links tappable. */
+export function useOpenApp<TData = Awaited<ReturnType<typeof openApp>>, TError = ErrorType<Blob | ErrorBody>>(
+ appPath: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof openApp>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof openApp>>, TError> } {
+
+  const queryOptions = getOpenAppQueryOptions(appPath,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof openApp>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+/**
+ * Receive the gateway's signed callback. The body's format belongs to the gateway adapter.
+ */
+export const receivePaymentCallback = (
+
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/payments/webhook`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getReceivePaymentCallbackMutationKey = () => ['receivePaymentCallback'] as const;
+
+export const getReceivePaymentCallbackMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof receivePaymentCallback>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof receivePaymentCallback>>, TError,void, TContext> => {
+
+const mutationKey = getReceivePaymentCallbackMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof receivePaymentCallback>>, void> = () => {
+
+
+          return  receivePaymentCallback(requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ReceivePaymentCallbackMutationResult = NonNullable<Awaited<ReturnType<typeof receivePaymentCallback>>>
+
+    export type ReceivePaymentCallbackMutationError = ErrorType<ErrorBody>
+
+
+    /** Receive the gateway's signed callback. The body's format belongs to the gateway adapter. */
+export const useReceivePaymentCallback = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof receivePaymentCallback>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof receivePaymentCallback>>,
+        TError,
+        void,
+        TContext
+      > => {
+      return useMutation(getReceivePaymentCallbackMutationOptions(options), queryClient);
+    }
+
+/**
+ * Readiness: the database answers too. Otherwise 503.
+ */
+export const checkReadiness = (
+
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/ready`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getCheckReadinessQueryKey = () => {
+    const queryKey = [
+    `/ready`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof checkReadiness>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getCheckReadinessQueryOptions = <TData = Awaited<ReturnType<typeof checkReadiness>>, TError = ErrorType<ErrorBody>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof checkReadiness>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getCheckReadinessQueryKey();
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof checkReadiness>>> = ({ signal }) => checkReadiness(requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof checkReadiness>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof checkReadiness>>, TError> }
+}
+
+export type CheckReadinessQueryResult = NonNullable<Awaited<ReturnType<typeof checkReadiness>>>
+export type CheckReadinessQueryError = ErrorType<ErrorBody>
+
+
+/** Readiness: the database answers too. Otherwise 503. */
+export function useCheckReadiness<TData = Awaited<ReturnType<typeof checkReadiness>>, TError = ErrorType<ErrorBody>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof checkReadiness>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof checkReadiness>>,
+          TError,
+          Awaited<ReturnType<typeof checkReadiness>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof checkReadiness>>, TError> }
+/** Readiness: the database answers too. Otherwise 503. */
+export function useCheckReadiness<TData = Awaited<ReturnType<typeof checkReadiness>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof checkReadiness>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof checkReadiness>>,
+          TError,
+          Awaited<ReturnType<typeof checkReadiness>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof checkReadiness>>, TError> }
+/** Readiness: the database answers too. Otherwise 503. */
+export function useCheckReadiness<TData = Awaited<ReturnType<typeof checkReadiness>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof checkReadiness>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof checkReadiness>>, TError> }
+/** Readiness: the database answers too. Otherwise 503. */
+export function useCheckReadiness<TData = Awaited<ReturnType<typeof checkReadiness>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof checkReadiness>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof checkReadiness>>, TError> } {
+
+  const queryOptions = getCheckReadinessQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof checkReadiness>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const previewUnitList = (
+    unitList: UnitList,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<UnitPreview>(
+      {url: `/unit-imports/list-preview`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: unitList, signal
+    },
+      options);
+    }
+
+
+
+
+export const getPreviewUnitListMutationKey = () => ['previewUnitList'] as const;
+
+export const getPreviewUnitListMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof previewUnitList>>, TError,PreviewUnitListMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof previewUnitList>>, TError,PreviewUnitListMutationVariables, TContext> => {
+
+const mutationKey = getPreviewUnitListMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof previewUnitList>>, PreviewUnitListMutationVariables> = (props) => {
+          const {data} = props ?? {};
+
+          return  previewUnitList(data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type PreviewUnitListMutationResult = NonNullable<Awaited<ReturnType<typeof previewUnitList>>>
+    export type PreviewUnitListMutationBody = UnitList
+    export type PreviewUnitListMutationError = ErrorType<ErrorBody>
+    export type PreviewUnitListMutationVariables = {data: UnitList}
+
+    export const usePreviewUnitList = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof previewUnitList>>, TError,PreviewUnitListMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof previewUnitList>>,
+        TError,
+        PreviewUnitListMutationVariables,
+        TContext
+      > => {
+      return useMutation(getPreviewUnitListMutationOptions(options), queryClient);
+    }
+
+/**
+ * Read units from a CSV or XLSX file. Nothing is stored.
+ */
+export const previewUnitFile = (
+    previewUnitFileBody: PreviewUnitFileBody,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+      const formData = new FormData();
+formData.append(`file`, previewUnitFileBody.file);
+
+      return sendRequest<UnitPreview>(
+      {url: `/unit-imports/preview`, method: 'POST',
+      headers: {'Content-Type': 'multipart/form-data', },
+       data: formData, signal
+    },
+      options);
+    }
+
+
+
+
+export const getPreviewUnitFileMutationKey = () => ['previewUnitFile'] as const;
+
+export const getPreviewUnitFileMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof previewUnitFile>>, TError,PreviewUnitFileMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof previewUnitFile>>, TError,PreviewUnitFileMutationVariables, TContext> => {
+
+const mutationKey = getPreviewUnitFileMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof previewUnitFile>>, PreviewUnitFileMutationVariables> = (props) => {
+          const {data} = props ?? {};
+
+          return  previewUnitFile(data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type PreviewUnitFileMutationResult = NonNullable<Awaited<ReturnType<typeof previewUnitFile>>>
+    export type PreviewUnitFileMutationBody = PreviewUnitFileBody
+    export type PreviewUnitFileMutationError = ErrorType<ErrorBody>
+    export type PreviewUnitFileMutationVariables = {data: PreviewUnitFileBody}
+
+    /** Read units from a CSV or XLSX file. Nothing is stored. */
+export const usePreviewUnitFile = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof previewUnitFile>>, TError,PreviewUnitFileMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof previewUnitFile>>,
+        TError,
+        PreviewUnitFileMutationVariables,
+        TContext
+      > => {
+      return useMutation(getPreviewUnitFileMutationOptions(options), queryClient);
+    }
+
+export const previewPastedUnits = (
+    pastedUnits: PastedUnits,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<UnitPreview>(
+      {url: `/unit-imports/text-preview`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: pastedUnits, signal
+    },
+      options);
+    }
+
+
+
+
+export const getPreviewPastedUnitsMutationKey = () => ['previewPastedUnits'] as const;
+
+export const getPreviewPastedUnitsMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof previewPastedUnits>>, TError,PreviewPastedUnitsMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof previewPastedUnits>>, TError,PreviewPastedUnitsMutationVariables, TContext> => {
+
+const mutationKey = getPreviewPastedUnitsMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof previewPastedUnits>>, PreviewPastedUnitsMutationVariables> = (props) => {
+          const {data} = props ?? {};
+
+          return  previewPastedUnits(data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type PreviewPastedUnitsMutationResult = NonNullable<Awaited<ReturnType<typeof previewPastedUnits>>>
+    export type PreviewPastedUnitsMutationBody = PastedUnits
+    export type PreviewPastedUnitsMutationError = ErrorType<ErrorBody>
+    export type PreviewPastedUnitsMutationVariables = {data: PastedUnits}
+
+    export const usePreviewPastedUnits = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof previewPastedUnits>>, TError,PreviewPastedUnitsMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof previewPastedUnits>>,
+        TError,
+        PreviewPastedUnitsMutationVariables,
+        TContext
+      > => {
+      return useMutation(getPreviewPastedUnitsMutationOptions(options), queryClient);
+    }
