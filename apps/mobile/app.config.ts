@@ -1,0 +1,11 @@
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+
+/** Adds to app.json the keys that belong to whoever publishes the app. */
+export default function buildConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+  const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+  return {
+    ...config,
+    android: { ...config.android, googleServicesFile: process.env.GOOGLE_SERVICES_JSON },
+    plugins: [...(config.plugins ?? []), ['react-native-maps', { androidGoogleMapsApiKey }]],
+  };
+}

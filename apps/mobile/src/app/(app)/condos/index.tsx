@@ -1,0 +1,1 @@
+export { CondoSwitcherScreen as default } from '@/features/condos/CondoSwitcherScreen';

@@ -1,0 +1,1 @@
+export { CreateCondoScreen as default } from '@/features/condos/CreateCondoScreen';

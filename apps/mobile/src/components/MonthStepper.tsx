@@ -1,0 +1,41 @@
+import { IconButton, Row, Text } from '@varanda/ui';
+import { addMonths, parseISO } from 'date-fns';
+import { capitalize, formatApiMonth, formatDate } from '@/i18n/format';
+import { defineMessages } from '@/i18n/messages';
+
+const t = defineMessages({
+  previous: ['Previous month', 'Mês anterior'],
+  next: ['Next month', 'Próximo mês'],
+});
+
+export function shiftMonth(month: string, monthCount: number): string {
+  return formatApiMonth(addMonths(parseISO(month), monthCount));
+}
+
+interface MonthStepperProps {
+  /** An API month, such as "2027-02". */
+  value: string;
+  onChange: (month: string) => void;
+  maxMonth?: string;
+}
+
+export function MonthStepper({ value, onChange, maxMonth }: MonthStepperProps) {
+  return (
+    <Row>
+      <IconButton
+        icon="chevron-back"
+        label={t('previous')}
+        onPress={() => onChange(shiftMonth(value, -1))}
+      />
+      <Text variant="subheading" align="center" aria-live="polite" fill>
+        {capitalize(formatDate(value, 'monthYear'))}
+      </Text>
+      <IconButton
+        icon="chevron-forward"
+        label={t('next')}
+        disabled={maxMonth !== undefined && value >= maxMonth}
+        onPress={() => onChange(shiftMonth(value, 1))}
+      />
+    </Row>
+  );
+}

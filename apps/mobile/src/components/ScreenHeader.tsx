@@ -1,0 +1,73 @@
+import { Column, Icon, IconButton, Row, sizes, spacing, Text, Touchable } from '@varanda/ui';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { tCommon } from '@/i18n/common';
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** A tab has a large title and no back button. */
+  isTab?: boolean;
+  /** The small label above a tab's title. With `onPress` it opens the condo switcher. */
+  eyebrow?: { label: string; onPress?: () => void };
+  /** Icon buttons on the right. */
+  actions?: ReactNode;
+  /** Replaces going back, for the steps of a flow. */
+  onBack?: () => void;
+}
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+function Eyebrow({ label, onPress }: NonNullable<ScreenHeaderProps['eyebrow']>) {
+  const text = (
+    <Text variant="label" color="primary" numberOfLines={1}>
+      {label}
+    </Text>
+  );
+  if (!onPress) return text;
+  return (
+    <Touchable
+      aria-label={`${tCommon('switchCondo')}: ${label}`}
+      hitSlop={spacing.md}
+      style={styles.eyebrow}
+      onPress={onPress}
+    >
+      {text}
+      <Icon name="chevron-down" size={14} color="primary" />
+    </Touchable>
+  );
+}
+
+export function ScreenHeader({ title, isTab, eyebrow, actions, onBack }: ScreenHeaderProps) {
+  return (
+    <Row gap="sm" style={styles.header}>
+      {!isTab && (
+        <IconButton icon="chevron-back" label={tCommon('back')} onPress={onBack ?? goBack} />
+      )}
+      <Column gap="none" fill>
+        {eyebrow && <Eyebrow {...eyebrow} />}
+        <Text
+          variant={isTab ? 'title' : 'subheading'}
+          role="heading"
+          align={isTab ? undefined : 'center'}
+          numberOfLines={isTab ? 1 : 2}
+          adjustsFontSizeToFit={isTab}
+        >
+          {title}
+        </Text>
+      </Column>
+      <Row gap="sm" justify="flex-end" style={!isTab && styles.actions}>
+        {actions}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.md },
+  eyebrow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  actions: { minWidth: sizes.touchTarget },
+});

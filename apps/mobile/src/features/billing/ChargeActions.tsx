@@ -1,0 +1,69 @@
+import { type ChargeDetail, useCancelCharge, useSettleCharge } from '@varanda/api';
+import { SettleChargeBody } from '@varanda/api/validation';
+import { FormAttachments } from '@/components/files/AttachmentField';
+import { FormText } from '@/components/form/fields';
+import { useAppForm } from '@/components/form/useAppForm';
+import { NoteSheet } from '@/components/NoteSheet';
+import { ActionMenu, ConfirmSheet, useSheet } from '@/components/sheets';
+import { tCommon } from '@/i18n/common';
+import { formatMoney } from '@/i18n/format';
+import { t } from './messages';
+
+/** What a manager can do to an unpaid charge. */
+export function ChargeActions({ charge }: { charge: ChargeDetail }) {
+  const cancelSheet = useSheet();
+  const settleSheet = useSheet();
+  const cancel = useCancelCharge({ mutation: { onSuccess: cancelSheet.onClose } });
+  const settle = useSettleCharge({ mutation: { onSuccess: settleSheet.onClose } });
+  const { control, handleSubmit } = useAppForm(SettleChargeBody, {});
+  const amount = formatMoney(charge.amountCents);
+  return (
+    <>
+      <ActionMenu
+        title={t('charge')}
+        actions={[
+          { label: t('settle'), icon: 'cash', onPress: settleSheet.open },
+          {
+            label: t('cancelCharge'),
+            icon: 'close-circle',
+            isDestructive: true,
+            onPress: cancelSheet.open,
+          },
+        ]}
+      />
+      <NoteSheet
+        {...cancelSheet}
+        title={t('cancelCharge')}
+        text={t('cancelChargeText', { unit: charge.unitLabel, amount })}
+        noteLabel={t('reason')}
+        confirmLabel={t('cancelCharge')}
+        isDestructive
+        mutation={cancel}
+        onConfirm={(note) => cancel.mutate({ chargeId: charge.id, data: { note } })}
+      />
+      <ConfirmSheet
+        {...settleSheet}
+        title={t('settle')}
+        text={t('settleText', { amount })}
+        confirmLabel={t('settleConfirm')}
+        mutation={settle}
+        onConfirm={handleSubmit((data) => settle.mutate({ chargeId: charge.id, data }))}
+      >
+        <FormAttachments
+          control={control}
+          name="proofId"
+          label={t('proof')}
+          maxCount={1}
+          allowPdf
+        />
+        <FormText
+          control={control}
+          name="note"
+          label={t('note')}
+          hint={tCommon('optional')}
+          nullable
+        />
+      </ConfirmSheet>
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import {
+  type ChargeBalance,
+  type ChargeStatus,
+  useGetChargeBalance,
+  useListChargesInfinite,
+} from '@varanda/api';
+import {
+  Amount,
+  Button,
+  Callout,
+  Card,
+  ChipGroup,
+  Column,
+  ListGroup,
+  ListRow,
+  Text,
+} from '@varanda/ui';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { PagedList } from '@/components/PagedList';
+import { PAGED } from '@/data/queryClient';
+import { formatMoney, joinParts } from '@/i18n/format';
+import { useCondo } from '@/session/AccountProvider';
+import { ChargeRow } from './ChargeRow';
+import { describeTiming, getFeeTitle, STATUS_FILTERS } from './chargeDisplay';
+import { t } from './messages';
+
+function BalanceCard({
+  balance: { nextCharge, unpaidCents, overdueCents },
+}: {
+  balance: ChargeBalance;
+}) {
+  if (!nextCharge) return <Callout tone="success" text={t('allPaid')} />;
+  return (
+    <Card variant="summary" gap="lg">
+      <Column gap="xs">
+        <Text variant="caption" color="onSummaryMuted">
+          {t('toPay')}
+        </Text>
+        <Amount value={formatMoney(unpaidCents)} color="onSummary" />
+        <Text color="onSummaryMuted">
+          {overdueCents > 0
+            ? t('overduePart', { amount: formatMoney(overdueCents) })
+            : joinParts(
+                getFeeTitle(nextCharge.description, nextCharge.referenceMonth),
+                describeTiming(nextCharge),
+              )}
+        </Text>
+      </Column>
+      <Button
+        label={t('payNext', { amount: formatMoney(nextCharge.amountCents) })}
+        onPress={() => router.push(`/charges/${nextCharge.id}`)}
+      />
+    </Card>
+  );
+}
+
+/** The "My charges" segment of the Finance tab. `header` scrolls with it. */
+export function MyCharges({ header }: { header: ReactNode }) {
+  const condo = useCondo();
+  const [status, setStatus] = useState<ChargeStatus>();
+  const balance = useGetChargeBalance(condo.id).data;
+  const charges = useListChargesInfinite(condo.id, { mine: true, status }, PAGED);
+  return (
+    <PagedList
+      query={charges}
+      header={
+        <>
+          {header}
+          {condo.isManager && (
+            <ListGroup>
+              <ListRow
+                icon="receipt"
+                title={t('fees')}
+                subtitle={t('feesText')}
+                onPress={() => router.push('/fees')}
+              />
+            </ListGroup>
+          )}
+          {balance && condo.units.length > 0 && <BalanceCard balance={balance} />}
+          <ChipGroup options={STATUS_FILTERS} value={status} onChange={setStatus} />
+        </>
+      }
+      renderItem={(charge) => (
+        <ChargeRow
+          charge={charge}
+          unitPlacement={condo.units.length > 1 ? 'subtitle' : undefined}
+        />
+      )}
+      empty={{ icon: 'receipt', title: t('noCharges'), text: t('noChargesText') }}
+    />
+  );
+}

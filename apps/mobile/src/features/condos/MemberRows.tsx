@@ -1,0 +1,115 @@
+import {
+  type MemberLine,
+  type RoleChange,
+  useApproveMembership,
+  useChangeRole,
+  useRejectMembership,
+  useRemoveMembership,
+} from '@varanda/api';
+import { Card, ListRow, Row } from '@varanda/ui';
+import { useState } from 'react';
+import { PersonAvatar } from '@/components/PersonAvatar';
+import { SubmitButton } from '@/components/SubmitButton';
+import { ActionMenu, ConfirmSheet, useSheet } from '@/components/sheets';
+import { showSuccessToast } from '@/components/toast';
+import { formatAge, joinParts } from '@/i18n/format';
+import { describeMembership } from './describeMembership';
+import { t } from './messages';
+
+const ROLE_ICONS = { manager: 'key', resident: 'home', concierge: 'shield' } as const;
+const ROLES: RoleChange['role'][] = ['manager', 'resident', 'concierge'];
+
+export function PendingMemberCard({ member }: { member: MemberLine }) {
+  const { name } = member.person;
+  const variables = { membershipId: member.id };
+  const reject = useRejectMembership();
+  const approve = useApproveMembership({
+    mutation: { onSuccess: () => showSuccessToast(t('approved', { name })) },
+  });
+  return (
+    <Card gap="none">
+      <ListRow
+        leading={<PersonAvatar person={member.person} />}
+        title={name}
+        subtitle={`${joinParts(describeMembership(member), formatAge(member.createdAt))}\n${member.email}`}
+      />
+      <Row align="flex-end">
+        <SubmitButton
+          fill
+          compact
+          variant="secondary"
+          label={t('reject')}
+          mutation={reject}
+          onPress={() => reject.mutate(variables)}
+        />
+        <SubmitButton
+          fill
+          compact
+          label={t('approve')}
+          mutation={approve}
+          onPress={() => approve.mutate(variables)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+export function ActiveMemberRow({ member }: { member: MemberLine }) {
+  const { name } = member.person;
+  const [newRole, setNewRole] = useState<RoleChange['role'] | null>(null);
+  const removeSheet = useSheet();
+  const changeRole = useChangeRole({ mutation: { onSuccess: () => setNewRole(null) } });
+  const remove = useRemoveMembership({ mutation: { onSuccess: removeSheet.onClose } });
+  const otherRoles = ROLES.filter(
+    (role) => role !== member.role && (member.unitId || role !== 'resident'),
+  );
+  const menu = (
+    <ActionMenu
+      plain
+      title={name}
+      actions={[
+        ...otherRoles.map((role) => ({
+          label: t(`make_${role}`),
+          icon: ROLE_ICONS[role],
+          onPress: () => setNewRole(role),
+        })),
+        {
+          label: t('removeMember'),
+          icon: 'person-remove',
+          isDestructive: true,
+          onPress: removeSheet.open,
+        },
+      ]}
+    />
+  );
+  return (
+    <>
+      <ListRow
+        leading={<PersonAvatar person={member.person} />}
+        title={name}
+        subtitle={describeMembership(member)}
+        trailing={member.role !== 'company_staff' && menu}
+      />
+      {newRole && (
+        <ConfirmSheet
+          isOpen
+          onClose={() => setNewRole(null)}
+          title={name}
+          text={t(`role_${newRole}`, { name })}
+          confirmLabel={t(`make_${newRole}`)}
+          mutation={changeRole}
+          onConfirm={() => changeRole.mutate({ membershipId: member.id, data: { role: newRole } })}
+        />
+      )}
+      <ConfirmSheet
+        {...removeSheet}
+        title={name}
+        text={t('removeMemberText', { name })}
+        confirmLabel={t('removeMember')}
+        isDestructive
+        mutation={remove}
+        onConfirm={() => remove.mutate({ membershipId: member.id })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export const maintenanceErrors = {} as const;

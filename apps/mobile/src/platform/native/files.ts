@@ -1,0 +1,19 @@
+import { File, Paths } from 'expo-file-system';
+import * as Sharing from 'expo-sharing';
+import { Share } from 'react-native';
+import type { FileService } from '../services';
+
+export const nativeFiles: FileService = {
+  async createUploadPart({ uri, name, mimeType }) {
+    // React Native's FormData streams a file from an object of this shape.
+    return { uri, name, type: mimeType } as unknown as Blob;
+  },
+  async shareFile({ url, fileName, headers }) {
+    const destination = new File(Paths.cache, fileName.replace(/[^\p{L}\p{N}._-]+/gu, '-'));
+    const file = await File.downloadFileAsync(url, destination, { headers, idempotent: true });
+    await Sharing.shareAsync(file.uri);
+  },
+  async shareText(message) {
+    await Share.share({ message });
+  },
+};

@@ -1,0 +1,7 @@
+import { usePushNotifications } from '@/features/notifications/usePushNotifications';
+
+/** Runs the work that lasts as long as a user is signed in, whatever screen is open. */
+export function BackgroundServices() {
+  usePushNotifications();
+  return null;
+}

@@ -1,0 +1,135 @@
+import { ScrollView, View } from 'react-native';
+import { playSelectionHaptic } from '../haptics';
+import { createStyles } from '../theme';
+import { maxFontScale, radius, sizes, spacing } from '../tokens';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}
+
+export interface ChoiceProps<Value> {
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+interface ChipProps {
+  label: string;
+  icon?: IconName;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function Chip({ label, icon, isSelected, onPress }: ChipProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'surface' : 'text';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      style={[styles.chip, isSelected && styles.selectedChip]}
+      onPress={() => {
+        playSelectionHaptic();
+        onPress();
+      }}
+    >
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <Text variant="label" color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Single-choice chips. They scroll sideways from screen edge to screen edge, unless they `wrap`. */
+export function ChipGroup<Value>({ wrap, ...choice }: ChoiceProps<Value> & { wrap?: boolean }) {
+  const styles = useStyles();
+  const chips = choice.options.map((option) => (
+    <Chip
+      key={option.label}
+      label={option.label}
+      icon={option.icon}
+      isSelected={option.value === choice.value}
+      onPress={() => choice.onChange(option.value)}
+    />
+  ));
+  if (wrap) {
+    return (
+      <Row gap="sm" wrap>
+        {chips}
+      </Row>
+    );
+  }
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+export function SegmentedControl<Value>({ options, value, onChange }: ChoiceProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.track}>
+      {options.map((option) => (
+        <Touchable
+          key={option.label}
+          role="tab"
+          aria-selected={option.value === value}
+          hitSlop={spacing.xs}
+          style={[styles.segment, option.value === value && styles.selectedSegment]}
+          onPress={() => {
+            playSelectionHaptic();
+            onChange(option.value);
+          }}
+        >
+          <Text
+            variant="label"
+            color={option.value === value ? 'text' : 'textMuted'}
+            align="center"
+            maxFontSizeMultiplier={maxFontScale.control}
+          >
+            {option.label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  chip: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selectedChip: { backgroundColor: colors.text, borderColor: colors.text },
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -sizes.screenMargin },
+  stripContent: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin },
+  track: {
+    flexDirection: 'row',
+    padding: spacing.xs,
+    borderRadius: radius.input,
+    backgroundColor: colors.neutralTint,
+  },
+  segment: { flex: 1, minHeight: 36, justifyContent: 'center', borderRadius: 12 },
+  selectedSegment: { backgroundColor: colors.surface, boxShadow: '0 1px 3px #16222F1F' },
+}));
