@@ -11,4 +11,4 @@ const createProject = (platform) => ({
   ],
 });
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };

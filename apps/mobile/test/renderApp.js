@@ -1,6 +1,8 @@
+import { render } from '@testing-library/react-native';
 import { http } from '@varanda/api';
 import MockAdapter from 'axios-mock-adapter';
-import { renderRouter } from 'expo-router/testing-library';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
 import { configureHttp } from '@/data/http';
 import { ServicesContext } from '@/platform/services';
 
@@ -77,10 +79,11 @@ export function renderApp(url, { profile = buildProfile(), services: overrides =
   const services = createServices(profile && 'token', overrides);
   const hasProfileHandler = api.handlers.some((handler) => handler.url === '/me');
   if (profile && !hasProfileHandler) api.onGet('/me').reply(200, profile);
-  renderRouter('./src/app', {
-    initialUrl: url,
-    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
-  });
-  jest.useRealTimers();
+  // `renderRouter` would load the routes under fake timers, which stall the mocked requests.
+  render(
+    <ServicesContext value={services}>
+      <ExpoRoot context={getMockContext('./src/app')} location={url} />
+    </ServicesContext>,
+  );
   return services;
 }

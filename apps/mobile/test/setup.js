@@ -28,6 +28,13 @@ jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').Fla
 
 configure({ asyncUtilTimeout: 10_000 });
 
+// Garbage collection timers would keep the Jest process alive.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
 afterEach(async () => {
   cleanup();
   queryClient.clear();
