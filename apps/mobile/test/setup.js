@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { queryClient } from '@/data/queryClient';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -36,7 +36,7 @@ queryClient.setDefaultOptions({
 });
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   queryClient.clear();
   onlineManager.setOnline(true);
   await AsyncStorage.clear();

@@ -21,6 +21,7 @@ export const tCommon = defineMessages({
   save: ['Save', 'Salvar'],
   saved: ['Saved', 'Salvo'],
   search: ['Search', 'Buscar'],
+  send: ['Send', 'Enviar'],
   share: ['Share', 'Compartilhar'],
   noResults: ['Nothing matches that search', 'Nada encontrado para essa busca'],
   loadFailed: ["Couldn't load this", 'Não foi possível carregar'],

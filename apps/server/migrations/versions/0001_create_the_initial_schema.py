@@ -290,6 +290,45 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), server_default="", nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False),
+        sa.Column("is_notice", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("pinned", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("urgent", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("poll_options", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column(
+            "vote_counts", postgresql.ARRAY(sa.Integer()), server_default="{}", nullable=False
+        ),
+        sa.Column("like_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("comment_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("read_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_posts_author_id")),
+        sa.ForeignKeyConstraint(["condo_id"], ["condos.id"], name=op.f("fk_posts_condo_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+    )
+    op.create_index(op.f("ix_posts_author_id"), "posts", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_posts_condo_id_created_at"),
+        "posts",
+        ["condo_id", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("urgent"),
+    )
+    op.create_index(
+        op.f("ix_posts_condo_id_pinned_created_at_id"),
+        "posts",
+        ["condo_id", "pinned", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "units",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("condo_id", sa.Uuid(), nullable=False),
@@ -476,6 +515,63 @@ def upgrade() -> None:
         ["unit_id", "user_id"],
         unique=True,
         postgresql_where=sa.text("status != 'removed'"),
+    )
+    op.create_table(
+        "post_comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_post_comments_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_post_comments_condo_id")
+        ),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_post_comments_post_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_post_comments")),
+    )
+    op.create_index(
+        op.f("ix_post_comments_post_id_created_at_id"),
+        "post_comments",
+        ["post_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "post_reactions",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_liked", sa.Boolean(), nullable=False),
+        sa.Column("vote_index", sa.Integer(), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_post_reactions_post_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_post_reactions_user_id")),
+        sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_post_reactions")),
+    )
+    op.create_table(
+        "post_reports",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "offensive",
+                "spam",
+                "privacy",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_post_reports_post_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_post_reports_user_id")),
+        sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_post_reports")),
     )
     op.create_table(
         "income_entries",

@@ -1,4 +1,4 @@
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from datetime import datetime
 from enum import Enum
 from typing import Annotated, Any, ClassVar, TypeVar
@@ -32,6 +32,7 @@ class Base(DeclarativeBase):
         str: sa.Text,
         datetime: sa.DateTime(timezone=True),
         list[UUID]: ARRAY(sa.Uuid),
+        list[int]: ARRAY(sa.Integer),
         list[str]: ARRAY(sa.Text),
         dict[str, str]: JSONB,
         Enum: sa.Enum(
@@ -102,8 +103,19 @@ def get_columns(model: type[Base], schema: type[BaseModel]) -> list[Any]:
     return [getattr(model, name) for name in schema.model_fields if name in model.__table__.c]
 
 
+def convert_rows(
+    rows: Sequence[sa.Row[*tuple[Any, ...]]], schema: type[AnySchema]
+) -> list[AnySchema]:
+    # Dictionaries keyed by field name validate several times faster than row attributes.
+    names = rows[0]._fields if rows else ()
+    return [
+        schema.model_validate(dict(zip(names, row, strict=True)), by_alias=False, by_name=True)
+        for row in rows
+    ]
+
+
 def fetch_all(statement: AnySelect, schema: type[AnySchema]) -> list[AnySchema]:
-    return [schema.model_validate(row) for row in session.execute(statement)]
+    return convert_rows(session.execute(statement).all(), schema)
 
 
 def fetch_one(statement: AnySelect, schema: type[AnySchema]) -> AnySchema:

@@ -7,9 +7,9 @@ from functools import cache
 from typing import Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter, ValidationError
-from sqlalchemy import tuple_
+from sqlalchemy import bindparam, tuple_
 
-from varanda.core.database import AnySelect, session
+from varanda.core.database import AnySelect, convert_rows, session
 from varanda.core.errors import InvalidInputError
 from varanda.core.schemas import Schema
 
@@ -41,6 +41,56 @@ def get_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, 
     return TypeAdapter(tuple[value_types])  # type: ignore[valid-type]
 
 
+class PagedStatement(Generic[Item]):
+    """A paginated query. The `order_by` columns must be non-null and jointly unique.
+
+    A hot list builds one at import time with `bindparam`s, which saves building and hashing the
+    statement on each request. Other lists call `fetch_page`.
+    """
+
+    def __init__(
+        self,
+        statement: AnySelect,
+        schema: type[Item],
+        order_by: Sequence[Any],
+        *,
+        descending: bool = True,
+    ) -> None:
+        self.schema = schema
+        self.key_names = [f"key_{index}" for index in range(len(order_by))]
+        self.cursor_adapter = get_cursor_adapter(tuple(c.type.python_type for c in order_by))
+        named_columns = list(zip(self.key_names, order_by, strict=True))
+        self.first_page = (
+            statement.add_columns(*(column.label(name) for name, column in named_columns))
+            .order_by(*(column.desc() if descending else column for column in order_by))
+            .limit(bindparam("page_size"))
+        )
+        key = tuple_(*order_by)
+        last_key = tuple_(*(bindparam(name, type_=column.type) for name, column in named_columns))
+        self.next_page = self.first_page.where(key < last_key if descending else key > last_key)
+
+    def decode_cursor(self, cursor: str) -> dict[str, Any]:
+        try:
+            values = self.cursor_adapter.validate_json(urlsafe_b64decode(cursor.encode()))
+        except (binascii.Error, ValidationError) as error:
+            message = f"cursor {cursor!r} was not issued by this list"
+            raise InvalidInputError("invalid_input", message, {"cursor": message}) from error
+        return dict(zip(self.key_names, values, strict=True))
+
+    def fetch(self, query: PageQuery, **parameters: Any) -> Page[Item]:
+        statement = self.next_page if query.cursor else self.first_page
+        last_key = self.decode_cursor(query.cursor) if query.cursor else {}
+        rows = session.execute(
+            statement, {**parameters, **last_key, "page_size": query.limit + 1}
+        ).all()
+        next_cursor = None
+        if len(rows) > query.limit:
+            key = rows[query.limit - 1][-len(self.key_names) :]
+            next_cursor = urlsafe_b64encode(self.cursor_adapter.dump_json(key)).decode()
+        items = convert_rows(rows[: query.limit], self.schema)
+        return Page[self.schema](items=items, next_cursor=next_cursor)  # type: ignore[name-defined]
+
+
 def fetch_page(
     statement: AnySelect,
     schema: type[Item],
@@ -49,26 +99,4 @@ def fetch_page(
     *,
     descending: bool = True,
 ) -> Page[Item]:
-    """Fetch one page of `statement`. The `order_by` columns must be non-null and jointly unique."""
-    adapter = get_cursor_adapter(tuple(column.type.python_type for column in order_by))
-    if query.cursor:
-        try:
-            last_key = adapter.validate_json(urlsafe_b64decode(query.cursor.encode()))
-        except (binascii.Error, ValidationError) as error:
-            message = f"cursor {query.cursor!r} was not issued by this list"
-            raise InvalidInputError("invalid_input", message, {"cursor": message}) from error
-        key = tuple_(*order_by)
-        statement = statement.where(key < last_key if descending else key > last_key)
-
-    rows = session.execute(
-        statement.add_columns(*(column.label(f"key_{i}") for i, column in enumerate(order_by)))
-        .order_by(*(column.desc() if descending else column for column in order_by))
-        .limit(query.limit + 1)
-    ).all()
-
-    next_cursor = None
-    if len(rows) > query.limit:
-        last_row = rows[query.limit - 1]
-        next_cursor = urlsafe_b64encode(adapter.dump_json(last_row[-len(order_by) :])).decode()
-    items = [schema.model_validate(row) for row in rows[: query.limit]]
-    return Page[schema](items=items, next_cursor=next_cursor)  # type: ignore[valid-type]
+    return PagedStatement(statement, schema, order_by, descending=descending).fetch(query)

@@ -47,3 +47,10 @@ def clear_condo_notifications(user_id: UUID, condo_id: UUID) -> None:
             Notification.user_id == user_id, Notification.condo_id == condo_id
         )
     )
+
+
+def retract_notifications(condo_id: UUID, path: str) -> None:
+    """Delete the notifications that open `path`, because they quote content that was removed."""
+    session.execute(
+        delete(Notification).where(Notification.condo_id == condo_id, Notification.path == path)
+    )

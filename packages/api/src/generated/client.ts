@@ -96,6 +96,10 @@ export interface AuditQuery {
   area?: AuditArea | null;
 }
 
+export interface BroadcastResult {
+  postIds: string[];
+}
+
 export type CancelReason = typeof CancelReason[keyof typeof CancelReason];
 
 
@@ -271,6 +275,14 @@ export interface CodeVerification {
      */
   code: string;
   language?: Language;
+}
+
+export interface CommentInput {
+  /**
+     * @minLength 1
+     * @maxLength 1000
+     */
+  text: string;
 }
 
 export type State = typeof State[keyof typeof State];
@@ -485,6 +497,54 @@ export interface FeeRunSummaryPage {
   nextCursor: string | null;
 }
 
+/**
+ * Declared in descending precedence, for users with several memberships in one condo.
+ */
+export type Role = typeof Role[keyof typeof Role];
+
+
+export const Role = {
+  manager: 'manager',
+  company_staff: 'company_staff',
+  resident: 'resident',
+  concierge: 'concierge',
+} as const;
+
+/**
+ * A removed post has `deletedAt` and no content. `readCount` is null except for managers.
+ */
+export interface FeedPost {
+  id: string;
+  createdAt: string;
+  author: Person;
+  authorRole: Role | null;
+  authorUnit: string | null;
+  text: string;
+  deletedAt: string | null;
+  title: string;
+  photos: Photo[];
+  isNotice: boolean;
+  pinned: boolean;
+  urgent: boolean;
+  pollOptions: string[];
+  voteCounts: number[];
+  voteIndex: number | null;
+  likeCount: number;
+  isLiked: boolean;
+  commentCount: number;
+  isRead: boolean;
+  readCount: number | null;
+}
+
+export interface FeedPostItems {
+  items: FeedPost[];
+}
+
+export interface FeedPostPage {
+  items: FeedPost[];
+  nextCursor: string | null;
+}
+
 export interface FileQuery {
   expires: number;
   signature: string;
@@ -600,18 +660,9 @@ export interface JoinRequest {
   occupancy?: Occupancy | null;
 }
 
-/**
- * Declared in descending precedence, for users with several memberships in one condo.
- */
-export type Role = typeof Role[keyof typeof Role];
-
-
-export const Role = {
-  manager: 'manager',
-  company_staff: 'company_staff',
-  resident: 'resident',
-  concierge: 'concierge',
-} as const;
+export interface LikeInput {
+  isLiked: boolean;
+}
 
 export type MembershipStatus = typeof MembershipStatus[keyof typeof MembershipStatus];
 
@@ -672,6 +723,55 @@ export interface MembershipState {
   status: MembershipStatus;
 }
 
+export interface NoticeBroadcast {
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  title: string;
+  /**
+     * @minLength 1
+     * @maxLength 2000
+     */
+  text: string;
+  /** @maxItems 4 */
+  photoIds?: string[];
+  pinned?: boolean;
+  urgent?: boolean;
+  /**
+     * @minItems 1
+     * @maxItems 500
+     */
+  condoIds: string[];
+}
+
+export interface NoticeInput {
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  title: string;
+  /**
+     * @minLength 1
+     * @maxLength 2000
+     */
+  text: string;
+  /** @maxItems 4 */
+  photoIds?: string[];
+  pinned?: boolean;
+  urgent?: boolean;
+}
+
+/**
+ * `unreadUnits` have members, none of whom has read the notice.
+ */
+export interface NoticeReach {
+  readCount: number;
+  unreadCount: number;
+  unreadUnits: string[];
+  remindedAt: string | null;
+}
+
 /**
  * Payload of `notification`: the user's inbox has a new item.
  */
@@ -716,6 +816,63 @@ export interface PaymentInput {
   method: PaymentMethod;
 }
 
+export interface PinInput {
+  pinned: boolean;
+}
+
+export interface PollVoteInput {
+  /**
+     * @minimum 0
+     * @exclusiveMaximum 6
+     */
+  voteIndex: number;
+}
+
+export interface PostComment {
+  id: string;
+  createdAt: string;
+  author: Person;
+  authorRole: Role | null;
+  authorUnit: string | null;
+  text: string;
+  deletedAt: string | null;
+}
+
+export interface PostCommentPage {
+  items: PostComment[];
+  nextCursor: string | null;
+}
+
+/**
+ * A poll's question is `text`.
+ */
+export interface PostInput {
+  /** @maxLength 2000 */
+  text?: string;
+  /** @maxItems 4 */
+  photoIds?: string[];
+  /**
+     * @maxItems 6
+     * @items.minLength 1
+     * @items.maxLength 120
+     */
+  pollOptions?: string[];
+}
+
+export type ReportReason = typeof ReportReason[keyof typeof ReportReason];
+
+
+export const ReportReason = {
+  offensive: 'offensive',
+  spam: 'spam',
+  privacy: 'privacy',
+  other: 'other',
+} as const;
+
+export interface PostReportInput {
+  reason: ReportReason;
+}
+
 export interface Profile {
   id: string;
   email: string;
@@ -734,6 +891,35 @@ export interface ProfileUpdate {
   roleDefault?: AccountRole | null;
   language?: Language | null;
   photoId?: string | null;
+}
+
+export interface ReportedPost {
+  id: string;
+  createdAt: string;
+  author: Person;
+  authorRole: Role | null;
+  authorUnit: string | null;
+  text: string;
+  deletedAt: string | null;
+  title: string;
+  photos: Photo[];
+  isNotice: boolean;
+  pinned: boolean;
+  urgent: boolean;
+  pollOptions: string[];
+  voteCounts: number[];
+  voteIndex: number | null;
+  likeCount: number;
+  isLiked: boolean;
+  commentCount: number;
+  isRead: boolean;
+  readCount: number | null;
+  reportReasons: ReportReason[];
+}
+
+export interface ReportedPostPage {
+  items: ReportedPost[];
+  nextCursor: string | null;
 }
 
 export type RoleChangeRole = typeof RoleChangeRole[keyof typeof RoleChangeRole];
@@ -858,6 +1044,26 @@ export const ListMembersStatus = {
   active: 'active',
 } as const;
 
+export type ListFeedParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+};
+
+export type ListReportedPostsParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+};
+
 export type UploadFileBody = {
   file: Blob | File;
 };
@@ -869,6 +1075,16 @@ export type DownloadFileParams = {
 };
 
 export type ListNotificationsParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+};
+
+export type ListPostCommentsParams = {
   /** @maxLength 1000 */
   cursor?: string;
   /**
@@ -1511,6 +1727,66 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
         TContext
       > => {
       return useMutation(getSettleChargeMutationOptions(options), queryClient);
+    }
+
+export const deletePostComment = (
+    commentId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/comments/${encodeURIComponent(String(commentId))}`, method: 'DELETE', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDeletePostCommentMutationKey = () => ['deletePostComment'] as const;
+
+export const getDeletePostCommentMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deletePostComment>>, TError,DeletePostCommentMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof deletePostComment>>, TError,DeletePostCommentMutationVariables, TContext> => {
+
+const mutationKey = getDeletePostCommentMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof deletePostComment>>, DeletePostCommentMutationVariables> = (props) => {
+          const {commentId} = props ?? {};
+
+          return  deletePostComment(commentId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type DeletePostCommentMutationResult = NonNullable<Awaited<ReturnType<typeof deletePostComment>>>
+
+    export type DeletePostCommentMutationError = ErrorType<ErrorBody>
+    export type DeletePostCommentMutationVariables = {commentId: string}
+
+    export const useDeletePostComment = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deletePostComment>>, TError,DeletePostCommentMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof deletePostComment>>,
+        TError,
+        DeletePostCommentMutationVariables,
+        TContext
+      > => {
+      return useMutation(getDeletePostCommentMutationOptions(options), queryClient);
     }
 
 export const createCondo = (
@@ -2769,6 +3045,485 @@ export function useGetChargeBalance<TData = Awaited<ReturnType<typeof getChargeB
 
 
 
+export const publishNotice = (
+    condoId: string,
+    noticeInput: NoticeInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<FeedPost>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/notices`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: noticeInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getPublishNoticeMutationKey = () => ['publishNotice'] as const;
+
+export const getPublishNoticeMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof publishNotice>>, TError,PublishNoticeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof publishNotice>>, TError,PublishNoticeMutationVariables, TContext> => {
+
+const mutationKey = getPublishNoticeMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof publishNotice>>, PublishNoticeMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  publishNotice(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type PublishNoticeMutationResult = NonNullable<Awaited<ReturnType<typeof publishNotice>>>
+    export type PublishNoticeMutationBody = NoticeInput
+    export type PublishNoticeMutationError = ErrorType<ErrorBody>
+    export type PublishNoticeMutationVariables = {condoId: string;data: NoticeInput}
+
+    export const usePublishNotice = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof publishNotice>>, TError,PublishNoticeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof publishNotice>>,
+        TError,
+        PublishNoticeMutationVariables,
+        TContext
+      > => {
+      return useMutation(getPublishNoticeMutationOptions(options), queryClient);
+    }
+
+/**
+ * Pinned notices first, then everything else, newest first.
+ */
+export const listFeed = (
+    condoId: string,
+    params?: ListFeedParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<FeedPostPage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/posts`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListFeedInfiniteQueryKey = (condoId: string,
+    params?: ListFeedParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/posts`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listFeed>>, ListFeedParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListFeedQueryKey = (condoId: string,
+    params?: ListFeedParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/posts`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listFeed>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListFeedInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listFeed>>, ListFeedParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListFeedParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listFeed>>, TError, TData, QueryKey, ListFeedParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListFeedInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listFeed>>, QueryKey, ListFeedParams['cursor']> = ({ signal, pageParam }) => listFeed(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listFeed>>, TError, TData, QueryKey, ListFeedParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listFeed>>, ListFeedParams['cursor']>, TError> }
+}
+
+export type ListFeedInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listFeed>>>
+export type ListFeedInfiniteQueryError = ErrorType<ErrorBody>
+
+
+/** Pinned notices first, then everything else, newest first. */
+export function useListFeedInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listFeed>>, ListFeedParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListFeedParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listFeed>>, TError, TData, QueryKey, ListFeedParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listFeed>>,
+          TError,
+          Awaited<ReturnType<typeof listFeed>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listFeed>>, ListFeedParams['cursor']>, TError> }
+/** Pinned notices first, then everything else, newest first. */
+export function useListFeedInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listFeed>>, ListFeedParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListFeedParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listFeed>>, TError, TData, QueryKey, ListFeedParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listFeed>>,
+          TError,
+          Awaited<ReturnType<typeof listFeed>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listFeed>>, ListFeedParams['cursor']>, TError> }
+/** Pinned notices first, then everything else, newest first. */
+export function useListFeedInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listFeed>>, ListFeedParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListFeedParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listFeed>>, TError, TData, QueryKey, ListFeedParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listFeed>>, ListFeedParams['cursor']>, TError> }
+/** Pinned notices first, then everything else, newest first. */
+export function useListFeedInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listFeed>>, ListFeedParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListFeedParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listFeed>>, TError, TData, QueryKey, ListFeedParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listFeed>>, ListFeedParams['cursor']>, TError> } {
+
+  const queryOptions = getListFeedInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listFeed>>, ListFeedParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListFeedQueryOptions = <TData = Awaited<ReturnType<typeof listFeed>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListFeedParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listFeed>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListFeedQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listFeed>>> = ({ signal }) => listFeed(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listFeed>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listFeed>>, TError> }
+}
+
+export type ListFeedQueryResult = NonNullable<Awaited<ReturnType<typeof listFeed>>>
+export type ListFeedQueryError = ErrorType<ErrorBody>
+
+
+/** Pinned notices first, then everything else, newest first. */
+export function useListFeed<TData = Awaited<ReturnType<typeof listFeed>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListFeedParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listFeed>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listFeed>>,
+          TError,
+          Awaited<ReturnType<typeof listFeed>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listFeed>>, TError> }
+/** Pinned notices first, then everything else, newest first. */
+export function useListFeed<TData = Awaited<ReturnType<typeof listFeed>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListFeedParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listFeed>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listFeed>>,
+          TError,
+          Awaited<ReturnType<typeof listFeed>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listFeed>>, TError> }
+/** Pinned notices first, then everything else, newest first. */
+export function useListFeed<TData = Awaited<ReturnType<typeof listFeed>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListFeedParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listFeed>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listFeed>>, TError> }
+/** Pinned notices first, then everything else, newest first. */
+export function useListFeed<TData = Awaited<ReturnType<typeof listFeed>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListFeedParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listFeed>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listFeed>>, TError> } {
+
+  const queryOptions = getListFeedQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listFeed>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const createPost = (
+    condoId: string,
+    postInput: PostInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<FeedPost>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/posts`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: postInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getCreatePostMutationKey = () => ['createPost'] as const;
+
+export const getCreatePostMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createPost>>, TError,CreatePostMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof createPost>>, TError,CreatePostMutationVariables, TContext> => {
+
+const mutationKey = getCreatePostMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof createPost>>, CreatePostMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  createPost(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CreatePostMutationResult = NonNullable<Awaited<ReturnType<typeof createPost>>>
+    export type CreatePostMutationBody = PostInput
+    export type CreatePostMutationError = ErrorType<ErrorBody>
+    export type CreatePostMutationVariables = {condoId: string;data: PostInput}
+
+    export const useCreatePost = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createPost>>, TError,CreatePostMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof createPost>>,
+        TError,
+        CreatePostMutationVariables,
+        TContext
+      > => {
+      return useMutation(getCreatePostMutationOptions(options), queryClient);
+    }
+
+export const listReportedPosts = (
+    condoId: string,
+    params?: ListReportedPostsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ReportedPostPage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/reported-posts`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListReportedPostsInfiniteQueryKey = (condoId: string,
+    params?: ListReportedPostsParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/reported-posts`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listReportedPosts>>, ListReportedPostsParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListReportedPostsQueryKey = (condoId: string,
+    params?: ListReportedPostsParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/reported-posts`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listReportedPosts>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListReportedPostsInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listReportedPosts>>, ListReportedPostsParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListReportedPostsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listReportedPosts>>, TError, TData, QueryKey, ListReportedPostsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListReportedPostsInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listReportedPosts>>, QueryKey, ListReportedPostsParams['cursor']> = ({ signal, pageParam }) => listReportedPosts(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listReportedPosts>>, TError, TData, QueryKey, ListReportedPostsParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listReportedPosts>>, ListReportedPostsParams['cursor']>, TError> }
+}
+
+export type ListReportedPostsInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listReportedPosts>>>
+export type ListReportedPostsInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListReportedPostsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listReportedPosts>>, ListReportedPostsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListReportedPostsParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listReportedPosts>>, TError, TData, QueryKey, ListReportedPostsParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listReportedPosts>>,
+          TError,
+          Awaited<ReturnType<typeof listReportedPosts>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listReportedPosts>>, ListReportedPostsParams['cursor']>, TError> }
+export function useListReportedPostsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listReportedPosts>>, ListReportedPostsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListReportedPostsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listReportedPosts>>, TError, TData, QueryKey, ListReportedPostsParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listReportedPosts>>,
+          TError,
+          Awaited<ReturnType<typeof listReportedPosts>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listReportedPosts>>, ListReportedPostsParams['cursor']>, TError> }
+export function useListReportedPostsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listReportedPosts>>, ListReportedPostsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListReportedPostsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listReportedPosts>>, TError, TData, QueryKey, ListReportedPostsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listReportedPosts>>, ListReportedPostsParams['cursor']>, TError> }
+export function useListReportedPostsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listReportedPosts>>, ListReportedPostsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListReportedPostsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listReportedPosts>>, TError, TData, QueryKey, ListReportedPostsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listReportedPosts>>, ListReportedPostsParams['cursor']>, TError> } {
+
+  const queryOptions = getListReportedPostsInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listReportedPosts>>, ListReportedPostsParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListReportedPostsQueryOptions = <TData = Awaited<ReturnType<typeof listReportedPosts>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListReportedPostsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listReportedPosts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListReportedPostsQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listReportedPosts>>> = ({ signal }) => listReportedPosts(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listReportedPosts>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listReportedPosts>>, TError> }
+}
+
+export type ListReportedPostsQueryResult = NonNullable<Awaited<ReturnType<typeof listReportedPosts>>>
+export type ListReportedPostsQueryError = ErrorType<ErrorBody>
+
+
+export function useListReportedPosts<TData = Awaited<ReturnType<typeof listReportedPosts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListReportedPostsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listReportedPosts>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listReportedPosts>>,
+          TError,
+          Awaited<ReturnType<typeof listReportedPosts>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listReportedPosts>>, TError> }
+export function useListReportedPosts<TData = Awaited<ReturnType<typeof listReportedPosts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListReportedPostsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listReportedPosts>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listReportedPosts>>,
+          TError,
+          Awaited<ReturnType<typeof listReportedPosts>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listReportedPosts>>, TError> }
+export function useListReportedPosts<TData = Awaited<ReturnType<typeof listReportedPosts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListReportedPostsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listReportedPosts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listReportedPosts>>, TError> }
+export function useListReportedPosts<TData = Awaited<ReturnType<typeof listReportedPosts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListReportedPostsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listReportedPosts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listReportedPosts>>, TError> } {
+
+  const queryOptions = getListReportedPostsQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listReportedPosts>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
 export const listUnits = (
     condoId: string,
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
@@ -2918,6 +3673,100 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       > => {
       return useMutation(getReplaceUnitsMutationOptions(options), queryClient);
     }
+
+/**
+ * The latest three urgent notices.
+ */
+export const listUrgentNotices = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<FeedPostItems>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/urgent-notices`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getListUrgentNoticesQueryKey = (condoId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}/urgent-notices`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listUrgentNotices>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListUrgentNoticesQueryOptions = <TData = Awaited<ReturnType<typeof listUrgentNotices>>, TError = ErrorType<ErrorBody>>(condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listUrgentNotices>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListUrgentNoticesQueryKey(condoId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listUrgentNotices>>> = ({ signal }) => listUrgentNotices(condoId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listUrgentNotices>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listUrgentNotices>>, TError> }
+}
+
+export type ListUrgentNoticesQueryResult = NonNullable<Awaited<ReturnType<typeof listUrgentNotices>>>
+export type ListUrgentNoticesQueryError = ErrorType<ErrorBody>
+
+
+/** The latest three urgent notices. */
+export function useListUrgentNotices<TData = Awaited<ReturnType<typeof listUrgentNotices>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listUrgentNotices>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listUrgentNotices>>,
+          TError,
+          Awaited<ReturnType<typeof listUrgentNotices>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listUrgentNotices>>, TError> }
+/** The latest three urgent notices. */
+export function useListUrgentNotices<TData = Awaited<ReturnType<typeof listUrgentNotices>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listUrgentNotices>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listUrgentNotices>>,
+          TError,
+          Awaited<ReturnType<typeof listUrgentNotices>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listUrgentNotices>>, TError> }
+/** The latest three urgent notices. */
+export function useListUrgentNotices<TData = Awaited<ReturnType<typeof listUrgentNotices>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listUrgentNotices>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listUrgentNotices>>, TError> }
+/** The latest three urgent notices. */
+export function useListUrgentNotices<TData = Awaited<ReturnType<typeof listUrgentNotices>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listUrgentNotices>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listUrgentNotices>>, TError> } {
+
+  const queryOptions = getListUrgentNoticesQueryOptions(condoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listUrgentNotices>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
 
 export const getFeeRun = (
     feeRunId: string,
@@ -4146,6 +4995,72 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       return useMutation(getChangeRoleMutationOptions(options), queryClient);
     }
 
+/**
+ * Publish one notice in several condos, each of which the caller manages.
+ */
+export const broadcastNotice = (
+    noticeBroadcast: NoticeBroadcast,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<BroadcastResult>(
+      {url: `/notice-broadcasts`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: noticeBroadcast, signal
+    },
+      options);
+    }
+
+
+
+
+export const getBroadcastNoticeMutationKey = () => ['broadcastNotice'] as const;
+
+export const getBroadcastNoticeMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof broadcastNotice>>, TError,BroadcastNoticeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof broadcastNotice>>, TError,BroadcastNoticeMutationVariables, TContext> => {
+
+const mutationKey = getBroadcastNoticeMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof broadcastNotice>>, BroadcastNoticeMutationVariables> = (props) => {
+          const {data} = props ?? {};
+
+          return  broadcastNotice(data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type BroadcastNoticeMutationResult = NonNullable<Awaited<ReturnType<typeof broadcastNotice>>>
+    export type BroadcastNoticeMutationBody = NoticeBroadcast
+    export type BroadcastNoticeMutationError = ErrorType<ErrorBody>
+    export type BroadcastNoticeMutationVariables = {data: NoticeBroadcast}
+
+    /** Publish one notice in several condos, each of which the caller manages. */
+export const useBroadcastNotice = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof broadcastNotice>>, TError,BroadcastNoticeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof broadcastNotice>>,
+        TError,
+        BroadcastNoticeMutationVariables,
+        TContext
+      > => {
+      return useMutation(getBroadcastNoticeMutationOptions(options), queryClient);
+    }
+
 export const listNotifications = (
     params?: ListNotificationsParams,
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
@@ -4667,6 +5582,906 @@ export const useReceivePaymentCallback = <TError = ErrorType<ErrorBody>,
         TContext
       > => {
       return useMutation(getReceivePaymentCallbackMutationOptions(options), queryClient);
+    }
+
+export const deletePost = (
+    postId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/posts/${encodeURIComponent(String(postId))}`, method: 'DELETE', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDeletePostMutationKey = () => ['deletePost'] as const;
+
+export const getDeletePostMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deletePost>>, TError,DeletePostMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof deletePost>>, TError,DeletePostMutationVariables, TContext> => {
+
+const mutationKey = getDeletePostMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof deletePost>>, DeletePostMutationVariables> = (props) => {
+          const {postId} = props ?? {};
+
+          return  deletePost(postId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type DeletePostMutationResult = NonNullable<Awaited<ReturnType<typeof deletePost>>>
+
+    export type DeletePostMutationError = ErrorType<ErrorBody>
+    export type DeletePostMutationVariables = {postId: string}
+
+    export const useDeletePost = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deletePost>>, TError,DeletePostMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof deletePost>>,
+        TError,
+        DeletePostMutationVariables,
+        TContext
+      > => {
+      return useMutation(getDeletePostMutationOptions(options), queryClient);
+    }
+
+export const getPost = (
+    postId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<FeedPost>(
+      {url: `/posts/${encodeURIComponent(String(postId))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetPostQueryKey = (postId: string,) => {
+    const queryKey = [
+    `/posts/${postId}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getPost>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetPostQueryOptions = <TData = Awaited<ReturnType<typeof getPost>>, TError = ErrorType<ErrorBody>>(postId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPost>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetPostQueryKey(postId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getPost>>> = ({ signal }) => getPost(postId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: postId !== null && postId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getPost>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPost>>, TError> }
+}
+
+export type GetPostQueryResult = NonNullable<Awaited<ReturnType<typeof getPost>>>
+export type GetPostQueryError = ErrorType<ErrorBody>
+
+
+export function useGetPost<TData = Awaited<ReturnType<typeof getPost>>, TError = ErrorType<ErrorBody>>(
+ postId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPost>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getPost>>,
+          TError,
+          Awaited<ReturnType<typeof getPost>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPost>>, TError> }
+export function useGetPost<TData = Awaited<ReturnType<typeof getPost>>, TError = ErrorType<ErrorBody>>(
+ postId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPost>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getPost>>,
+          TError,
+          Awaited<ReturnType<typeof getPost>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPost>>, TError> }
+export function useGetPost<TData = Awaited<ReturnType<typeof getPost>>, TError = ErrorType<ErrorBody>>(
+ postId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPost>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPost>>, TError> }
+export function useGetPost<TData = Awaited<ReturnType<typeof getPost>>, TError = ErrorType<ErrorBody>>(
+ postId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPost>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPost>>, TError> } {
+
+  const queryOptions = getGetPostQueryOptions(postId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPost>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const listPostComments = (
+    postId: string,
+    params?: ListPostCommentsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<PostCommentPage>(
+      {url: `/posts/${encodeURIComponent(String(postId))}/comments`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListPostCommentsInfiniteQueryKey = (postId: string,
+    params?: ListPostCommentsParams,) => {
+    const queryKey = [
+    'infinite', `/posts/${postId}/comments`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listPostComments>>, ListPostCommentsParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListPostCommentsQueryKey = (postId: string,
+    params?: ListPostCommentsParams,) => {
+    const queryKey = [
+    `/posts/${postId}/comments`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listPostComments>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListPostCommentsInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listPostComments>>, ListPostCommentsParams['cursor']>, TError = ErrorType<ErrorBody>>(postId: string,
+    params?: ListPostCommentsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPostComments>>, TError, TData, QueryKey, ListPostCommentsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListPostCommentsInfiniteQueryKey(postId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listPostComments>>, QueryKey, ListPostCommentsParams['cursor']> = ({ signal, pageParam }) => listPostComments(postId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: postId !== null && postId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPostComments>>, TError, TData, QueryKey, ListPostCommentsParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPostComments>>, ListPostCommentsParams['cursor']>, TError> }
+}
+
+export type ListPostCommentsInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listPostComments>>>
+export type ListPostCommentsInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListPostCommentsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPostComments>>, ListPostCommentsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ postId: string,
+    params: undefined |  ListPostCommentsParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPostComments>>, TError, TData, QueryKey, ListPostCommentsParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPostComments>>,
+          TError,
+          Awaited<ReturnType<typeof listPostComments>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPostComments>>, ListPostCommentsParams['cursor']>, TError> }
+export function useListPostCommentsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPostComments>>, ListPostCommentsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ postId: string,
+    params?: ListPostCommentsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPostComments>>, TError, TData, QueryKey, ListPostCommentsParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPostComments>>,
+          TError,
+          Awaited<ReturnType<typeof listPostComments>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPostComments>>, ListPostCommentsParams['cursor']>, TError> }
+export function useListPostCommentsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPostComments>>, ListPostCommentsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ postId: string,
+    params?: ListPostCommentsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPostComments>>, TError, TData, QueryKey, ListPostCommentsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPostComments>>, ListPostCommentsParams['cursor']>, TError> }
+export function useListPostCommentsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPostComments>>, ListPostCommentsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ postId: string,
+    params?: ListPostCommentsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPostComments>>, TError, TData, QueryKey, ListPostCommentsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPostComments>>, ListPostCommentsParams['cursor']>, TError> } {
+
+  const queryOptions = getListPostCommentsInfiniteQueryOptions(postId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPostComments>>, ListPostCommentsParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListPostCommentsQueryOptions = <TData = Awaited<ReturnType<typeof listPostComments>>, TError = ErrorType<ErrorBody>>(postId: string,
+    params?: ListPostCommentsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPostComments>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListPostCommentsQueryKey(postId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listPostComments>>> = ({ signal }) => listPostComments(postId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: postId !== null && postId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listPostComments>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPostComments>>, TError> }
+}
+
+export type ListPostCommentsQueryResult = NonNullable<Awaited<ReturnType<typeof listPostComments>>>
+export type ListPostCommentsQueryError = ErrorType<ErrorBody>
+
+
+export function useListPostComments<TData = Awaited<ReturnType<typeof listPostComments>>, TError = ErrorType<ErrorBody>>(
+ postId: string,
+    params: undefined |  ListPostCommentsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPostComments>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPostComments>>,
+          TError,
+          Awaited<ReturnType<typeof listPostComments>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPostComments>>, TError> }
+export function useListPostComments<TData = Awaited<ReturnType<typeof listPostComments>>, TError = ErrorType<ErrorBody>>(
+ postId: string,
+    params?: ListPostCommentsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPostComments>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPostComments>>,
+          TError,
+          Awaited<ReturnType<typeof listPostComments>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPostComments>>, TError> }
+export function useListPostComments<TData = Awaited<ReturnType<typeof listPostComments>>, TError = ErrorType<ErrorBody>>(
+ postId: string,
+    params?: ListPostCommentsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPostComments>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPostComments>>, TError> }
+export function useListPostComments<TData = Awaited<ReturnType<typeof listPostComments>>, TError = ErrorType<ErrorBody>>(
+ postId: string,
+    params?: ListPostCommentsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPostComments>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPostComments>>, TError> } {
+
+  const queryOptions = getListPostCommentsQueryOptions(postId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPostComments>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const addPostComment = (
+    postId: string,
+    commentInput: CommentInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<PostComment>(
+      {url: `/posts/${encodeURIComponent(String(postId))}/comments`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: commentInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getAddPostCommentMutationKey = () => ['addPostComment'] as const;
+
+export const getAddPostCommentMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof addPostComment>>, TError,AddPostCommentMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof addPostComment>>, TError,AddPostCommentMutationVariables, TContext> => {
+
+const mutationKey = getAddPostCommentMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof addPostComment>>, AddPostCommentMutationVariables> = (props) => {
+          const {postId,data} = props ?? {};
+
+          return  addPostComment(postId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type AddPostCommentMutationResult = NonNullable<Awaited<ReturnType<typeof addPostComment>>>
+    export type AddPostCommentMutationBody = CommentInput
+    export type AddPostCommentMutationError = ErrorType<ErrorBody>
+    export type AddPostCommentMutationVariables = {postId: string;data: CommentInput}
+
+    export const useAddPostComment = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof addPostComment>>, TError,AddPostCommentMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof addPostComment>>,
+        TError,
+        AddPostCommentMutationVariables,
+        TContext
+      > => {
+      return useMutation(getAddPostCommentMutationOptions(options), queryClient);
+    }
+
+export const setPostLike = (
+    postId: string,
+    likeInput: LikeInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/posts/${encodeURIComponent(String(postId))}/like`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: likeInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getSetPostLikeMutationKey = () => ['setPostLike'] as const;
+
+export const getSetPostLikeMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setPostLike>>, TError,SetPostLikeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof setPostLike>>, TError,SetPostLikeMutationVariables, TContext> => {
+
+const mutationKey = getSetPostLikeMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof setPostLike>>, SetPostLikeMutationVariables> = (props) => {
+          const {postId,data} = props ?? {};
+
+          return  setPostLike(postId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SetPostLikeMutationResult = NonNullable<Awaited<ReturnType<typeof setPostLike>>>
+    export type SetPostLikeMutationBody = LikeInput
+    export type SetPostLikeMutationError = ErrorType<ErrorBody>
+    export type SetPostLikeMutationVariables = {postId: string;data: LikeInput}
+
+    export const useSetPostLike = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setPostLike>>, TError,SetPostLikeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof setPostLike>>,
+        TError,
+        SetPostLikeMutationVariables,
+        TContext
+      > => {
+      return useMutation(getSetPostLikeMutationOptions(options), queryClient);
+    }
+
+export const setNoticePin = (
+    postId: string,
+    pinInput: PinInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/posts/${encodeURIComponent(String(postId))}/pin`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: pinInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getSetNoticePinMutationKey = () => ['setNoticePin'] as const;
+
+export const getSetNoticePinMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setNoticePin>>, TError,SetNoticePinMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof setNoticePin>>, TError,SetNoticePinMutationVariables, TContext> => {
+
+const mutationKey = getSetNoticePinMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof setNoticePin>>, SetNoticePinMutationVariables> = (props) => {
+          const {postId,data} = props ?? {};
+
+          return  setNoticePin(postId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SetNoticePinMutationResult = NonNullable<Awaited<ReturnType<typeof setNoticePin>>>
+    export type SetNoticePinMutationBody = PinInput
+    export type SetNoticePinMutationError = ErrorType<ErrorBody>
+    export type SetNoticePinMutationVariables = {postId: string;data: PinInput}
+
+    export const useSetNoticePin = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setNoticePin>>, TError,SetNoticePinMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof setNoticePin>>,
+        TError,
+        SetNoticePinMutationVariables,
+        TContext
+      > => {
+      return useMutation(getSetNoticePinMutationOptions(options), queryClient);
+    }
+
+export const getNoticeReach = (
+    postId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<NoticeReach>(
+      {url: `/posts/${encodeURIComponent(String(postId))}/reach`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetNoticeReachQueryKey = (postId: string,) => {
+    const queryKey = [
+    `/posts/${postId}/reach`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getNoticeReach>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetNoticeReachQueryOptions = <TData = Awaited<ReturnType<typeof getNoticeReach>>, TError = ErrorType<ErrorBody>>(postId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getNoticeReach>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetNoticeReachQueryKey(postId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getNoticeReach>>> = ({ signal }) => getNoticeReach(postId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: postId !== null && postId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getNoticeReach>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getNoticeReach>>, TError> }
+}
+
+export type GetNoticeReachQueryResult = NonNullable<Awaited<ReturnType<typeof getNoticeReach>>>
+export type GetNoticeReachQueryError = ErrorType<ErrorBody>
+
+
+export function useGetNoticeReach<TData = Awaited<ReturnType<typeof getNoticeReach>>, TError = ErrorType<ErrorBody>>(
+ postId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getNoticeReach>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getNoticeReach>>,
+          TError,
+          Awaited<ReturnType<typeof getNoticeReach>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getNoticeReach>>, TError> }
+export function useGetNoticeReach<TData = Awaited<ReturnType<typeof getNoticeReach>>, TError = ErrorType<ErrorBody>>(
+ postId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getNoticeReach>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getNoticeReach>>,
+          TError,
+          Awaited<ReturnType<typeof getNoticeReach>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getNoticeReach>>, TError> }
+export function useGetNoticeReach<TData = Awaited<ReturnType<typeof getNoticeReach>>, TError = ErrorType<ErrorBody>>(
+ postId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getNoticeReach>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getNoticeReach>>, TError> }
+export function useGetNoticeReach<TData = Awaited<ReturnType<typeof getNoticeReach>>, TError = ErrorType<ErrorBody>>(
+ postId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getNoticeReach>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getNoticeReach>>, TError> } {
+
+  const queryOptions = getGetNoticeReachQueryOptions(postId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getNoticeReach>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const markNoticeRead = (
+    postId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/posts/${encodeURIComponent(String(postId))}/read`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getMarkNoticeReadMutationKey = () => ['markNoticeRead'] as const;
+
+export const getMarkNoticeReadMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof markNoticeRead>>, TError,MarkNoticeReadMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof markNoticeRead>>, TError,MarkNoticeReadMutationVariables, TContext> => {
+
+const mutationKey = getMarkNoticeReadMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof markNoticeRead>>, MarkNoticeReadMutationVariables> = (props) => {
+          const {postId} = props ?? {};
+
+          return  markNoticeRead(postId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type MarkNoticeReadMutationResult = NonNullable<Awaited<ReturnType<typeof markNoticeRead>>>
+
+    export type MarkNoticeReadMutationError = ErrorType<ErrorBody>
+    export type MarkNoticeReadMutationVariables = {postId: string}
+
+    export const useMarkNoticeRead = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof markNoticeRead>>, TError,MarkNoticeReadMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof markNoticeRead>>,
+        TError,
+        MarkNoticeReadMutationVariables,
+        TContext
+      > => {
+      return useMutation(getMarkNoticeReadMutationOptions(options), queryClient);
+    }
+
+export const sendNoticeReminder = (
+    postId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/posts/${encodeURIComponent(String(postId))}/reminders`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getSendNoticeReminderMutationKey = () => ['sendNoticeReminder'] as const;
+
+export const getSendNoticeReminderMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof sendNoticeReminder>>, TError,SendNoticeReminderMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof sendNoticeReminder>>, TError,SendNoticeReminderMutationVariables, TContext> => {
+
+const mutationKey = getSendNoticeReminderMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof sendNoticeReminder>>, SendNoticeReminderMutationVariables> = (props) => {
+          const {postId} = props ?? {};
+
+          return  sendNoticeReminder(postId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SendNoticeReminderMutationResult = NonNullable<Awaited<ReturnType<typeof sendNoticeReminder>>>
+
+    export type SendNoticeReminderMutationError = ErrorType<ErrorBody>
+    export type SendNoticeReminderMutationVariables = {postId: string}
+
+    export const useSendNoticeReminder = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof sendNoticeReminder>>, TError,SendNoticeReminderMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof sendNoticeReminder>>,
+        TError,
+        SendNoticeReminderMutationVariables,
+        TContext
+      > => {
+      return useMutation(getSendNoticeReminderMutationOptions(options), queryClient);
+    }
+
+export const dismissPostReports = (
+    postId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/posts/${encodeURIComponent(String(postId))}/reports`, method: 'DELETE', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDismissPostReportsMutationKey = () => ['dismissPostReports'] as const;
+
+export const getDismissPostReportsMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof dismissPostReports>>, TError,DismissPostReportsMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof dismissPostReports>>, TError,DismissPostReportsMutationVariables, TContext> => {
+
+const mutationKey = getDismissPostReportsMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof dismissPostReports>>, DismissPostReportsMutationVariables> = (props) => {
+          const {postId} = props ?? {};
+
+          return  dismissPostReports(postId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type DismissPostReportsMutationResult = NonNullable<Awaited<ReturnType<typeof dismissPostReports>>>
+
+    export type DismissPostReportsMutationError = ErrorType<ErrorBody>
+    export type DismissPostReportsMutationVariables = {postId: string}
+
+    export const useDismissPostReports = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof dismissPostReports>>, TError,DismissPostReportsMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof dismissPostReports>>,
+        TError,
+        DismissPostReportsMutationVariables,
+        TContext
+      > => {
+      return useMutation(getDismissPostReportsMutationOptions(options), queryClient);
+    }
+
+export const reportPost = (
+    postId: string,
+    postReportInput: PostReportInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/posts/${encodeURIComponent(String(postId))}/reports`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: postReportInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getReportPostMutationKey = () => ['reportPost'] as const;
+
+export const getReportPostMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof reportPost>>, TError,ReportPostMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof reportPost>>, TError,ReportPostMutationVariables, TContext> => {
+
+const mutationKey = getReportPostMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof reportPost>>, ReportPostMutationVariables> = (props) => {
+          const {postId,data} = props ?? {};
+
+          return  reportPost(postId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ReportPostMutationResult = NonNullable<Awaited<ReturnType<typeof reportPost>>>
+    export type ReportPostMutationBody = PostReportInput
+    export type ReportPostMutationError = ErrorType<ErrorBody>
+    export type ReportPostMutationVariables = {postId: string;data: PostReportInput}
+
+    export const useReportPost = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof reportPost>>, TError,ReportPostMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof reportPost>>,
+        TError,
+        ReportPostMutationVariables,
+        TContext
+      > => {
+      return useMutation(getReportPostMutationOptions(options), queryClient);
+    }
+
+export const setPollVote = (
+    postId: string,
+    pollVoteInput: PollVoteInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/posts/${encodeURIComponent(String(postId))}/vote`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: pollVoteInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getSetPollVoteMutationKey = () => ['setPollVote'] as const;
+
+export const getSetPollVoteMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setPollVote>>, TError,SetPollVoteMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof setPollVote>>, TError,SetPollVoteMutationVariables, TContext> => {
+
+const mutationKey = getSetPollVoteMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof setPollVote>>, SetPollVoteMutationVariables> = (props) => {
+          const {postId,data} = props ?? {};
+
+          return  setPollVote(postId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SetPollVoteMutationResult = NonNullable<Awaited<ReturnType<typeof setPollVote>>>
+    export type SetPollVoteMutationBody = PollVoteInput
+    export type SetPollVoteMutationError = ErrorType<ErrorBody>
+    export type SetPollVoteMutationVariables = {postId: string;data: PollVoteInput}
+
+    export const useSetPollVote = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setPollVote>>, TError,SetPollVoteMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof setPollVote>>,
+        TError,
+        SetPollVoteMutationVariables,
+        TContext
+      > => {
+      return useMutation(getSetPollVoteMutationOptions(options), queryClient);
     }
 
 /**

@@ -136,6 +136,45 @@ export const PreviewFeeRunBody = zod.object({
 }).describe('`reserveCents` is the part of `totalCents` that goes to the reserve fund.')
 
 
+export const publishNoticeBodyTitleMin = 1;
+export const publishNoticeBodyTitleMax = 120;
+
+export const publishNoticeBodyTextMin = 1;
+export const publishNoticeBodyTextMax = 2000;
+
+export const publishNoticeBodyPhotoIdsMax = 4;
+
+export const publishNoticeBodyPinnedDefault = false;
+export const publishNoticeBodyUrgentDefault = false;
+
+export const PublishNoticeBody = zod.object({
+  "title": zod.string().min(publishNoticeBodyTitleMin).max(publishNoticeBodyTitleMax),
+  "text": zod.string().min(publishNoticeBodyTextMin).max(publishNoticeBodyTextMax),
+  "photoIds": zod.array(zod.uuid()).max(publishNoticeBodyPhotoIdsMax).optional(),
+  "pinned": zod.boolean().default(publishNoticeBodyPinnedDefault),
+  "urgent": zod.boolean().default(publishNoticeBodyUrgentDefault)
+})
+
+
+export const createPostBodyTextDefault = ``;
+export const createPostBodyTextMax = 2000;
+
+export const createPostBodyPhotoIdsMax = 4;
+
+export const createPostBodyPollOptionsItemMin = 1;
+export const createPostBodyPollOptionsItemMax = 120;
+
+export const createPostBodyPollOptionsMax = 6;
+
+
+
+export const CreatePostBody = zod.object({
+  "text": zod.string().max(createPostBodyTextMax).default(createPostBodyTextDefault),
+  "photoIds": zod.array(zod.uuid()).max(createPostBodyPhotoIdsMax).optional(),
+  "pollOptions": zod.array(zod.string().min(createPostBodyPollOptionsItemMin).max(createPostBodyPollOptionsItemMax)).max(createPostBodyPollOptionsMax).optional()
+}).describe('A poll\'s question is `text`.')
+
+
 export const replaceUnitsBodyUnitsItemIdDefault = null;
 export const replaceUnitsBodyUnitsItemBlockDefault = ``;
 export const replaceUnitsBodyUnitsItemBlockMax = 40;
@@ -229,6 +268,69 @@ export const RequestMembershipBody = zod.object({
 
 export const ChangeRoleBody = zod.object({
   "role": zod.enum(['resident', 'manager', 'concierge'])
+})
+
+
+/**
+ * Publish one notice in several condos, each of which the caller manages.
+ */
+export const broadcastNoticeBodyTitleMin = 1;
+export const broadcastNoticeBodyTitleMax = 120;
+
+export const broadcastNoticeBodyTextMin = 1;
+export const broadcastNoticeBodyTextMax = 2000;
+
+export const broadcastNoticeBodyPhotoIdsMax = 4;
+
+export const broadcastNoticeBodyPinnedDefault = false;
+export const broadcastNoticeBodyUrgentDefault = false;
+export const broadcastNoticeBodyCondoIdsMin = 1;
+export const broadcastNoticeBodyCondoIdsMax = 500;
+
+
+
+export const BroadcastNoticeBody = zod.object({
+  "title": zod.string().min(broadcastNoticeBodyTitleMin).max(broadcastNoticeBodyTitleMax),
+  "text": zod.string().min(broadcastNoticeBodyTextMin).max(broadcastNoticeBodyTextMax),
+  "photoIds": zod.array(zod.uuid()).max(broadcastNoticeBodyPhotoIdsMax).optional(),
+  "pinned": zod.boolean().default(broadcastNoticeBodyPinnedDefault),
+  "urgent": zod.boolean().default(broadcastNoticeBodyUrgentDefault),
+  "condoIds": zod.array(zod.uuid()).min(broadcastNoticeBodyCondoIdsMin).max(broadcastNoticeBodyCondoIdsMax)
+})
+
+
+export const addPostCommentBodyTextMin = 1;
+export const addPostCommentBodyTextMax = 1000;
+
+
+
+export const AddPostCommentBody = zod.object({
+  "text": zod.string().min(addPostCommentBodyTextMin).max(addPostCommentBodyTextMax)
+})
+
+
+export const SetPostLikeBody = zod.object({
+  "isLiked": zod.boolean()
+})
+
+
+export const SetNoticePinBody = zod.object({
+  "pinned": zod.boolean()
+})
+
+
+export const ReportPostBody = zod.object({
+  "reason": zod.enum(['offensive', 'spam', 'privacy', 'other'])
+})
+
+
+export const setPollVoteBodyVoteIndexMin = 0;
+export const setPollVoteBodyVoteIndexExclusiveMax = 6;
+
+
+
+export const SetPollVoteBody = zod.object({
+  "voteIndex": zod.int().min(setPollVoteBodyVoteIndexMin).lt(setPollVoteBodyVoteIndexExclusiveMax)
 })
 
 

@@ -21,19 +21,22 @@ export interface ListRowProps {
   children?: ReactNode;
   /** Makes the row one of a set of radio buttons. */
   isChecked?: boolean;
+  /** With `isChecked`, makes it a checkbox. */
+  isMultiple?: boolean;
   onPress?: () => void;
 }
 
 export function ListRow({ title, subtitle, icon, value, trailing, ...props }: ListRowProps) {
   const styles = useStyles();
   const { isChecked } = props;
-  const isRadio = isChecked !== undefined;
+  const isChoice = isChecked !== undefined;
+  const choiceRole = props.isMultiple ? 'checkbox' : 'radio';
   const Container = props.onPress ? Touchable : View;
   const hasEnd = Boolean(value || trailing);
   return (
     <Container
       style={styles.row}
-      role={isRadio ? 'radio' : undefined}
+      role={isChoice ? choiceRole : undefined}
       aria-checked={isChecked}
       {...(props.onPress && { onPress: () => props.onPress?.() })}
     >
@@ -59,14 +62,14 @@ export function ListRow({ title, subtitle, icon, value, trailing, ...props }: Li
           {trailing}
         </Column>
       )}
-      {isRadio && (
+      {isChoice && (
         <Icon
           name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
           size={24}
           color={isChecked ? 'primary' : 'textMuted'}
         />
       )}
-      {props.onPress && !hasEnd && !isRadio && (
+      {props.onPress && !hasEnd && !isChoice && (
         <Icon name="chevron-forward" size={18} color="textMuted" />
       )}
     </Container>

@@ -1,5 +1,5 @@
-import { FinanceScreen } from '@/features/home/FinanceScreen';
+import { FeedScreen } from '@/features/feed/FeedScreen';
 import { tTabs } from '@/session/HomeTabs';
 import { requireCondo } from '@/session/requireCondo';
 
-export default requireCondo(FinanceScreen, { tabTitle: tTabs('feed') });
+export default requireCondo(FeedScreen, { tabTitle: tTabs('feed') });

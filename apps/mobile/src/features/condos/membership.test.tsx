@@ -1,0 +1,49 @@
+import { api, buildProfile, renderApp } from '@test/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Button } from '@varanda/ui';
+
+const INVITE_LINK = 'https://api.varanda.example/open/join?code=ABCD2345';
+
+function QrScanner({ onScan, onUnavailable }) {
+  return (
+    <>
+      <Button label="Scan" onPress={() => onScan(INVITE_LINK)} />
+      <Button label="Refuse" onPress={onUnavailable} />
+    </>
+  );
+}
+
+test.each(['/feed', '/amenities', '/requests', '/finance', '/more'])(
+  '%s prompts an account without a condo to create or join one',
+  async (tab) => {
+    renderApp(tab, { profile: buildProfile(null) });
+
+    expect(await screen.findByText('Create or join a condo')).toBeOnTheScreen();
+  },
+);
+
+test('a pending member sees only the approval screen', async () => {
+  renderApp('/finance', { profile: buildProfile({ status: 'pending' }) });
+
+  expect(await screen.findByText('Awaiting approval')).toBeOnTheScreen();
+  expect(screen.queryByRole('tab')).toBeNull();
+});
+
+test('a refused camera falls back to typing the code', async () => {
+  renderApp('/join', { services: { QrScanner } });
+
+  fireEvent.press(await screen.findByText('Scan QR code'));
+  fireEvent.press(await screen.findByText('Refuse'));
+
+  expect(await screen.findByText('Camera access is off, so type the code.')).toBeOnTheScreen();
+});
+
+test('a scanned invite link shows its condo', async () => {
+  api.onGet('/invites/ABCD2345').reply(200, { name: 'Edifício Aurora', units: [] });
+  renderApp('/join', { services: { QrScanner } });
+
+  fireEvent.press(await screen.findByText('Scan QR code'));
+  fireEvent.press(await screen.findByText('Scan'));
+
+  expect(await screen.findByText('Edifício Aurora')).toBeOnTheScreen();
+});

@@ -1,0 +1,64 @@
+import { useListFeedInfinite } from '@varanda/api';
+import { Callout, FloatingButton } from '@varanda/ui';
+import { router } from 'expo-router';
+import { PagedList } from '@/components/PagedList';
+import { ActionSheet, useSheet } from '@/components/sheets';
+import { TabFrame } from '@/components/TabScreen';
+import { useIsOnline } from '@/data/connectivity';
+import { PAGED } from '@/data/queryClient';
+import { InboxButton } from '@/features/notifications/InboxButton';
+import { useAccount, useCondo } from '@/session/AccountProvider';
+import { AttentionStrip } from './AttentionStrip';
+import { FeedShortcuts } from './FeedShortcuts';
+import { t } from './messages';
+import { PostCard } from './PostCard';
+
+const openComposer = () => router.push('/posts/new');
+
+export function FeedScreen() {
+  const condo = useCondo();
+  const [firstName = ''] = useAccount().profile.name.split(' ');
+  const isOnline = useIsOnline();
+  const kindSheet = useSheet();
+  const query = useListFeedInfinite(condo.id, undefined, PAGED);
+  return (
+    <TabFrame
+      title={t('greeting', { name: firstName })}
+      actions={<InboxButton />}
+      floatingButton={
+        <FloatingButton
+          icon="create-outline"
+          label={t('post')}
+          disabled={!isOnline}
+          onPress={condo.isManager ? kindSheet.open : openComposer}
+        />
+      }
+    >
+      <PagedList
+        query={query}
+        layout="cards"
+        header={
+          <>
+            <FeedShortcuts />
+            <AttentionStrip />
+            {!isOnline && <Callout text={t('postingOffline')} />}
+          </>
+        }
+        renderItem={(post) => <PostCard post={post} />}
+        empty={{
+          icon: 'chatbubbles',
+          title: t('empty'),
+          action: { label: t('writePost'), disabled: !isOnline, onPress: openComposer },
+        }}
+      />
+      <ActionSheet
+        {...kindSheet}
+        title={t('post')}
+        actions={[
+          { label: t('newNotice'), icon: 'megaphone', onPress: () => router.push('/notices/new') },
+          { label: t('newPost'), icon: 'create', onPress: openComposer },
+        ]}
+      />
+    </TabFrame>
+  );
+}

@@ -1,0 +1,46 @@
+import {
+  type IconName,
+  IconTile,
+  maxFontScale,
+  Row,
+  spacing,
+  Text,
+  type Tone,
+  Touchable,
+} from '@varanda/ui';
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { t } from '@/features/home/messages';
+
+const SHORTCUTS: { label: string; route: string; icon: IconName; tone: Tone }[] = [
+  { label: t('purchases'), route: '/purchases', icon: 'basket', tone: 'primary' },
+  {
+    label: t('savings'),
+    route: '/finance?segment=savings',
+    icon: 'trending-down',
+    tone: 'success',
+  },
+  { label: t('packages'), route: '/packages', icon: 'cube', tone: 'warning' },
+  { label: t('providers'), route: '/providers', icon: 'hammer', tone: 'info' },
+];
+
+export function FeedShortcuts() {
+  return (
+    <Row gap="none" align="flex-start">
+      {SHORTCUTS.map(({ label, route, ...tile }) => (
+        <Touchable key={route} style={styles.shortcut} onPress={() => router.navigate(route)}>
+          <IconTile {...tile} size={52} />
+          <Text
+            variant="captionBold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScale.control}
+          >
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ shortcut: { flex: 1, alignItems: 'center', gap: spacing.xs } });

@@ -1,0 +1,41 @@
+import pytest
+
+from tests.support.smtp import run_smtp_server
+from varanda.adapters.mail import SmtpMailSender
+
+REQUEST = {"email": "ana@varanda.example", "language": "pt"}
+
+
+@pytest.fixture
+def use_smtp(adapters):
+    def use_smtp(port, security="none"):
+        adapters.mail = SmtpMailSender("127.0.0.1", port, "Varanda <oi@varanda.example>", security)
+
+    return use_smtp
+
+
+def test_mailed_code_signs_in(anonymous, use_smtp):
+    with run_smtp_server() as mailbox:
+        use_smtp(mailbox.port)
+        anonymous.post("/auth/request-code", REQUEST)
+
+    code, subject = mailbox.messages[0]["Subject"].split(" ", 1)
+    assert subject == "é o seu código do Varanda"
+    assert anonymous.post("/auth/verify", {**REQUEST, "code": code})["token"]
+
+
+def test_stopped_server_gives_503_without_using_up_the_limit(anonymous, use_smtp):
+    with run_smtp_server() as mailbox:
+        use_smtp(mailbox.port)
+
+    errors = [anonymous.post("/auth/request-code", REQUEST, expect=503) for _ in range(6)]
+
+    assert errors[-1]["code"] == "mail_unavailable"
+
+
+def test_code_is_not_sent_in_clear_when_starttls_is_unavailable(anonymous, use_smtp):
+    with run_smtp_server() as mailbox:
+        use_smtp(mailbox.port, "starttls")
+        anonymous.post("/auth/request-code", REQUEST, expect=503)
+
+    assert mailbox.messages == []

@@ -1,0 +1,73 @@
+from datetime import timedelta
+from io import BytesIO
+
+import pytest
+from PIL import ExifTags, Image
+
+from tests.support.client import encode_image
+
+PHOTO = encode_image(Image.new("RGB", (1200, 900), "teal"))
+
+
+def download_image(client, url):
+    return Image.open(BytesIO(client.get(url)))
+
+
+@pytest.fixture
+def phone_photo(resident, anonymous):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitudeRef: "S"}
+    upload = resident.upload("/files", encode_image(Image.new("RGB", (400, 300)), exif=exif))
+    return download_image(anonymous, upload["url"])
+
+
+def test_rotated_photo_comes_out_upright(phone_photo):
+    assert phone_photo.size == (300, 400)
+
+
+def test_photo_loses_its_metadata(phone_photo):
+    assert dict(phone_photo.getexif()) == {}
+
+
+def test_thumbnail_is_smaller(resident, anonymous):
+    upload = resident.upload("/files", PHOTO)
+
+    assert download_image(anonymous, upload["thumbnailUrl"]).size == (640, 480)
+
+
+@pytest.mark.parametrize("content", [b"", b"<svg/>", PHOTO[:2000]], ids=["empty", "svg", "cut"])
+def test_unreadable_file_is_refused(resident, content):
+    assert resident.upload("/files", content, expect=422)["code"] == "file_unreadable"
+
+
+def test_photo_over_five_megabytes_is_refused(resident):
+    assert (
+        resident.upload("/files", PHOTO + bytes(5 << 20), expect=413)["code"] == "photo_too_large"
+    )
+
+
+def test_photo_over_fifty_megapixels_is_refused(resident):
+    content = encode_image(Image.new("1", (8000, 7000)), "PNG")
+
+    assert resident.upload("/files", content, expect=413)["code"] == "photo_too_large"
+
+
+def test_pdf_over_ten_megabytes_is_refused(resident):
+    assert resident.upload("/files", b"%PDF-" + bytes(11 << 20), expect=413)["code"] == "too_large"
+
+
+def test_url_expires_within_fifteen_minutes(resident, anonymous, clock):
+    url = resident.upload("/files", PHOTO)["url"]
+
+    clock.advance(timedelta(minutes=15, seconds=1))
+
+    assert anonymous.get(url, expect=403)["code"] == "link_expired"
+
+
+def test_signature_of_one_file_does_not_open_another(resident, anonymous):
+    first, second = resident.upload("/files", PHOTO), resident.upload("/files", PHOTO)
+
+    error = anonymous.get(first["url"].replace(first["id"], second["id"]), expect=403)
+
+    assert error["code"] == "link_expired"
