@@ -1,5 +1,6 @@
 import type { FileService, PushService, Services } from '../src/platform/services';
 import { PreviewDatePicker } from './DatePicker';
+import { PreviewLocationMap } from './LocationMap';
 import { PreviewQrScanner } from './QrScanner';
 
 const PERMISSION_KEY = 'preview.pushPermission';
@@ -42,5 +43,6 @@ export const previewServices: Services = {
   push,
   files,
   DatePicker: PreviewDatePicker,
+  LocationMap: PreviewLocationMap,
   QrScanner: PreviewQrScanner,
 };

@@ -61,6 +61,7 @@ function createServices(token, overrides) {
       shareText: jest.fn(async () => {}),
     },
     DatePicker: () => null,
+    LocationMap: () => null,
     QrScanner: () => null,
     ...overrides,
     push: {

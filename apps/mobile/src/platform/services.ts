@@ -1,4 +1,4 @@
-import type { DevicePlatform } from '@varanda/api';
+import type { DevicePlatform, MapPin } from '@varanda/api';
 import { type ComponentType, createContext, use } from 'react';
 
 export interface SecureStorage {
@@ -21,6 +21,15 @@ export interface QrScannerProps {
   onScan: (text: string) => void;
   /** Called if camera access is refused or the camera cannot start. */
   onUnavailable: () => void;
+}
+
+export interface LocationMapProps {
+  label: string;
+  pin: MapPin | null;
+  /** Where the map opens if there is no `pin`. Without either it shows the whole country. */
+  center?: MapPin | null;
+  /** Makes the map interactive: a tap places the pin. */
+  onPick?: (pin: MapPin) => void;
 }
 
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
@@ -61,6 +70,8 @@ export interface Services {
   push: PushService;
   files: FileService;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Fills its parent. */
+  LocationMap: ComponentType<LocationMapProps>;
   QrScanner: ComponentType<QrScannerProps>;
 }
 

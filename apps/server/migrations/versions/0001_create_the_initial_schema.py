@@ -166,6 +166,51 @@ def upgrade() -> None:
     op.create_index(op.f("ix_devices_session_id"), "devices", ["session_id"], unique=False)
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
     op.create_table(
+        "amenities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "barbecue",
+                "party_room",
+                "pool",
+                "gym",
+                "court",
+                "coworking",
+                "laundry",
+                "other",
+                name="amenitykind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("location", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("slot_minutes", sa.Integer(), nullable=False),
+        sa.Column("open_from", sa.Time(), nullable=False),
+        sa.Column("open_to", sa.Time(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("fee_cents", sa.BigInteger(), nullable=False),
+        sa.Column("needs_approval", sa.Boolean(), nullable=False),
+        sa.Column("advance_days_max", sa.Integer(), nullable=False),
+        sa.Column("rules", sa.Text(), nullable=False),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("capacity > 0", name=op.f("ck_amenities_positive_capacity")),
+        sa.CheckConstraint(
+            "slot_minutes BETWEEN 1 AND 1440", name=op.f("ck_amenities_slot_within_day")
+        ),
+        sa.ForeignKeyConstraint(["condo_id"], ["condos.id"], name=op.f("fk_amenities_condo_id")),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["stored_files.id"], name=op.f("fk_amenities_photo_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_amenities")),
+    )
+    op.create_index(op.f("ix_amenities_condo_id"), "amenities", ["condo_id"], unique=False)
+    op.create_table(
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("condo_id", sa.Uuid(), nullable=False),
@@ -358,6 +403,30 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "amenity_blocks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("amenity_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.CheckConstraint('start < "end"', name=op.f("ck_amenity_blocks_positive_duration")),
+        sa.ForeignKeyConstraint(
+            ["amenity_id"], ["amenities.id"], name=op.f("fk_amenity_blocks_amenity_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_amenity_blocks_condo_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_amenity_blocks")),
+    )
+    op.create_index(
+        op.f("ix_amenity_blocks_amenity_id_end"),
+        "amenity_blocks",
+        ["amenity_id", "end"],
+        unique=False,
+    )
+    op.create_table(
         "charges",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("condo_id", sa.Uuid(), nullable=False),
@@ -455,6 +524,100 @@ def upgrade() -> None:
         op.f("ix_charges_unit_id_due_date_id"),
         "charges",
         ["unit_id", "due_date", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "maintenance_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "plumbing",
+                "electrical",
+                "elevator",
+                "structure",
+                "cleaning",
+                "security",
+                "garden",
+                "other",
+                name="requestcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("location", sa.Text(), nullable=False),
+        sa.Column("latitude", sa.Double(), nullable=True),
+        sa.Column("longitude", sa.Double(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "in_progress",
+                "resolved",
+                "closed",
+                name="requeststatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("auto_close_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("supporter_count", sa.Integer(), nullable=False),
+        sa.Column("comment_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'resolved') = (auto_close_at IS NOT NULL)",
+            name=op.f("ck_maintenance_requests_auto_close"),
+        ),
+        sa.CheckConstraint(
+            "(latitude IS NULL) = (longitude IS NULL)",
+            name=op.f("ck_maintenance_requests_complete_pin"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["users.id"], name=op.f("fk_maintenance_requests_assignee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_maintenance_requests_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_maintenance_requests_condo_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["unit_id"], ["units.id"], name=op.f("fk_maintenance_requests_unit_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_maintenance_requests")),
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_author_id_created_at_id"),
+        "maintenance_requests",
+        ["author_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_auto_close_at"),
+        "maintenance_requests",
+        ["auto_close_at"],
+        unique=False,
+        postgresql_where=sa.text("auto_close_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_condo_id_created_at_id"),
+        "maintenance_requests",
+        ["condo_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_condo_id_status_created_at_id"),
+        "maintenance_requests",
+        ["condo_id", "status", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -574,6 +737,85 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_post_reports")),
     )
     op.create_table(
+        "bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("amenity_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "confirmed",
+                "rejected",
+                "cancelled",
+                name="bookingstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("fee_cents", sa.BigInteger(), nullable=False),
+        sa.Column("charge_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "resident",
+                "manager",
+                "blocked",
+                "archived",
+                "member_left",
+                "full",
+                "expired",
+                name="bookingendreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("end_note", sa.Text(), nullable=True),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "fee_cents = 0 OR unit_id IS NOT NULL", name=op.f("ck_bookings_fee_has_unit")
+        ),
+        sa.CheckConstraint('start < "end"', name=op.f("ck_bookings_positive_duration")),
+        sa.ForeignKeyConstraint(
+            ["amenity_id"], ["amenities.id"], name=op.f("fk_bookings_amenity_id")
+        ),
+        sa.ForeignKeyConstraint(["charge_id"], ["charges.id"], name=op.f("fk_bookings_charge_id")),
+        sa.ForeignKeyConstraint(["condo_id"], ["condos.id"], name=op.f("fk_bookings_condo_id")),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_bookings_unit_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_bookings_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+    )
+    op.create_index(
+        op.f("ix_bookings_amenity_id_start"), "bookings", ["amenity_id", "start"], unique=False
+    )
+    op.create_index(
+        "ix_bookings_awaiting_reminder",
+        "bookings",
+        ["start"],
+        unique=False,
+        postgresql_where=sa.text("status = 'confirmed' AND reminded_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_bookings_condo_id_start_id"), "bookings", ["condo_id", "start", "id"], unique=False
+    )
+    op.create_index(
+        "ix_bookings_pending",
+        "bookings",
+        ["condo_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_bookings_user_id_start_id"), "bookings", ["user_id", "start", "id"], unique=False
+    )
+    op.create_table(
         "income_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("condo_id", sa.Uuid(), nullable=False),
@@ -657,6 +899,71 @@ def upgrade() -> None:
         ["charge_id"],
         unique=True,
         postgresql_where=sa.text("status = 'succeeded'"),
+    )
+    op.create_table(
+        "request_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "filing",
+                "status",
+                "comment",
+                "assignment",
+                name="requesteventkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "in_progress",
+                "resolved",
+                "closed",
+                name="requeststatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_request_events_actor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["users.id"], name=op.f("fk_request_events_assignee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["maintenance_requests.id"], name=op.f("fk_request_events_request_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_request_events")),
+    )
+    op.create_index(
+        op.f("ix_request_events_request_id_created_at_id"),
+        "request_events",
+        ["request_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "request_supporters",
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["maintenance_requests.id"],
+            name=op.f("fk_request_supporters_request_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_request_supporters_user_id")
+        ),
+        sa.PrimaryKeyConstraint("request_id", "user_id", name=op.f("pk_request_supporters")),
     )
     op.create_table(
         "refunds",

@@ -34,6 +34,153 @@ export const AccountRole = {
   provider: 'provider',
 } as const;
 
+export interface AgendaQuery {
+  cursor?: string | null;
+  /**
+     * @minimum 1
+     * @maximum 200
+     */
+  limit?: number;
+  date: string;
+}
+
+export type SlotState = typeof SlotState[keyof typeof SlotState];
+
+
+export const SlotState = {
+  free: 'free',
+  taken: 'taken',
+  blocked: 'blocked',
+  past: 'past',
+  too_far: 'too_far',
+} as const;
+
+export interface AmenitySlot {
+  start: string;
+  end: string;
+  state: SlotState;
+  placesLeft: number;
+  isOwn: boolean;
+  blockReason: string | null;
+}
+
+export interface AvailabilityDay {
+  date: string;
+  slots: AmenitySlot[];
+}
+
+export interface AmenityAvailability {
+  days: AvailabilityDay[];
+}
+
+export interface AmenityBlockInput {
+  start: string;
+  end: string;
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  reason: string;
+}
+
+export interface AmenityBlockLine {
+  id: string;
+  start: string;
+  end: string;
+  reason: string;
+}
+
+export interface AmenityBlockLinePage {
+  items: AmenityBlockLine[];
+  nextCursor: string | null;
+}
+
+export type AmenityKind = typeof AmenityKind[keyof typeof AmenityKind];
+
+
+export const AmenityKind = {
+  barbecue: 'barbecue',
+  party_room: 'party_room',
+  pool: 'pool',
+  gym: 'gym',
+  court: 'court',
+  coworking: 'coworking',
+  laundry: 'laundry',
+  other: 'other',
+} as const;
+
+/**
+ * Signed URLs of an image. Validates from a bare file id, so lists need no join.
+ */
+export interface Photo {
+  id: string;
+  url: string;
+  thumbnailUrl: string;
+}
+
+export interface AmenityDetail {
+  id: string;
+  name: string;
+  kind: AmenityKind;
+  location: string;
+  photo: Photo | null;
+  slotMinutes: number;
+  /** @pattern ^([01]\d|2[0-3]):[0-5]\d$ */
+  openFrom: string;
+  /** @pattern ^([01]\d|2[0-3]):[0-5]\d$ */
+  openTo: string;
+  capacity: number;
+  feeCents: number;
+  needsApproval: boolean;
+  advanceDaysMax: number;
+  rules: string;
+  archivedAt: string | null;
+}
+
+export interface AmenityInput {
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  name: string;
+  kind?: AmenityKind;
+  /** @maxLength 120 */
+  location?: string;
+  photoId?: string | null;
+  /**
+     * @minimum 15
+     * @maximum 1440
+     */
+  slotMinutes: number;
+  /** @pattern ^([01]\d|2[0-3]):[0-5]\d$ */
+  openFrom: string;
+  /** @pattern ^([01]\d|2[0-3]):[0-5]\d$ */
+  openTo: string;
+  /**
+     * @minimum 1
+     * @maximum 1000
+     */
+  capacity?: number;
+  /**
+     * @minimum 0
+     * @maximum 99999999999
+     */
+  feeCents?: number;
+  needsApproval?: boolean;
+  /**
+     * @minimum 0
+     * @maximum 3650
+     */
+  advanceDaysMax?: number;
+  /** @maxLength 4000 */
+  rules?: string;
+}
+
+export interface AmenityList {
+  items: AmenityDetail[];
+  pendingBookingCount: number;
+}
+
 /**
  * An image or a PDF. `thumbnailUrl` serves a PDF unchanged.
  */
@@ -53,15 +200,6 @@ export const AuditArea = {
   members: 'members',
   settings: 'settings',
 } as const;
-
-/**
- * Signed URLs of an image. Validates from a bare file id, so lists need no join.
- */
-export interface Photo {
-  id: string;
-  url: string;
-  thumbnailUrl: string;
-}
 
 /**
  * What other users may see of a user.
@@ -96,6 +234,140 @@ export interface AuditQuery {
   area?: AuditArea | null;
 }
 
+export interface AvailabilityQuery {
+  date: string;
+  /**
+     * @minimum 1
+     * @maximum 14
+     */
+  dayCount?: number;
+}
+
+export interface BookingCancellation {
+  note?: string | null;
+  onlyIfFree?: boolean;
+}
+
+export type BookingStatus = typeof BookingStatus[keyof typeof BookingStatus];
+
+
+export const BookingStatus = {
+  pending: 'pending',
+  confirmed: 'confirmed',
+  rejected: 'rejected',
+  cancelled: 'cancelled',
+} as const;
+
+export type ChargeStatus = typeof ChargeStatus[keyof typeof ChargeStatus];
+
+
+export const ChargeStatus = {
+  open: 'open',
+  paid: 'paid',
+  overdue: 'overdue',
+  cancelled: 'cancelled',
+} as const;
+
+/**
+ * Why a booking was rejected or cancelled.
+ */
+export type BookingEndReason = typeof BookingEndReason[keyof typeof BookingEndReason];
+
+
+export const BookingEndReason = {
+  resident: 'resident',
+  manager: 'manager',
+  blocked: 'blocked',
+  archived: 'archived',
+  member_left: 'member_left',
+  full: 'full',
+  expired: 'expired',
+} as const;
+
+export interface BookingDetail {
+  id: string;
+  status: BookingStatus;
+  chargeId: string | null;
+  amenityId: string;
+  amenityName: string;
+  amenityKind: AmenityKind;
+  start: string;
+  end: string;
+  feeCents: number;
+  person: Person;
+  unitLabel: string | null;
+  amenityLocation: string;
+  rules: string;
+  chargeStatus: ChargeStatus | null;
+  endReason: BookingEndReason | null;
+  endNote: string | null;
+  freeCancellationUntil: string;
+  canCancel: boolean;
+  isCancellationFree: boolean;
+}
+
+export interface BookingImpact {
+  bookingCount: number;
+}
+
+export interface BookingImpactQuery {
+  start?: string | null;
+  end?: string | null;
+}
+
+export interface BookingInput {
+  start: string;
+  unitId?: string | null;
+  expectedFeeCents?: number | null;
+}
+
+export interface BookingLine {
+  id: string;
+  status: BookingStatus;
+  chargeId: string | null;
+  amenityId: string;
+  amenityName: string;
+  amenityKind: AmenityKind;
+  start: string;
+  end: string;
+  feeCents: number;
+  person: Person;
+  unitLabel: string | null;
+}
+
+export interface BookingLinePage {
+  items: BookingLine[];
+  nextCursor: string | null;
+}
+
+export type BookingScope = typeof BookingScope[keyof typeof BookingScope];
+
+
+export const BookingScope = {
+  upcoming: 'upcoming',
+  past: 'past',
+} as const;
+
+export interface BookingQuery {
+  cursor?: string | null;
+  /**
+     * @minimum 1
+     * @maximum 200
+     */
+  limit?: number;
+  scope?: BookingScope;
+}
+
+export interface BookingRejection {
+  note?: string | null;
+}
+
+export interface BookingState {
+  id: string;
+  status: BookingStatus;
+  chargeId: string | null;
+}
+
 export interface BroadcastResult {
   postIds: string[];
 }
@@ -125,16 +397,6 @@ export const ChargeKind = {
   booking: 'booking',
   purchase: 'purchase',
   other: 'other',
-} as const;
-
-export type ChargeStatus = typeof ChargeStatus[keyof typeof ChargeStatus];
-
-
-export const ChargeStatus = {
-  open: 'open',
-  paid: 'paid',
-  overdue: 'overdue',
-  cancelled: 'cancelled',
 } as const;
 
 export interface ChargeLine {
@@ -664,6 +926,19 @@ export interface LikeInput {
   isLiked: boolean;
 }
 
+export interface MapPin {
+  /**
+     * @minimum -90
+     * @maximum 90
+     */
+  latitude: number;
+  /**
+     * @minimum -180
+     * @maximum 180
+     */
+  longitude: number;
+}
+
 export type MembershipStatus = typeof MembershipStatus[keyof typeof MembershipStatus];
 
 
@@ -816,6 +1091,10 @@ export interface PaymentInput {
   method: PaymentMethod;
 }
 
+export interface PersonItems {
+  items: Person[];
+}
+
 export interface PinInput {
   pinned: boolean;
 }
@@ -922,6 +1201,151 @@ export interface ReportedPostPage {
   nextCursor: string | null;
 }
 
+export interface RequestAssignment {
+  assigneeId: string | null;
+}
+
+export type RequestCategory = typeof RequestCategory[keyof typeof RequestCategory];
+
+
+export const RequestCategory = {
+  plumbing: 'plumbing',
+  electrical: 'electrical',
+  elevator: 'elevator',
+  structure: 'structure',
+  cleaning: 'cleaning',
+  security: 'security',
+  garden: 'garden',
+  other: 'other',
+} as const;
+
+export interface RequestCommentInput {
+  /**
+     * @minLength 1
+     * @maxLength 1000
+     */
+  text: string;
+}
+
+export interface RequestCounts {
+  openCount: number;
+  inProgressCount: number;
+  resolvedCount: number;
+}
+
+export type RequestStatus = typeof RequestStatus[keyof typeof RequestStatus];
+
+
+export const RequestStatus = {
+  open: 'open',
+  in_progress: 'in_progress',
+  resolved: 'resolved',
+  closed: 'closed',
+} as const;
+
+export interface RequestDetail {
+  id: string;
+  createdAt: string;
+  category: RequestCategory;
+  location: string;
+  unitLabel: string | null;
+  status: RequestStatus;
+  supporterCount: number;
+  commentCount: number;
+  text: string;
+  photos: Photo[];
+  pin: MapPin | null;
+  author: Person;
+  assignee: Person | null;
+  updatedAt: string;
+  autoCloseAt: string | null;
+  isSupported: boolean;
+  canSupport: boolean;
+  nextStatuses: RequestStatus[];
+}
+
+export type RequestEventKind = typeof RequestEventKind[keyof typeof RequestEventKind];
+
+
+export const RequestEventKind = {
+  filing: 'filing',
+  status: 'status',
+  comment: 'comment',
+  assignment: 'assignment',
+} as const;
+
+export interface RequestEventLine {
+  id: string;
+  createdAt: string;
+  kind: RequestEventKind;
+  actor: Person | null;
+  status: RequestStatus | null;
+  text: string | null;
+  assignee: Person | null;
+}
+
+export interface RequestEventLinePage {
+  items: RequestEventLine[];
+  nextCursor: string | null;
+}
+
+export interface RequestInput {
+  category: RequestCategory;
+  /**
+     * @minLength 1
+     * @maxLength 2000
+     */
+  text: string;
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  location: string;
+  unitId?: string | null;
+  /** @maxItems 4 */
+  photoIds?: string[];
+  pin?: MapPin | null;
+}
+
+export interface RequestLine {
+  id: string;
+  createdAt: string;
+  category: RequestCategory;
+  location: string;
+  unitLabel: string | null;
+  status: RequestStatus;
+  supporterCount: number;
+  commentCount: number;
+  excerpt: string;
+  photo: Photo | null;
+}
+
+export interface RequestLinePage {
+  items: RequestLine[];
+  nextCursor: string | null;
+}
+
+export interface RequestMapCenter {
+  pin: MapPin | null;
+}
+
+export interface RequestQuery {
+  cursor?: string | null;
+  /**
+     * @minimum 1
+     * @maximum 200
+     */
+  limit?: number;
+  status?: RequestStatus | null;
+  mine?: boolean;
+  similarTo?: RequestCategory | null;
+}
+
+export interface RequestStatusChange {
+  status: RequestStatus;
+  note?: string | null;
+}
+
 export type RoleChangeRole = typeof RoleChangeRole[keyof typeof RoleChangeRole];
 
 
@@ -985,6 +1409,41 @@ export interface UnreadNotifications {
   count: number;
 }
 
+export type GetAvailabilityParams = {
+  date: string;
+  /**
+   * @minimum 1
+   * @maximum 14
+   */
+  dayCount?: number;
+};
+
+export type ListAmenityBlocksParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+};
+
+export type GetBookingImpactParams = {
+  start?: string;
+  end?: string;
+};
+
+export type ListAgendaParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+  date: string;
+};
+
 export type ListAuditEntriesParams = {
   /** @maxLength 1000 */
   cursor?: string;
@@ -994,6 +1453,17 @@ export type ListAuditEntriesParams = {
    */
   limit?: number;
   area?: AuditArea;
+};
+
+export type ListBookingsParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+  scope?: BookingScope;
 };
 
 export type ListChargesParams = {
@@ -1044,6 +1514,16 @@ export const ListMembersStatus = {
   active: 'active',
 } as const;
 
+export type ListPendingBookingsParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+};
+
 export type ListFeedParams = {
   /** @maxLength 1000 */
   cursor?: string;
@@ -1062,6 +1542,19 @@ export type ListReportedPostsParams = {
    * @maximum 200
    */
   limit?: number;
+};
+
+export type ListRequestsParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+  status?: RequestStatus;
+  mine?: boolean;
+  similarTo?: RequestCategory;
 };
 
 export type UploadFileBody = {
@@ -1094,6 +1587,16 @@ export type ListPostCommentsParams = {
   limit?: number;
 };
 
+export type ListRequestEventsParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+};
+
 export type PreviewUnitFileBody = {
   file: Blob | File;
 };
@@ -1116,6 +1619,830 @@ const withQueryKey = <T extends object, K>(query: T, queryKey: K): T & { queryKe
   }
   return result;
 };
+
+export const getAmenity = (
+    amenityId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<AmenityDetail>(
+      {url: `/amenities/${encodeURIComponent(String(amenityId))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetAmenityQueryKey = (amenityId: string,) => {
+    const queryKey = [
+    `/amenities/${amenityId}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getAmenity>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetAmenityQueryOptions = <TData = Awaited<ReturnType<typeof getAmenity>>, TError = ErrorType<ErrorBody>>(amenityId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getAmenity>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetAmenityQueryKey(amenityId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getAmenity>>> = ({ signal }) => getAmenity(amenityId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: amenityId !== null && amenityId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getAmenity>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getAmenity>>, TError> }
+}
+
+export type GetAmenityQueryResult = NonNullable<Awaited<ReturnType<typeof getAmenity>>>
+export type GetAmenityQueryError = ErrorType<ErrorBody>
+
+
+export function useGetAmenity<TData = Awaited<ReturnType<typeof getAmenity>>, TError = ErrorType<ErrorBody>>(
+ amenityId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getAmenity>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getAmenity>>,
+          TError,
+          Awaited<ReturnType<typeof getAmenity>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getAmenity>>, TError> }
+export function useGetAmenity<TData = Awaited<ReturnType<typeof getAmenity>>, TError = ErrorType<ErrorBody>>(
+ amenityId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getAmenity>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getAmenity>>,
+          TError,
+          Awaited<ReturnType<typeof getAmenity>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getAmenity>>, TError> }
+export function useGetAmenity<TData = Awaited<ReturnType<typeof getAmenity>>, TError = ErrorType<ErrorBody>>(
+ amenityId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getAmenity>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getAmenity>>, TError> }
+export function useGetAmenity<TData = Awaited<ReturnType<typeof getAmenity>>, TError = ErrorType<ErrorBody>>(
+ amenityId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getAmenity>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getAmenity>>, TError> } {
+
+  const queryOptions = getGetAmenityQueryOptions(amenityId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getAmenity>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const updateAmenity = (
+    amenityId: string,
+    amenityInput: AmenityInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<AmenityDetail>(
+      {url: `/amenities/${encodeURIComponent(String(amenityId))}`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: amenityInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getUpdateAmenityMutationKey = () => ['updateAmenity'] as const;
+
+export const getUpdateAmenityMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof updateAmenity>>, TError,UpdateAmenityMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof updateAmenity>>, TError,UpdateAmenityMutationVariables, TContext> => {
+
+const mutationKey = getUpdateAmenityMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof updateAmenity>>, UpdateAmenityMutationVariables> = (props) => {
+          const {amenityId,data} = props ?? {};
+
+          return  updateAmenity(amenityId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type UpdateAmenityMutationResult = NonNullable<Awaited<ReturnType<typeof updateAmenity>>>
+    export type UpdateAmenityMutationBody = AmenityInput
+    export type UpdateAmenityMutationError = ErrorType<ErrorBody>
+    export type UpdateAmenityMutationVariables = {amenityId: string;data: AmenityInput}
+
+    export const useUpdateAmenity = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof updateAmenity>>, TError,UpdateAmenityMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof updateAmenity>>,
+        TError,
+        UpdateAmenityMutationVariables,
+        TContext
+      > => {
+      return useMutation(getUpdateAmenityMutationOptions(options), queryClient);
+    }
+
+export const archiveAmenity = (
+    amenityId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/amenities/${encodeURIComponent(String(amenityId))}/archive`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getArchiveAmenityMutationKey = () => ['archiveAmenity'] as const;
+
+export const getArchiveAmenityMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof archiveAmenity>>, TError,ArchiveAmenityMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof archiveAmenity>>, TError,ArchiveAmenityMutationVariables, TContext> => {
+
+const mutationKey = getArchiveAmenityMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof archiveAmenity>>, ArchiveAmenityMutationVariables> = (props) => {
+          const {amenityId} = props ?? {};
+
+          return  archiveAmenity(amenityId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ArchiveAmenityMutationResult = NonNullable<Awaited<ReturnType<typeof archiveAmenity>>>
+
+    export type ArchiveAmenityMutationError = ErrorType<ErrorBody>
+    export type ArchiveAmenityMutationVariables = {amenityId: string}
+
+    export const useArchiveAmenity = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof archiveAmenity>>, TError,ArchiveAmenityMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof archiveAmenity>>,
+        TError,
+        ArchiveAmenityMutationVariables,
+        TContext
+      > => {
+      return useMutation(getArchiveAmenityMutationOptions(options), queryClient);
+    }
+
+export const getAvailability = (
+    amenityId: string,
+    params: GetAvailabilityParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<AmenityAvailability>(
+      {url: `/amenities/${encodeURIComponent(String(amenityId))}/availability`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetAvailabilityQueryKey = (amenityId: string,
+    params?: GetAvailabilityParams,) => {
+    const queryKey = [
+    `/amenities/${amenityId}/availability`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getAvailability>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetAvailabilityQueryOptions = <TData = Awaited<ReturnType<typeof getAvailability>>, TError = ErrorType<ErrorBody>>(amenityId: string,
+    params: GetAvailabilityParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getAvailability>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetAvailabilityQueryKey(amenityId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getAvailability>>> = ({ signal }) => getAvailability(amenityId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: amenityId !== null && amenityId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getAvailability>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getAvailability>>, TError> }
+}
+
+export type GetAvailabilityQueryResult = NonNullable<Awaited<ReturnType<typeof getAvailability>>>
+export type GetAvailabilityQueryError = ErrorType<ErrorBody>
+
+
+export function useGetAvailability<TData = Awaited<ReturnType<typeof getAvailability>>, TError = ErrorType<ErrorBody>>(
+ amenityId: string,
+    params: GetAvailabilityParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getAvailability>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getAvailability>>,
+          TError,
+          Awaited<ReturnType<typeof getAvailability>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getAvailability>>, TError> }
+export function useGetAvailability<TData = Awaited<ReturnType<typeof getAvailability>>, TError = ErrorType<ErrorBody>>(
+ amenityId: string,
+    params: GetAvailabilityParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getAvailability>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getAvailability>>,
+          TError,
+          Awaited<ReturnType<typeof getAvailability>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getAvailability>>, TError> }
+export function useGetAvailability<TData = Awaited<ReturnType<typeof getAvailability>>, TError = ErrorType<ErrorBody>>(
+ amenityId: string,
+    params: GetAvailabilityParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getAvailability>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getAvailability>>, TError> }
+export function useGetAvailability<TData = Awaited<ReturnType<typeof getAvailability>>, TError = ErrorType<ErrorBody>>(
+ amenityId: string,
+    params: GetAvailabilityParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getAvailability>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getAvailability>>, TError> } {
+
+  const queryOptions = getGetAvailabilityQueryOptions(amenityId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getAvailability>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const listAmenityBlocks = (
+    amenityId: string,
+    params?: ListAmenityBlocksParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<AmenityBlockLinePage>(
+      {url: `/amenities/${encodeURIComponent(String(amenityId))}/blocks`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListAmenityBlocksInfiniteQueryKey = (amenityId: string,
+    params?: ListAmenityBlocksParams,) => {
+    const queryKey = [
+    'infinite', `/amenities/${amenityId}/blocks`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listAmenityBlocks>>, ListAmenityBlocksParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListAmenityBlocksQueryKey = (amenityId: string,
+    params?: ListAmenityBlocksParams,) => {
+    const queryKey = [
+    `/amenities/${amenityId}/blocks`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listAmenityBlocks>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListAmenityBlocksInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listAmenityBlocks>>, ListAmenityBlocksParams['cursor']>, TError = ErrorType<ErrorBody>>(amenityId: string,
+    params?: ListAmenityBlocksParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listAmenityBlocks>>, TError, TData, QueryKey, ListAmenityBlocksParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListAmenityBlocksInfiniteQueryKey(amenityId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listAmenityBlocks>>, QueryKey, ListAmenityBlocksParams['cursor']> = ({ signal, pageParam }) => listAmenityBlocks(amenityId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: amenityId !== null && amenityId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listAmenityBlocks>>, TError, TData, QueryKey, ListAmenityBlocksParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listAmenityBlocks>>, ListAmenityBlocksParams['cursor']>, TError> }
+}
+
+export type ListAmenityBlocksInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listAmenityBlocks>>>
+export type ListAmenityBlocksInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListAmenityBlocksInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listAmenityBlocks>>, ListAmenityBlocksParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ amenityId: string,
+    params: undefined |  ListAmenityBlocksParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listAmenityBlocks>>, TError, TData, QueryKey, ListAmenityBlocksParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listAmenityBlocks>>,
+          TError,
+          Awaited<ReturnType<typeof listAmenityBlocks>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listAmenityBlocks>>, ListAmenityBlocksParams['cursor']>, TError> }
+export function useListAmenityBlocksInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listAmenityBlocks>>, ListAmenityBlocksParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ amenityId: string,
+    params?: ListAmenityBlocksParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listAmenityBlocks>>, TError, TData, QueryKey, ListAmenityBlocksParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listAmenityBlocks>>,
+          TError,
+          Awaited<ReturnType<typeof listAmenityBlocks>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listAmenityBlocks>>, ListAmenityBlocksParams['cursor']>, TError> }
+export function useListAmenityBlocksInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listAmenityBlocks>>, ListAmenityBlocksParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ amenityId: string,
+    params?: ListAmenityBlocksParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listAmenityBlocks>>, TError, TData, QueryKey, ListAmenityBlocksParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listAmenityBlocks>>, ListAmenityBlocksParams['cursor']>, TError> }
+export function useListAmenityBlocksInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listAmenityBlocks>>, ListAmenityBlocksParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ amenityId: string,
+    params?: ListAmenityBlocksParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listAmenityBlocks>>, TError, TData, QueryKey, ListAmenityBlocksParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listAmenityBlocks>>, ListAmenityBlocksParams['cursor']>, TError> } {
+
+  const queryOptions = getListAmenityBlocksInfiniteQueryOptions(amenityId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listAmenityBlocks>>, ListAmenityBlocksParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListAmenityBlocksQueryOptions = <TData = Awaited<ReturnType<typeof listAmenityBlocks>>, TError = ErrorType<ErrorBody>>(amenityId: string,
+    params?: ListAmenityBlocksParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAmenityBlocks>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListAmenityBlocksQueryKey(amenityId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listAmenityBlocks>>> = ({ signal }) => listAmenityBlocks(amenityId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: amenityId !== null && amenityId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listAmenityBlocks>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAmenityBlocks>>, TError> }
+}
+
+export type ListAmenityBlocksQueryResult = NonNullable<Awaited<ReturnType<typeof listAmenityBlocks>>>
+export type ListAmenityBlocksQueryError = ErrorType<ErrorBody>
+
+
+export function useListAmenityBlocks<TData = Awaited<ReturnType<typeof listAmenityBlocks>>, TError = ErrorType<ErrorBody>>(
+ amenityId: string,
+    params: undefined |  ListAmenityBlocksParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAmenityBlocks>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listAmenityBlocks>>,
+          TError,
+          Awaited<ReturnType<typeof listAmenityBlocks>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAmenityBlocks>>, TError> }
+export function useListAmenityBlocks<TData = Awaited<ReturnType<typeof listAmenityBlocks>>, TError = ErrorType<ErrorBody>>(
+ amenityId: string,
+    params?: ListAmenityBlocksParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAmenityBlocks>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listAmenityBlocks>>,
+          TError,
+          Awaited<ReturnType<typeof listAmenityBlocks>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAmenityBlocks>>, TError> }
+export function useListAmenityBlocks<TData = Awaited<ReturnType<typeof listAmenityBlocks>>, TError = ErrorType<ErrorBody>>(
+ amenityId: string,
+    params?: ListAmenityBlocksParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAmenityBlocks>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAmenityBlocks>>, TError> }
+export function useListAmenityBlocks<TData = Awaited<ReturnType<typeof listAmenityBlocks>>, TError = ErrorType<ErrorBody>>(
+ amenityId: string,
+    params?: ListAmenityBlocksParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAmenityBlocks>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAmenityBlocks>>, TError> } {
+
+  const queryOptions = getListAmenityBlocksQueryOptions(amenityId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAmenityBlocks>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const createAmenityBlock = (
+    amenityId: string,
+    amenityBlockInput: AmenityBlockInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<AmenityBlockLine>(
+      {url: `/amenities/${encodeURIComponent(String(amenityId))}/blocks`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: amenityBlockInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getCreateAmenityBlockMutationKey = () => ['createAmenityBlock'] as const;
+
+export const getCreateAmenityBlockMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createAmenityBlock>>, TError,CreateAmenityBlockMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof createAmenityBlock>>, TError,CreateAmenityBlockMutationVariables, TContext> => {
+
+const mutationKey = getCreateAmenityBlockMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof createAmenityBlock>>, CreateAmenityBlockMutationVariables> = (props) => {
+          const {amenityId,data} = props ?? {};
+
+          return  createAmenityBlock(amenityId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CreateAmenityBlockMutationResult = NonNullable<Awaited<ReturnType<typeof createAmenityBlock>>>
+    export type CreateAmenityBlockMutationBody = AmenityBlockInput
+    export type CreateAmenityBlockMutationError = ErrorType<ErrorBody>
+    export type CreateAmenityBlockMutationVariables = {amenityId: string;data: AmenityBlockInput}
+
+    export const useCreateAmenityBlock = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createAmenityBlock>>, TError,CreateAmenityBlockMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof createAmenityBlock>>,
+        TError,
+        CreateAmenityBlockMutationVariables,
+        TContext
+      > => {
+      return useMutation(getCreateAmenityBlockMutationOptions(options), queryClient);
+    }
+
+/**
+ * Count the bookings that blocking the period, or archiving if none is given, would cancel.
+ */
+export const getBookingImpact = (
+    amenityId: string,
+    params?: GetBookingImpactParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<BookingImpact>(
+      {url: `/amenities/${encodeURIComponent(String(amenityId))}/booking-impact`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetBookingImpactQueryKey = (amenityId: string,
+    params?: GetBookingImpactParams,) => {
+    const queryKey = [
+    `/amenities/${amenityId}/booking-impact`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getBookingImpact>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetBookingImpactQueryOptions = <TData = Awaited<ReturnType<typeof getBookingImpact>>, TError = ErrorType<ErrorBody>>(amenityId: string,
+    params?: GetBookingImpactParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBookingImpact>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetBookingImpactQueryKey(amenityId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getBookingImpact>>> = ({ signal }) => getBookingImpact(amenityId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: amenityId !== null && amenityId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getBookingImpact>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBookingImpact>>, TError> }
+}
+
+export type GetBookingImpactQueryResult = NonNullable<Awaited<ReturnType<typeof getBookingImpact>>>
+export type GetBookingImpactQueryError = ErrorType<ErrorBody>
+
+
+/** Count the bookings that blocking the period, or archiving if none is given, would cancel. */
+export function useGetBookingImpact<TData = Awaited<ReturnType<typeof getBookingImpact>>, TError = ErrorType<ErrorBody>>(
+ amenityId: string,
+    params: undefined |  GetBookingImpactParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBookingImpact>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getBookingImpact>>,
+          TError,
+          Awaited<ReturnType<typeof getBookingImpact>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBookingImpact>>, TError> }
+/** Count the bookings that blocking the period, or archiving if none is given, would cancel. */
+export function useGetBookingImpact<TData = Awaited<ReturnType<typeof getBookingImpact>>, TError = ErrorType<ErrorBody>>(
+ amenityId: string,
+    params?: GetBookingImpactParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBookingImpact>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getBookingImpact>>,
+          TError,
+          Awaited<ReturnType<typeof getBookingImpact>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBookingImpact>>, TError> }
+/** Count the bookings that blocking the period, or archiving if none is given, would cancel. */
+export function useGetBookingImpact<TData = Awaited<ReturnType<typeof getBookingImpact>>, TError = ErrorType<ErrorBody>>(
+ amenityId: string,
+    params?: GetBookingImpactParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBookingImpact>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBookingImpact>>, TError> }
+/** Count the bookings that blocking the period, or archiving if none is given, would cancel. */
+export function useGetBookingImpact<TData = Awaited<ReturnType<typeof getBookingImpact>>, TError = ErrorType<ErrorBody>>(
+ amenityId: string,
+    params?: GetBookingImpactParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBookingImpact>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBookingImpact>>, TError> } {
+
+  const queryOptions = getGetBookingImpactQueryOptions(amenityId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBookingImpact>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const createBooking = (
+    amenityId: string,
+    bookingInput: BookingInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<BookingState>(
+      {url: `/amenities/${encodeURIComponent(String(amenityId))}/bookings`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: bookingInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getCreateBookingMutationKey = () => ['createBooking'] as const;
+
+export const getCreateBookingMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createBooking>>, TError,CreateBookingMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof createBooking>>, TError,CreateBookingMutationVariables, TContext> => {
+
+const mutationKey = getCreateBookingMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof createBooking>>, CreateBookingMutationVariables> = (props) => {
+          const {amenityId,data} = props ?? {};
+
+          return  createBooking(amenityId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CreateBookingMutationResult = NonNullable<Awaited<ReturnType<typeof createBooking>>>
+    export type CreateBookingMutationBody = BookingInput
+    export type CreateBookingMutationError = ErrorType<ErrorBody>
+    export type CreateBookingMutationVariables = {amenityId: string;data: BookingInput}
+
+    export const useCreateBooking = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createBooking>>, TError,CreateBookingMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof createBooking>>,
+        TError,
+        CreateBookingMutationVariables,
+        TContext
+      > => {
+      return useMutation(getCreateBookingMutationOptions(options), queryClient);
+    }
+
+export const restoreAmenity = (
+    amenityId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/amenities/${encodeURIComponent(String(amenityId))}/restore`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getRestoreAmenityMutationKey = () => ['restoreAmenity'] as const;
+
+export const getRestoreAmenityMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof restoreAmenity>>, TError,RestoreAmenityMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof restoreAmenity>>, TError,RestoreAmenityMutationVariables, TContext> => {
+
+const mutationKey = getRestoreAmenityMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof restoreAmenity>>, RestoreAmenityMutationVariables> = (props) => {
+          const {amenityId} = props ?? {};
+
+          return  restoreAmenity(amenityId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RestoreAmenityMutationResult = NonNullable<Awaited<ReturnType<typeof restoreAmenity>>>
+
+    export type RestoreAmenityMutationError = ErrorType<ErrorBody>
+    export type RestoreAmenityMutationVariables = {amenityId: string}
+
+    export const useRestoreAmenity = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof restoreAmenity>>, TError,RestoreAmenityMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof restoreAmenity>>,
+        TError,
+        RestoreAmenityMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRestoreAmenityMutationOptions(options), queryClient);
+    }
+
+export const deleteAmenityBlock = (
+    blockId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/amenity-blocks/${encodeURIComponent(String(blockId))}`, method: 'DELETE', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDeleteAmenityBlockMutationKey = () => ['deleteAmenityBlock'] as const;
+
+export const getDeleteAmenityBlockMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deleteAmenityBlock>>, TError,DeleteAmenityBlockMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof deleteAmenityBlock>>, TError,DeleteAmenityBlockMutationVariables, TContext> => {
+
+const mutationKey = getDeleteAmenityBlockMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof deleteAmenityBlock>>, DeleteAmenityBlockMutationVariables> = (props) => {
+          const {blockId} = props ?? {};
+
+          return  deleteAmenityBlock(blockId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type DeleteAmenityBlockMutationResult = NonNullable<Awaited<ReturnType<typeof deleteAmenityBlock>>>
+
+    export type DeleteAmenityBlockMutationError = ErrorType<ErrorBody>
+    export type DeleteAmenityBlockMutationVariables = {blockId: string}
+
+    export const useDeleteAmenityBlock = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deleteAmenityBlock>>, TError,DeleteAmenityBlockMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof deleteAmenityBlock>>,
+        TError,
+        DeleteAmenityBlockMutationVariables,
+        TContext
+      > => {
+      return useMutation(getDeleteAmenityBlockMutationOptions(options), queryClient);
+    }
 
 export const requestCode = (
     codeRequest: CodeRequest,
@@ -1359,6 +2686,283 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
         TContext
       > => {
       return useMutation(getVerifyCodeMutationOptions(options), queryClient);
+    }
+
+export const getBooking = (
+    bookingId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<BookingDetail>(
+      {url: `/bookings/${encodeURIComponent(String(bookingId))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetBookingQueryKey = (bookingId: string,) => {
+    const queryKey = [
+    `/bookings/${bookingId}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getBooking>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetBookingQueryOptions = <TData = Awaited<ReturnType<typeof getBooking>>, TError = ErrorType<ErrorBody>>(bookingId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBooking>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetBookingQueryKey(bookingId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getBooking>>> = ({ signal }) => getBooking(bookingId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: bookingId !== null && bookingId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getBooking>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBooking>>, TError> }
+}
+
+export type GetBookingQueryResult = NonNullable<Awaited<ReturnType<typeof getBooking>>>
+export type GetBookingQueryError = ErrorType<ErrorBody>
+
+
+export function useGetBooking<TData = Awaited<ReturnType<typeof getBooking>>, TError = ErrorType<ErrorBody>>(
+ bookingId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBooking>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getBooking>>,
+          TError,
+          Awaited<ReturnType<typeof getBooking>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBooking>>, TError> }
+export function useGetBooking<TData = Awaited<ReturnType<typeof getBooking>>, TError = ErrorType<ErrorBody>>(
+ bookingId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBooking>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getBooking>>,
+          TError,
+          Awaited<ReturnType<typeof getBooking>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBooking>>, TError> }
+export function useGetBooking<TData = Awaited<ReturnType<typeof getBooking>>, TError = ErrorType<ErrorBody>>(
+ bookingId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBooking>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBooking>>, TError> }
+export function useGetBooking<TData = Awaited<ReturnType<typeof getBooking>>, TError = ErrorType<ErrorBody>>(
+ bookingId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBooking>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBooking>>, TError> } {
+
+  const queryOptions = getGetBookingQueryOptions(bookingId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBooking>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+/**
+ * The returned status is `rejected` if the booking no longer fits the capacity.
+ */
+export const approveBooking = (
+    bookingId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<BookingState>(
+      {url: `/bookings/${encodeURIComponent(String(bookingId))}/approve`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getApproveBookingMutationKey = () => ['approveBooking'] as const;
+
+export const getApproveBookingMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof approveBooking>>, TError,ApproveBookingMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof approveBooking>>, TError,ApproveBookingMutationVariables, TContext> => {
+
+const mutationKey = getApproveBookingMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof approveBooking>>, ApproveBookingMutationVariables> = (props) => {
+          const {bookingId} = props ?? {};
+
+          return  approveBooking(bookingId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ApproveBookingMutationResult = NonNullable<Awaited<ReturnType<typeof approveBooking>>>
+
+    export type ApproveBookingMutationError = ErrorType<ErrorBody>
+    export type ApproveBookingMutationVariables = {bookingId: string}
+
+    /** The returned status is `rejected` if the booking no longer fits the capacity. */
+export const useApproveBooking = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof approveBooking>>, TError,ApproveBookingMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof approveBooking>>,
+        TError,
+        ApproveBookingMutationVariables,
+        TContext
+      > => {
+      return useMutation(getApproveBookingMutationOptions(options), queryClient);
+    }
+
+export const cancelBooking = (
+    bookingId: string,
+    bookingCancellation: BookingCancellation,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<BookingState>(
+      {url: `/bookings/${encodeURIComponent(String(bookingId))}/cancel`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: bookingCancellation, signal
+    },
+      options);
+    }
+
+
+
+
+export const getCancelBookingMutationKey = () => ['cancelBooking'] as const;
+
+export const getCancelBookingMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof cancelBooking>>, TError,CancelBookingMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof cancelBooking>>, TError,CancelBookingMutationVariables, TContext> => {
+
+const mutationKey = getCancelBookingMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof cancelBooking>>, CancelBookingMutationVariables> = (props) => {
+          const {bookingId,data} = props ?? {};
+
+          return  cancelBooking(bookingId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CancelBookingMutationResult = NonNullable<Awaited<ReturnType<typeof cancelBooking>>>
+    export type CancelBookingMutationBody = BookingCancellation
+    export type CancelBookingMutationError = ErrorType<ErrorBody>
+    export type CancelBookingMutationVariables = {bookingId: string;data: BookingCancellation}
+
+    export const useCancelBooking = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof cancelBooking>>, TError,CancelBookingMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof cancelBooking>>,
+        TError,
+        CancelBookingMutationVariables,
+        TContext
+      > => {
+      return useMutation(getCancelBookingMutationOptions(options), queryClient);
+    }
+
+export const rejectBooking = (
+    bookingId: string,
+    bookingRejection: BookingRejection,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<BookingState>(
+      {url: `/bookings/${encodeURIComponent(String(bookingId))}/reject`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: bookingRejection, signal
+    },
+      options);
+    }
+
+
+
+
+export const getRejectBookingMutationKey = () => ['rejectBooking'] as const;
+
+export const getRejectBookingMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof rejectBooking>>, TError,RejectBookingMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof rejectBooking>>, TError,RejectBookingMutationVariables, TContext> => {
+
+const mutationKey = getRejectBookingMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof rejectBooking>>, RejectBookingMutationVariables> = (props) => {
+          const {bookingId,data} = props ?? {};
+
+          return  rejectBooking(bookingId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RejectBookingMutationResult = NonNullable<Awaited<ReturnType<typeof rejectBooking>>>
+    export type RejectBookingMutationBody = BookingRejection
+    export type RejectBookingMutationError = ErrorType<ErrorBody>
+    export type RejectBookingMutationVariables = {bookingId: string;data: BookingRejection}
+
+    export const useRejectBooking = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof rejectBooking>>, TError,RejectBookingMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof rejectBooking>>,
+        TError,
+        RejectBookingMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRejectBookingMutationOptions(options), queryClient);
     }
 
 export const getCharge = (
@@ -2001,6 +3605,327 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       return useMutation(getUpdateCondoMutationOptions(options), queryClient);
     }
 
+export const listAgenda = (
+    condoId: string,
+    params: ListAgendaParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<BookingLinePage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/agenda`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListAgendaInfiniteQueryKey = (condoId: string,
+    params?: ListAgendaParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/agenda`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listAgenda>>, ListAgendaParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListAgendaQueryKey = (condoId: string,
+    params?: ListAgendaParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/agenda`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listAgenda>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListAgendaInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listAgenda>>, ListAgendaParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params: ListAgendaParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listAgenda>>, TError, TData, QueryKey, ListAgendaParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListAgendaInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listAgenda>>, QueryKey, ListAgendaParams['cursor']> = ({ signal, pageParam }) => listAgenda(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listAgenda>>, TError, TData, QueryKey, ListAgendaParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listAgenda>>, ListAgendaParams['cursor']>, TError> }
+}
+
+export type ListAgendaInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listAgenda>>>
+export type ListAgendaInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListAgendaInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listAgenda>>, ListAgendaParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: ListAgendaParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listAgenda>>, TError, TData, QueryKey, ListAgendaParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listAgenda>>,
+          TError,
+          Awaited<ReturnType<typeof listAgenda>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listAgenda>>, ListAgendaParams['cursor']>, TError> }
+export function useListAgendaInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listAgenda>>, ListAgendaParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: ListAgendaParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listAgenda>>, TError, TData, QueryKey, ListAgendaParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listAgenda>>,
+          TError,
+          Awaited<ReturnType<typeof listAgenda>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listAgenda>>, ListAgendaParams['cursor']>, TError> }
+export function useListAgendaInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listAgenda>>, ListAgendaParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: ListAgendaParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listAgenda>>, TError, TData, QueryKey, ListAgendaParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listAgenda>>, ListAgendaParams['cursor']>, TError> }
+export function useListAgendaInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listAgenda>>, ListAgendaParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: ListAgendaParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listAgenda>>, TError, TData, QueryKey, ListAgendaParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listAgenda>>, ListAgendaParams['cursor']>, TError> } {
+
+  const queryOptions = getListAgendaInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listAgenda>>, ListAgendaParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListAgendaQueryOptions = <TData = Awaited<ReturnType<typeof listAgenda>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params: ListAgendaParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAgenda>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListAgendaQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listAgenda>>> = ({ signal }) => listAgenda(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listAgenda>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAgenda>>, TError> }
+}
+
+export type ListAgendaQueryResult = NonNullable<Awaited<ReturnType<typeof listAgenda>>>
+export type ListAgendaQueryError = ErrorType<ErrorBody>
+
+
+export function useListAgenda<TData = Awaited<ReturnType<typeof listAgenda>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: ListAgendaParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAgenda>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listAgenda>>,
+          TError,
+          Awaited<ReturnType<typeof listAgenda>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAgenda>>, TError> }
+export function useListAgenda<TData = Awaited<ReturnType<typeof listAgenda>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: ListAgendaParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAgenda>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listAgenda>>,
+          TError,
+          Awaited<ReturnType<typeof listAgenda>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAgenda>>, TError> }
+export function useListAgenda<TData = Awaited<ReturnType<typeof listAgenda>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: ListAgendaParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAgenda>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAgenda>>, TError> }
+export function useListAgenda<TData = Awaited<ReturnType<typeof listAgenda>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: ListAgendaParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAgenda>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAgenda>>, TError> } {
+
+  const queryOptions = getListAgendaQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAgenda>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const listAmenities = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<AmenityList>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/amenities`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getListAmenitiesQueryKey = (condoId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}/amenities`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listAmenities>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListAmenitiesQueryOptions = <TData = Awaited<ReturnType<typeof listAmenities>>, TError = ErrorType<ErrorBody>>(condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAmenities>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListAmenitiesQueryKey(condoId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listAmenities>>> = ({ signal }) => listAmenities(condoId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listAmenities>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAmenities>>, TError> }
+}
+
+export type ListAmenitiesQueryResult = NonNullable<Awaited<ReturnType<typeof listAmenities>>>
+export type ListAmenitiesQueryError = ErrorType<ErrorBody>
+
+
+export function useListAmenities<TData = Awaited<ReturnType<typeof listAmenities>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAmenities>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listAmenities>>,
+          TError,
+          Awaited<ReturnType<typeof listAmenities>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAmenities>>, TError> }
+export function useListAmenities<TData = Awaited<ReturnType<typeof listAmenities>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAmenities>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listAmenities>>,
+          TError,
+          Awaited<ReturnType<typeof listAmenities>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAmenities>>, TError> }
+export function useListAmenities<TData = Awaited<ReturnType<typeof listAmenities>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAmenities>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAmenities>>, TError> }
+export function useListAmenities<TData = Awaited<ReturnType<typeof listAmenities>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAmenities>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAmenities>>, TError> } {
+
+  const queryOptions = getListAmenitiesQueryOptions(condoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAmenities>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const createAmenity = (
+    condoId: string,
+    amenityInput: AmenityInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<AmenityDetail>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/amenities`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: amenityInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getCreateAmenityMutationKey = () => ['createAmenity'] as const;
+
+export const getCreateAmenityMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createAmenity>>, TError,CreateAmenityMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof createAmenity>>, TError,CreateAmenityMutationVariables, TContext> => {
+
+const mutationKey = getCreateAmenityMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof createAmenity>>, CreateAmenityMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  createAmenity(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CreateAmenityMutationResult = NonNullable<Awaited<ReturnType<typeof createAmenity>>>
+    export type CreateAmenityMutationBody = AmenityInput
+    export type CreateAmenityMutationError = ErrorType<ErrorBody>
+    export type CreateAmenityMutationVariables = {condoId: string;data: AmenityInput}
+
+    export const useCreateAmenity = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createAmenity>>, TError,CreateAmenityMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof createAmenity>>,
+        TError,
+        CreateAmenityMutationVariables,
+        TContext
+      > => {
+      return useMutation(getCreateAmenityMutationOptions(options), queryClient);
+    }
+
 export const listAuditEntries = (
     condoId: string,
     params?: ListAuditEntriesParams,
@@ -2162,6 +4087,188 @@ export function useListAuditEntries<TData = Awaited<ReturnType<typeof listAuditE
   const queryOptions = getListAuditEntriesQueryOptions(condoId,params,options)
 
   const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listAuditEntries>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+/**
+ * List the caller's own bookings. Upcoming ones are pending or confirmed, soonest first.
+ */
+export const listBookings = (
+    condoId: string,
+    params?: ListBookingsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<BookingLinePage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/bookings`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListBookingsInfiniteQueryKey = (condoId: string,
+    params?: ListBookingsParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/bookings`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listBookings>>, ListBookingsParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListBookingsQueryKey = (condoId: string,
+    params?: ListBookingsParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/bookings`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listBookings>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListBookingsInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listBookings>>, ListBookingsParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListBookingsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listBookings>>, TError, TData, QueryKey, ListBookingsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListBookingsInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listBookings>>, QueryKey, ListBookingsParams['cursor']> = ({ signal, pageParam }) => listBookings(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listBookings>>, TError, TData, QueryKey, ListBookingsParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listBookings>>, ListBookingsParams['cursor']>, TError> }
+}
+
+export type ListBookingsInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listBookings>>>
+export type ListBookingsInfiniteQueryError = ErrorType<ErrorBody>
+
+
+/** List the caller's own bookings. Upcoming ones are pending or confirmed, soonest first. */
+export function useListBookingsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listBookings>>, ListBookingsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListBookingsParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listBookings>>, TError, TData, QueryKey, ListBookingsParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listBookings>>,
+          TError,
+          Awaited<ReturnType<typeof listBookings>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listBookings>>, ListBookingsParams['cursor']>, TError> }
+/** List the caller's own bookings. Upcoming ones are pending or confirmed, soonest first. */
+export function useListBookingsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listBookings>>, ListBookingsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListBookingsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listBookings>>, TError, TData, QueryKey, ListBookingsParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listBookings>>,
+          TError,
+          Awaited<ReturnType<typeof listBookings>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listBookings>>, ListBookingsParams['cursor']>, TError> }
+/** List the caller's own bookings. Upcoming ones are pending or confirmed, soonest first. */
+export function useListBookingsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listBookings>>, ListBookingsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListBookingsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listBookings>>, TError, TData, QueryKey, ListBookingsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listBookings>>, ListBookingsParams['cursor']>, TError> }
+/** List the caller's own bookings. Upcoming ones are pending or confirmed, soonest first. */
+export function useListBookingsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listBookings>>, ListBookingsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListBookingsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listBookings>>, TError, TData, QueryKey, ListBookingsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listBookings>>, ListBookingsParams['cursor']>, TError> } {
+
+  const queryOptions = getListBookingsInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listBookings>>, ListBookingsParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListBookingsQueryOptions = <TData = Awaited<ReturnType<typeof listBookings>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListBookingsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listBookings>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListBookingsQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listBookings>>> = ({ signal }) => listBookings(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listBookings>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listBookings>>, TError> }
+}
+
+export type ListBookingsQueryResult = NonNullable<Awaited<ReturnType<typeof listBookings>>>
+export type ListBookingsQueryError = ErrorType<ErrorBody>
+
+
+/** List the caller's own bookings. Upcoming ones are pending or confirmed, soonest first. */
+export function useListBookings<TData = Awaited<ReturnType<typeof listBookings>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListBookingsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listBookings>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listBookings>>,
+          TError,
+          Awaited<ReturnType<typeof listBookings>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listBookings>>, TError> }
+/** List the caller's own bookings. Upcoming ones are pending or confirmed, soonest first. */
+export function useListBookings<TData = Awaited<ReturnType<typeof listBookings>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListBookingsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listBookings>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listBookings>>,
+          TError,
+          Awaited<ReturnType<typeof listBookings>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listBookings>>, TError> }
+/** List the caller's own bookings. Upcoming ones are pending or confirmed, soonest first. */
+export function useListBookings<TData = Awaited<ReturnType<typeof listBookings>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListBookingsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listBookings>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listBookings>>, TError> }
+/** List the caller's own bookings. Upcoming ones are pending or confirmed, soonest first. */
+export function useListBookings<TData = Awaited<ReturnType<typeof listBookings>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListBookingsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listBookings>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listBookings>>, TError> } {
+
+  const queryOptions = getListBookingsQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listBookings>>, TError> };
 
   return withQueryKey(query, queryOptions.queryKey);
 }
@@ -3108,6 +5215,177 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       return useMutation(getPublishNoticeMutationOptions(options), queryClient);
     }
 
+export const listPendingBookings = (
+    condoId: string,
+    params?: ListPendingBookingsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<BookingLinePage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/pending-bookings`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListPendingBookingsInfiniteQueryKey = (condoId: string,
+    params?: ListPendingBookingsParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/pending-bookings`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listPendingBookings>>, ListPendingBookingsParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListPendingBookingsQueryKey = (condoId: string,
+    params?: ListPendingBookingsParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/pending-bookings`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listPendingBookings>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListPendingBookingsInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listPendingBookings>>, ListPendingBookingsParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListPendingBookingsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPendingBookings>>, TError, TData, QueryKey, ListPendingBookingsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListPendingBookingsInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listPendingBookings>>, QueryKey, ListPendingBookingsParams['cursor']> = ({ signal, pageParam }) => listPendingBookings(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPendingBookings>>, TError, TData, QueryKey, ListPendingBookingsParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPendingBookings>>, ListPendingBookingsParams['cursor']>, TError> }
+}
+
+export type ListPendingBookingsInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listPendingBookings>>>
+export type ListPendingBookingsInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListPendingBookingsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPendingBookings>>, ListPendingBookingsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListPendingBookingsParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPendingBookings>>, TError, TData, QueryKey, ListPendingBookingsParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPendingBookings>>,
+          TError,
+          Awaited<ReturnType<typeof listPendingBookings>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPendingBookings>>, ListPendingBookingsParams['cursor']>, TError> }
+export function useListPendingBookingsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPendingBookings>>, ListPendingBookingsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListPendingBookingsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPendingBookings>>, TError, TData, QueryKey, ListPendingBookingsParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPendingBookings>>,
+          TError,
+          Awaited<ReturnType<typeof listPendingBookings>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPendingBookings>>, ListPendingBookingsParams['cursor']>, TError> }
+export function useListPendingBookingsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPendingBookings>>, ListPendingBookingsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListPendingBookingsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPendingBookings>>, TError, TData, QueryKey, ListPendingBookingsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPendingBookings>>, ListPendingBookingsParams['cursor']>, TError> }
+export function useListPendingBookingsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPendingBookings>>, ListPendingBookingsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListPendingBookingsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPendingBookings>>, TError, TData, QueryKey, ListPendingBookingsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPendingBookings>>, ListPendingBookingsParams['cursor']>, TError> } {
+
+  const queryOptions = getListPendingBookingsInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPendingBookings>>, ListPendingBookingsParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListPendingBookingsQueryOptions = <TData = Awaited<ReturnType<typeof listPendingBookings>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListPendingBookingsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPendingBookings>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListPendingBookingsQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listPendingBookings>>> = ({ signal }) => listPendingBookings(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listPendingBookings>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPendingBookings>>, TError> }
+}
+
+export type ListPendingBookingsQueryResult = NonNullable<Awaited<ReturnType<typeof listPendingBookings>>>
+export type ListPendingBookingsQueryError = ErrorType<ErrorBody>
+
+
+export function useListPendingBookings<TData = Awaited<ReturnType<typeof listPendingBookings>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListPendingBookingsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPendingBookings>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPendingBookings>>,
+          TError,
+          Awaited<ReturnType<typeof listPendingBookings>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPendingBookings>>, TError> }
+export function useListPendingBookings<TData = Awaited<ReturnType<typeof listPendingBookings>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListPendingBookingsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPendingBookings>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPendingBookings>>,
+          TError,
+          Awaited<ReturnType<typeof listPendingBookings>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPendingBookings>>, TError> }
+export function useListPendingBookings<TData = Awaited<ReturnType<typeof listPendingBookings>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListPendingBookingsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPendingBookings>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPendingBookings>>, TError> }
+export function useListPendingBookings<TData = Awaited<ReturnType<typeof listPendingBookings>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListPendingBookingsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPendingBookings>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPendingBookings>>, TError> } {
+
+  const queryOptions = getListPendingBookingsQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPendingBookings>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
 /**
  * Pinned notices first, then everything else, newest first.
  */
@@ -3523,6 +5801,414 @@ export function useListReportedPosts<TData = Awaited<ReturnType<typeof listRepor
 
 
 
+
+export const getRequestCounts = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<RequestCounts>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/request-counts`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetRequestCountsQueryKey = (condoId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}/request-counts`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getRequestCounts>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetRequestCountsQueryOptions = <TData = Awaited<ReturnType<typeof getRequestCounts>>, TError = ErrorType<ErrorBody>>(condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getRequestCounts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetRequestCountsQueryKey(condoId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getRequestCounts>>> = ({ signal }) => getRequestCounts(condoId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getRequestCounts>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getRequestCounts>>, TError> }
+}
+
+export type GetRequestCountsQueryResult = NonNullable<Awaited<ReturnType<typeof getRequestCounts>>>
+export type GetRequestCountsQueryError = ErrorType<ErrorBody>
+
+
+export function useGetRequestCounts<TData = Awaited<ReturnType<typeof getRequestCounts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getRequestCounts>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getRequestCounts>>,
+          TError,
+          Awaited<ReturnType<typeof getRequestCounts>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getRequestCounts>>, TError> }
+export function useGetRequestCounts<TData = Awaited<ReturnType<typeof getRequestCounts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getRequestCounts>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getRequestCounts>>,
+          TError,
+          Awaited<ReturnType<typeof getRequestCounts>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getRequestCounts>>, TError> }
+export function useGetRequestCounts<TData = Awaited<ReturnType<typeof getRequestCounts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getRequestCounts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getRequestCounts>>, TError> }
+export function useGetRequestCounts<TData = Awaited<ReturnType<typeof getRequestCounts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getRequestCounts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getRequestCounts>>, TError> } {
+
+  const queryOptions = getGetRequestCountsQueryOptions(condoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getRequestCounts>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const getRequestMapCenter = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<RequestMapCenter>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/request-map-center`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetRequestMapCenterQueryKey = (condoId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}/request-map-center`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getRequestMapCenter>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetRequestMapCenterQueryOptions = <TData = Awaited<ReturnType<typeof getRequestMapCenter>>, TError = ErrorType<ErrorBody>>(condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getRequestMapCenter>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetRequestMapCenterQueryKey(condoId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getRequestMapCenter>>> = ({ signal }) => getRequestMapCenter(condoId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getRequestMapCenter>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getRequestMapCenter>>, TError> }
+}
+
+export type GetRequestMapCenterQueryResult = NonNullable<Awaited<ReturnType<typeof getRequestMapCenter>>>
+export type GetRequestMapCenterQueryError = ErrorType<ErrorBody>
+
+
+export function useGetRequestMapCenter<TData = Awaited<ReturnType<typeof getRequestMapCenter>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getRequestMapCenter>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getRequestMapCenter>>,
+          TError,
+          Awaited<ReturnType<typeof getRequestMapCenter>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getRequestMapCenter>>, TError> }
+export function useGetRequestMapCenter<TData = Awaited<ReturnType<typeof getRequestMapCenter>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getRequestMapCenter>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getRequestMapCenter>>,
+          TError,
+          Awaited<ReturnType<typeof getRequestMapCenter>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getRequestMapCenter>>, TError> }
+export function useGetRequestMapCenter<TData = Awaited<ReturnType<typeof getRequestMapCenter>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getRequestMapCenter>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getRequestMapCenter>>, TError> }
+export function useGetRequestMapCenter<TData = Awaited<ReturnType<typeof getRequestMapCenter>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getRequestMapCenter>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getRequestMapCenter>>, TError> } {
+
+  const queryOptions = getGetRequestMapCenterQueryOptions(condoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getRequestMapCenter>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const listRequests = (
+    condoId: string,
+    params?: ListRequestsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<RequestLinePage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/requests`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListRequestsInfiniteQueryKey = (condoId: string,
+    params?: ListRequestsParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/requests`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listRequests>>, ListRequestsParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListRequestsQueryKey = (condoId: string,
+    params?: ListRequestsParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/requests`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listRequests>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListRequestsInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listRequests>>, ListRequestsParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListRequestsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listRequests>>, TError, TData, QueryKey, ListRequestsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListRequestsInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listRequests>>, QueryKey, ListRequestsParams['cursor']> = ({ signal, pageParam }) => listRequests(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listRequests>>, TError, TData, QueryKey, ListRequestsParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listRequests>>, ListRequestsParams['cursor']>, TError> }
+}
+
+export type ListRequestsInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listRequests>>>
+export type ListRequestsInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListRequestsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listRequests>>, ListRequestsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListRequestsParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listRequests>>, TError, TData, QueryKey, ListRequestsParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listRequests>>,
+          TError,
+          Awaited<ReturnType<typeof listRequests>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listRequests>>, ListRequestsParams['cursor']>, TError> }
+export function useListRequestsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listRequests>>, ListRequestsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListRequestsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listRequests>>, TError, TData, QueryKey, ListRequestsParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listRequests>>,
+          TError,
+          Awaited<ReturnType<typeof listRequests>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listRequests>>, ListRequestsParams['cursor']>, TError> }
+export function useListRequestsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listRequests>>, ListRequestsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListRequestsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listRequests>>, TError, TData, QueryKey, ListRequestsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listRequests>>, ListRequestsParams['cursor']>, TError> }
+export function useListRequestsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listRequests>>, ListRequestsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListRequestsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listRequests>>, TError, TData, QueryKey, ListRequestsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listRequests>>, ListRequestsParams['cursor']>, TError> } {
+
+  const queryOptions = getListRequestsInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listRequests>>, ListRequestsParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListRequestsQueryOptions = <TData = Awaited<ReturnType<typeof listRequests>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListRequestsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRequests>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListRequestsQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listRequests>>> = ({ signal }) => listRequests(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listRequests>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listRequests>>, TError> }
+}
+
+export type ListRequestsQueryResult = NonNullable<Awaited<ReturnType<typeof listRequests>>>
+export type ListRequestsQueryError = ErrorType<ErrorBody>
+
+
+export function useListRequests<TData = Awaited<ReturnType<typeof listRequests>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListRequestsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRequests>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listRequests>>,
+          TError,
+          Awaited<ReturnType<typeof listRequests>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listRequests>>, TError> }
+export function useListRequests<TData = Awaited<ReturnType<typeof listRequests>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListRequestsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRequests>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listRequests>>,
+          TError,
+          Awaited<ReturnType<typeof listRequests>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listRequests>>, TError> }
+export function useListRequests<TData = Awaited<ReturnType<typeof listRequests>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListRequestsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRequests>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listRequests>>, TError> }
+export function useListRequests<TData = Awaited<ReturnType<typeof listRequests>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListRequestsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRequests>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listRequests>>, TError> } {
+
+  const queryOptions = getListRequestsQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listRequests>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const fileRequest = (
+    condoId: string,
+    requestInput: RequestInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<RequestDetail>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/requests`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: requestInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getFileRequestMutationKey = () => ['fileRequest'] as const;
+
+export const getFileRequestMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof fileRequest>>, TError,FileRequestMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof fileRequest>>, TError,FileRequestMutationVariables, TContext> => {
+
+const mutationKey = getFileRequestMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof fileRequest>>, FileRequestMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  fileRequest(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type FileRequestMutationResult = NonNullable<Awaited<ReturnType<typeof fileRequest>>>
+    export type FileRequestMutationBody = RequestInput
+    export type FileRequestMutationError = ErrorType<ErrorBody>
+    export type FileRequestMutationVariables = {condoId: string;data: RequestInput}
+
+    export const useFileRequest = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof fileRequest>>, TError,FileRequestMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof fileRequest>>,
+        TError,
+        FileRequestMutationVariables,
+        TContext
+      > => {
+      return useMutation(getFileRequestMutationOptions(options), queryClient);
+    }
 
 export const listUnits = (
     condoId: string,
@@ -6577,6 +9263,660 @@ export function useCheckReadiness<TData = Awaited<ReturnType<typeof checkReadine
 
 
 
+
+export const getRequest = (
+    requestId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<RequestDetail>(
+      {url: `/requests/${encodeURIComponent(String(requestId))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetRequestQueryKey = (requestId: string,) => {
+    const queryKey = [
+    `/requests/${requestId}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getRequest>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetRequestQueryOptions = <TData = Awaited<ReturnType<typeof getRequest>>, TError = ErrorType<ErrorBody>>(requestId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getRequest>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetRequestQueryKey(requestId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getRequest>>> = ({ signal }) => getRequest(requestId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: requestId !== null && requestId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getRequest>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getRequest>>, TError> }
+}
+
+export type GetRequestQueryResult = NonNullable<Awaited<ReturnType<typeof getRequest>>>
+export type GetRequestQueryError = ErrorType<ErrorBody>
+
+
+export function useGetRequest<TData = Awaited<ReturnType<typeof getRequest>>, TError = ErrorType<ErrorBody>>(
+ requestId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getRequest>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getRequest>>,
+          TError,
+          Awaited<ReturnType<typeof getRequest>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getRequest>>, TError> }
+export function useGetRequest<TData = Awaited<ReturnType<typeof getRequest>>, TError = ErrorType<ErrorBody>>(
+ requestId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getRequest>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getRequest>>,
+          TError,
+          Awaited<ReturnType<typeof getRequest>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getRequest>>, TError> }
+export function useGetRequest<TData = Awaited<ReturnType<typeof getRequest>>, TError = ErrorType<ErrorBody>>(
+ requestId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getRequest>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getRequest>>, TError> }
+export function useGetRequest<TData = Awaited<ReturnType<typeof getRequest>>, TError = ErrorType<ErrorBody>>(
+ requestId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getRequest>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getRequest>>, TError> } {
+
+  const queryOptions = getGetRequestQueryOptions(requestId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getRequest>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const assignRequest = (
+    requestId: string,
+    requestAssignment: RequestAssignment,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/requests/${encodeURIComponent(String(requestId))}/assignee`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: requestAssignment, signal
+    },
+      options);
+    }
+
+
+
+
+export const getAssignRequestMutationKey = () => ['assignRequest'] as const;
+
+export const getAssignRequestMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof assignRequest>>, TError,AssignRequestMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof assignRequest>>, TError,AssignRequestMutationVariables, TContext> => {
+
+const mutationKey = getAssignRequestMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof assignRequest>>, AssignRequestMutationVariables> = (props) => {
+          const {requestId,data} = props ?? {};
+
+          return  assignRequest(requestId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type AssignRequestMutationResult = NonNullable<Awaited<ReturnType<typeof assignRequest>>>
+    export type AssignRequestMutationBody = RequestAssignment
+    export type AssignRequestMutationError = ErrorType<ErrorBody>
+    export type AssignRequestMutationVariables = {requestId: string;data: RequestAssignment}
+
+    export const useAssignRequest = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof assignRequest>>, TError,AssignRequestMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof assignRequest>>,
+        TError,
+        AssignRequestMutationVariables,
+        TContext
+      > => {
+      return useMutation(getAssignRequestMutationOptions(options), queryClient);
+    }
+
+export const listRequestAssignees = (
+    requestId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<PersonItems>(
+      {url: `/requests/${encodeURIComponent(String(requestId))}/assignees`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getListRequestAssigneesQueryKey = (requestId: string,) => {
+    const queryKey = [
+    `/requests/${requestId}/assignees`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listRequestAssignees>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListRequestAssigneesQueryOptions = <TData = Awaited<ReturnType<typeof listRequestAssignees>>, TError = ErrorType<ErrorBody>>(requestId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRequestAssignees>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListRequestAssigneesQueryKey(requestId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listRequestAssignees>>> = ({ signal }) => listRequestAssignees(requestId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: requestId !== null && requestId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listRequestAssignees>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listRequestAssignees>>, TError> }
+}
+
+export type ListRequestAssigneesQueryResult = NonNullable<Awaited<ReturnType<typeof listRequestAssignees>>>
+export type ListRequestAssigneesQueryError = ErrorType<ErrorBody>
+
+
+export function useListRequestAssignees<TData = Awaited<ReturnType<typeof listRequestAssignees>>, TError = ErrorType<ErrorBody>>(
+ requestId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRequestAssignees>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listRequestAssignees>>,
+          TError,
+          Awaited<ReturnType<typeof listRequestAssignees>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listRequestAssignees>>, TError> }
+export function useListRequestAssignees<TData = Awaited<ReturnType<typeof listRequestAssignees>>, TError = ErrorType<ErrorBody>>(
+ requestId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRequestAssignees>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listRequestAssignees>>,
+          TError,
+          Awaited<ReturnType<typeof listRequestAssignees>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listRequestAssignees>>, TError> }
+export function useListRequestAssignees<TData = Awaited<ReturnType<typeof listRequestAssignees>>, TError = ErrorType<ErrorBody>>(
+ requestId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRequestAssignees>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listRequestAssignees>>, TError> }
+export function useListRequestAssignees<TData = Awaited<ReturnType<typeof listRequestAssignees>>, TError = ErrorType<ErrorBody>>(
+ requestId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRequestAssignees>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listRequestAssignees>>, TError> } {
+
+  const queryOptions = getListRequestAssigneesQueryOptions(requestId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listRequestAssignees>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const addRequestComment = (
+    requestId: string,
+    requestCommentInput: RequestCommentInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<RequestEventLine>(
+      {url: `/requests/${encodeURIComponent(String(requestId))}/comments`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: requestCommentInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getAddRequestCommentMutationKey = () => ['addRequestComment'] as const;
+
+export const getAddRequestCommentMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof addRequestComment>>, TError,AddRequestCommentMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof addRequestComment>>, TError,AddRequestCommentMutationVariables, TContext> => {
+
+const mutationKey = getAddRequestCommentMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof addRequestComment>>, AddRequestCommentMutationVariables> = (props) => {
+          const {requestId,data} = props ?? {};
+
+          return  addRequestComment(requestId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type AddRequestCommentMutationResult = NonNullable<Awaited<ReturnType<typeof addRequestComment>>>
+    export type AddRequestCommentMutationBody = RequestCommentInput
+    export type AddRequestCommentMutationError = ErrorType<ErrorBody>
+    export type AddRequestCommentMutationVariables = {requestId: string;data: RequestCommentInput}
+
+    export const useAddRequestComment = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof addRequestComment>>, TError,AddRequestCommentMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof addRequestComment>>,
+        TError,
+        AddRequestCommentMutationVariables,
+        TContext
+      > => {
+      return useMutation(getAddRequestCommentMutationOptions(options), queryClient);
+    }
+
+export const listRequestEvents = (
+    requestId: string,
+    params?: ListRequestEventsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<RequestEventLinePage>(
+      {url: `/requests/${encodeURIComponent(String(requestId))}/events`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListRequestEventsInfiniteQueryKey = (requestId: string,
+    params?: ListRequestEventsParams,) => {
+    const queryKey = [
+    'infinite', `/requests/${requestId}/events`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listRequestEvents>>, ListRequestEventsParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListRequestEventsQueryKey = (requestId: string,
+    params?: ListRequestEventsParams,) => {
+    const queryKey = [
+    `/requests/${requestId}/events`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listRequestEvents>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListRequestEventsInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listRequestEvents>>, ListRequestEventsParams['cursor']>, TError = ErrorType<ErrorBody>>(requestId: string,
+    params?: ListRequestEventsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listRequestEvents>>, TError, TData, QueryKey, ListRequestEventsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListRequestEventsInfiniteQueryKey(requestId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listRequestEvents>>, QueryKey, ListRequestEventsParams['cursor']> = ({ signal, pageParam }) => listRequestEvents(requestId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: requestId !== null && requestId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listRequestEvents>>, TError, TData, QueryKey, ListRequestEventsParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listRequestEvents>>, ListRequestEventsParams['cursor']>, TError> }
+}
+
+export type ListRequestEventsInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listRequestEvents>>>
+export type ListRequestEventsInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListRequestEventsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listRequestEvents>>, ListRequestEventsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ requestId: string,
+    params: undefined |  ListRequestEventsParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listRequestEvents>>, TError, TData, QueryKey, ListRequestEventsParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listRequestEvents>>,
+          TError,
+          Awaited<ReturnType<typeof listRequestEvents>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listRequestEvents>>, ListRequestEventsParams['cursor']>, TError> }
+export function useListRequestEventsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listRequestEvents>>, ListRequestEventsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ requestId: string,
+    params?: ListRequestEventsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listRequestEvents>>, TError, TData, QueryKey, ListRequestEventsParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listRequestEvents>>,
+          TError,
+          Awaited<ReturnType<typeof listRequestEvents>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listRequestEvents>>, ListRequestEventsParams['cursor']>, TError> }
+export function useListRequestEventsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listRequestEvents>>, ListRequestEventsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ requestId: string,
+    params?: ListRequestEventsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listRequestEvents>>, TError, TData, QueryKey, ListRequestEventsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listRequestEvents>>, ListRequestEventsParams['cursor']>, TError> }
+export function useListRequestEventsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listRequestEvents>>, ListRequestEventsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ requestId: string,
+    params?: ListRequestEventsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listRequestEvents>>, TError, TData, QueryKey, ListRequestEventsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listRequestEvents>>, ListRequestEventsParams['cursor']>, TError> } {
+
+  const queryOptions = getListRequestEventsInfiniteQueryOptions(requestId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listRequestEvents>>, ListRequestEventsParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListRequestEventsQueryOptions = <TData = Awaited<ReturnType<typeof listRequestEvents>>, TError = ErrorType<ErrorBody>>(requestId: string,
+    params?: ListRequestEventsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRequestEvents>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListRequestEventsQueryKey(requestId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listRequestEvents>>> = ({ signal }) => listRequestEvents(requestId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: requestId !== null && requestId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listRequestEvents>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listRequestEvents>>, TError> }
+}
+
+export type ListRequestEventsQueryResult = NonNullable<Awaited<ReturnType<typeof listRequestEvents>>>
+export type ListRequestEventsQueryError = ErrorType<ErrorBody>
+
+
+export function useListRequestEvents<TData = Awaited<ReturnType<typeof listRequestEvents>>, TError = ErrorType<ErrorBody>>(
+ requestId: string,
+    params: undefined |  ListRequestEventsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRequestEvents>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listRequestEvents>>,
+          TError,
+          Awaited<ReturnType<typeof listRequestEvents>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listRequestEvents>>, TError> }
+export function useListRequestEvents<TData = Awaited<ReturnType<typeof listRequestEvents>>, TError = ErrorType<ErrorBody>>(
+ requestId: string,
+    params?: ListRequestEventsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRequestEvents>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listRequestEvents>>,
+          TError,
+          Awaited<ReturnType<typeof listRequestEvents>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listRequestEvents>>, TError> }
+export function useListRequestEvents<TData = Awaited<ReturnType<typeof listRequestEvents>>, TError = ErrorType<ErrorBody>>(
+ requestId: string,
+    params?: ListRequestEventsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRequestEvents>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listRequestEvents>>, TError> }
+export function useListRequestEvents<TData = Awaited<ReturnType<typeof listRequestEvents>>, TError = ErrorType<ErrorBody>>(
+ requestId: string,
+    params?: ListRequestEventsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRequestEvents>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listRequestEvents>>, TError> } {
+
+  const queryOptions = getListRequestEventsQueryOptions(requestId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listRequestEvents>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const changeRequestStatus = (
+    requestId: string,
+    requestStatusChange: RequestStatusChange,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<RequestDetail>(
+      {url: `/requests/${encodeURIComponent(String(requestId))}/status`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: requestStatusChange, signal
+    },
+      options);
+    }
+
+
+
+
+export const getChangeRequestStatusMutationKey = () => ['changeRequestStatus'] as const;
+
+export const getChangeRequestStatusMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof changeRequestStatus>>, TError,ChangeRequestStatusMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof changeRequestStatus>>, TError,ChangeRequestStatusMutationVariables, TContext> => {
+
+const mutationKey = getChangeRequestStatusMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof changeRequestStatus>>, ChangeRequestStatusMutationVariables> = (props) => {
+          const {requestId,data} = props ?? {};
+
+          return  changeRequestStatus(requestId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ChangeRequestStatusMutationResult = NonNullable<Awaited<ReturnType<typeof changeRequestStatus>>>
+    export type ChangeRequestStatusMutationBody = RequestStatusChange
+    export type ChangeRequestStatusMutationError = ErrorType<ErrorBody>
+    export type ChangeRequestStatusMutationVariables = {requestId: string;data: RequestStatusChange}
+
+    export const useChangeRequestStatus = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof changeRequestStatus>>, TError,ChangeRequestStatusMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof changeRequestStatus>>,
+        TError,
+        ChangeRequestStatusMutationVariables,
+        TContext
+      > => {
+      return useMutation(getChangeRequestStatusMutationOptions(options), queryClient);
+    }
+
+export const removeRequestSupport = (
+    requestId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/requests/${encodeURIComponent(String(requestId))}/support`, method: 'DELETE', signal
+    },
+      options);
+    }
+
+
+
+
+export const getRemoveRequestSupportMutationKey = () => ['removeRequestSupport'] as const;
+
+export const getRemoveRequestSupportMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof removeRequestSupport>>, TError,RemoveRequestSupportMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof removeRequestSupport>>, TError,RemoveRequestSupportMutationVariables, TContext> => {
+
+const mutationKey = getRemoveRequestSupportMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof removeRequestSupport>>, RemoveRequestSupportMutationVariables> = (props) => {
+          const {requestId} = props ?? {};
+
+          return  removeRequestSupport(requestId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RemoveRequestSupportMutationResult = NonNullable<Awaited<ReturnType<typeof removeRequestSupport>>>
+
+    export type RemoveRequestSupportMutationError = ErrorType<ErrorBody>
+    export type RemoveRequestSupportMutationVariables = {requestId: string}
+
+    export const useRemoveRequestSupport = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof removeRequestSupport>>, TError,RemoveRequestSupportMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof removeRequestSupport>>,
+        TError,
+        RemoveRequestSupportMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRemoveRequestSupportMutationOptions(options), queryClient);
+    }
+
+export const addRequestSupport = (
+    requestId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/requests/${encodeURIComponent(String(requestId))}/support`, method: 'PUT', signal
+    },
+      options);
+    }
+
+
+
+
+export const getAddRequestSupportMutationKey = () => ['addRequestSupport'] as const;
+
+export const getAddRequestSupportMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof addRequestSupport>>, TError,AddRequestSupportMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof addRequestSupport>>, TError,AddRequestSupportMutationVariables, TContext> => {
+
+const mutationKey = getAddRequestSupportMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof addRequestSupport>>, AddRequestSupportMutationVariables> = (props) => {
+          const {requestId} = props ?? {};
+
+          return  addRequestSupport(requestId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type AddRequestSupportMutationResult = NonNullable<Awaited<ReturnType<typeof addRequestSupport>>>
+
+    export type AddRequestSupportMutationError = ErrorType<ErrorBody>
+    export type AddRequestSupportMutationVariables = {requestId: string}
+
+    export const useAddRequestSupport = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof addRequestSupport>>, TError,AddRequestSupportMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof addRequestSupport>>,
+        TError,
+        AddRequestSupportMutationVariables,
+        TContext
+      > => {
+      return useMutation(getAddRequestSupportMutationOptions(options), queryClient);
+    }
 
 export const previewUnitList = (
     unitList: UnitList,

@@ -1,5 +1,77 @@
 import * as zod from 'zod';
 
+export const updateAmenityBodyNameMin = 1;
+export const updateAmenityBodyNameMax = 120;
+
+export const updateAmenityBodyKindDefault = `other`;
+export const updateAmenityBodyLocationDefault = ``;
+export const updateAmenityBodyLocationMax = 120;
+
+export const updateAmenityBodyPhotoIdDefault = null;
+export const updateAmenityBodySlotMinutesMin = 15;
+export const updateAmenityBodySlotMinutesMax = 1440;
+
+export const updateAmenityBodyOpenFromRegExp = new RegExp('^([01]\\d|2[0-3]):[0-5]\\d$');
+export const updateAmenityBodyOpenToRegExp = new RegExp('^([01]\\d|2[0-3]):[0-5]\\d$');
+export const updateAmenityBodyCapacityDefault = 1;
+export const updateAmenityBodyCapacityMin = 1;
+export const updateAmenityBodyCapacityMax = 1000;
+
+export const updateAmenityBodyFeeCentsDefault = 0;
+export const updateAmenityBodyFeeCentsMin = 0;
+export const updateAmenityBodyFeeCentsMax = 99999999999;
+
+export const updateAmenityBodyNeedsApprovalDefault = false;
+export const updateAmenityBodyAdvanceDaysMaxDefault = 30;
+export const updateAmenityBodyAdvanceDaysMaxMin = 0;
+export const updateAmenityBodyAdvanceDaysMaxMax = 3650;
+
+export const updateAmenityBodyRulesDefault = ``;
+export const updateAmenityBodyRulesMax = 4000;
+
+
+
+export const UpdateAmenityBody = zod.object({
+  "name": zod.string().min(updateAmenityBodyNameMin).max(updateAmenityBodyNameMax),
+  "kind": zod.enum(['barbecue', 'party_room', 'pool', 'gym', 'court', 'coworking', 'laundry', 'other']).default(updateAmenityBodyKindDefault),
+  "location": zod.string().max(updateAmenityBodyLocationMax).default(updateAmenityBodyLocationDefault),
+  "photoId": zod.union([zod.uuid(),zod.null()]).default(updateAmenityBodyPhotoIdDefault),
+  "slotMinutes": zod.int().min(updateAmenityBodySlotMinutesMin).max(updateAmenityBodySlotMinutesMax),
+  "openFrom": zod.string().regex(updateAmenityBodyOpenFromRegExp),
+  "openTo": zod.string().regex(updateAmenityBodyOpenToRegExp),
+  "capacity": zod.int().min(updateAmenityBodyCapacityMin).max(updateAmenityBodyCapacityMax).default(updateAmenityBodyCapacityDefault),
+  "feeCents": zod.int().min(updateAmenityBodyFeeCentsMin).max(updateAmenityBodyFeeCentsMax).default(updateAmenityBodyFeeCentsDefault),
+  "needsApproval": zod.boolean().default(updateAmenityBodyNeedsApprovalDefault),
+  "advanceDaysMax": zod.int().min(updateAmenityBodyAdvanceDaysMaxMin).max(updateAmenityBodyAdvanceDaysMaxMax).default(updateAmenityBodyAdvanceDaysMaxDefault),
+  "rules": zod.string().max(updateAmenityBodyRulesMax).default(updateAmenityBodyRulesDefault)
+})
+
+
+export const createAmenityBlockBodyReasonMin = 1;
+export const createAmenityBlockBodyReasonMax = 120;
+
+
+
+export const CreateAmenityBlockBody = zod.object({
+  "start": zod.iso.datetime({"offset":true}),
+  "end": zod.iso.datetime({"offset":true}),
+  "reason": zod.string().min(createAmenityBlockBodyReasonMin).max(createAmenityBlockBodyReasonMax)
+})
+
+
+export const createBookingBodyUnitIdDefault = null;
+export const createBookingBodyExpectedFeeCentsOneMin = 0;
+export const createBookingBodyExpectedFeeCentsOneMax = 99999999999;
+
+export const createBookingBodyExpectedFeeCentsDefault = null;
+
+export const CreateBookingBody = zod.object({
+  "start": zod.iso.datetime({"offset":true}),
+  "unitId": zod.union([zod.uuid(),zod.null()]).default(createBookingBodyUnitIdDefault),
+  "expectedFeeCents": zod.union([zod.int().min(createBookingBodyExpectedFeeCentsOneMin).max(createBookingBodyExpectedFeeCentsOneMax),zod.null()]).default(createBookingBodyExpectedFeeCentsDefault)
+})
+
+
 export const requestCodeBodyLanguageDefault = `pt`;
 
 export const RequestCodeBody = zod.object({
@@ -17,6 +89,28 @@ export const VerifyCodeBody = zod.object({
   "email": zod.email(),
   "code": zod.string().min(verifyCodeBodyCodeMin).max(verifyCodeBodyCodeMax),
   "language": zod.enum(['en', 'pt']).default(verifyCodeBodyLanguageDefault)
+})
+
+
+export const cancelBookingBodyNoteOneMin = 1;
+export const cancelBookingBodyNoteOneMax = 1000;
+
+export const cancelBookingBodyNoteDefault = null;
+export const cancelBookingBodyOnlyIfFreeDefault = false;
+
+export const CancelBookingBody = zod.object({
+  "note": zod.union([zod.string().min(cancelBookingBodyNoteOneMin).max(cancelBookingBodyNoteOneMax),zod.null()]).default(cancelBookingBodyNoteDefault),
+  "onlyIfFree": zod.boolean().default(cancelBookingBodyOnlyIfFreeDefault)
+})
+
+
+export const rejectBookingBodyNoteOneMin = 1;
+export const rejectBookingBodyNoteOneMax = 1000;
+
+export const rejectBookingBodyNoteDefault = null;
+
+export const RejectBookingBody = zod.object({
+  "note": zod.union([zod.string().min(rejectBookingBodyNoteOneMin).max(rejectBookingBodyNoteOneMax),zod.null()]).default(rejectBookingBodyNoteDefault)
 })
 
 
@@ -100,6 +194,53 @@ export const UpdateCondoBody = zod.object({
 })
 
 
+export const createAmenityBodyNameMin = 1;
+export const createAmenityBodyNameMax = 120;
+
+export const createAmenityBodyKindDefault = `other`;
+export const createAmenityBodyLocationDefault = ``;
+export const createAmenityBodyLocationMax = 120;
+
+export const createAmenityBodyPhotoIdDefault = null;
+export const createAmenityBodySlotMinutesMin = 15;
+export const createAmenityBodySlotMinutesMax = 1440;
+
+export const createAmenityBodyOpenFromRegExp = new RegExp('^([01]\\d|2[0-3]):[0-5]\\d$');
+export const createAmenityBodyOpenToRegExp = new RegExp('^([01]\\d|2[0-3]):[0-5]\\d$');
+export const createAmenityBodyCapacityDefault = 1;
+export const createAmenityBodyCapacityMin = 1;
+export const createAmenityBodyCapacityMax = 1000;
+
+export const createAmenityBodyFeeCentsDefault = 0;
+export const createAmenityBodyFeeCentsMin = 0;
+export const createAmenityBodyFeeCentsMax = 99999999999;
+
+export const createAmenityBodyNeedsApprovalDefault = false;
+export const createAmenityBodyAdvanceDaysMaxDefault = 30;
+export const createAmenityBodyAdvanceDaysMaxMin = 0;
+export const createAmenityBodyAdvanceDaysMaxMax = 3650;
+
+export const createAmenityBodyRulesDefault = ``;
+export const createAmenityBodyRulesMax = 4000;
+
+
+
+export const CreateAmenityBody = zod.object({
+  "name": zod.string().min(createAmenityBodyNameMin).max(createAmenityBodyNameMax),
+  "kind": zod.enum(['barbecue', 'party_room', 'pool', 'gym', 'court', 'coworking', 'laundry', 'other']).default(createAmenityBodyKindDefault),
+  "location": zod.string().max(createAmenityBodyLocationMax).default(createAmenityBodyLocationDefault),
+  "photoId": zod.union([zod.uuid(),zod.null()]).default(createAmenityBodyPhotoIdDefault),
+  "slotMinutes": zod.int().min(createAmenityBodySlotMinutesMin).max(createAmenityBodySlotMinutesMax),
+  "openFrom": zod.string().regex(createAmenityBodyOpenFromRegExp),
+  "openTo": zod.string().regex(createAmenityBodyOpenToRegExp),
+  "capacity": zod.int().min(createAmenityBodyCapacityMin).max(createAmenityBodyCapacityMax).default(createAmenityBodyCapacityDefault),
+  "feeCents": zod.int().min(createAmenityBodyFeeCentsMin).max(createAmenityBodyFeeCentsMax).default(createAmenityBodyFeeCentsDefault),
+  "needsApproval": zod.boolean().default(createAmenityBodyNeedsApprovalDefault),
+  "advanceDaysMax": zod.int().min(createAmenityBodyAdvanceDaysMaxMin).max(createAmenityBodyAdvanceDaysMaxMax).default(createAmenityBodyAdvanceDaysMaxDefault),
+  "rules": zod.string().max(createAmenityBodyRulesMax).default(createAmenityBodyRulesDefault)
+})
+
+
 export const issueFeeRunBodyReferenceMonthRegExp = new RegExp('^\\d{4}-(0[1-9]|1[0-2])$');
 export const issueFeeRunBodyTotalCentsMin = 1;
 export const issueFeeRunBodyTotalCentsMax = 99999999999;
@@ -173,6 +314,36 @@ export const CreatePostBody = zod.object({
   "photoIds": zod.array(zod.uuid()).max(createPostBodyPhotoIdsMax).optional(),
   "pollOptions": zod.array(zod.string().min(createPostBodyPollOptionsItemMin).max(createPostBodyPollOptionsItemMax)).max(createPostBodyPollOptionsMax).optional()
 }).describe('A poll\'s question is `text`.')
+
+
+export const fileRequestBodyTextMin = 1;
+export const fileRequestBodyTextMax = 2000;
+
+export const fileRequestBodyLocationMin = 1;
+export const fileRequestBodyLocationMax = 120;
+
+export const fileRequestBodyUnitIdDefault = null;
+export const fileRequestBodyPhotoIdsMax = 4;
+
+export const fileRequestBodyPinOneLatitudeMin = -90;
+export const fileRequestBodyPinOneLatitudeMax = 90;
+
+export const fileRequestBodyPinOneLongitudeMin = -180;
+export const fileRequestBodyPinOneLongitudeMax = 180;
+
+export const fileRequestBodyPinDefault = null;
+
+export const FileRequestBody = zod.object({
+  "category": zod.enum(['plumbing', 'electrical', 'elevator', 'structure', 'cleaning', 'security', 'garden', 'other']),
+  "text": zod.string().min(fileRequestBodyTextMin).max(fileRequestBodyTextMax),
+  "location": zod.string().min(fileRequestBodyLocationMin).max(fileRequestBodyLocationMax),
+  "unitId": zod.union([zod.uuid(),zod.null()]).default(fileRequestBodyUnitIdDefault),
+  "photoIds": zod.array(zod.uuid()).max(fileRequestBodyPhotoIdsMax).optional(),
+  "pin": zod.union([zod.object({
+  "latitude": zod.number().min(fileRequestBodyPinOneLatitudeMin).max(fileRequestBodyPinOneLatitudeMax),
+  "longitude": zod.number().min(fileRequestBodyPinOneLongitudeMin).max(fileRequestBodyPinOneLongitudeMax)
+}),zod.null()]).default(fileRequestBodyPinDefault)
+})
 
 
 export const replaceUnitsBodyUnitsItemIdDefault = null;
@@ -331,6 +502,32 @@ export const setPollVoteBodyVoteIndexExclusiveMax = 6;
 
 export const SetPollVoteBody = zod.object({
   "voteIndex": zod.int().min(setPollVoteBodyVoteIndexMin).lt(setPollVoteBodyVoteIndexExclusiveMax)
+})
+
+
+export const AssignRequestBody = zod.object({
+  "assigneeId": zod.union([zod.uuid(),zod.null()])
+})
+
+
+export const addRequestCommentBodyTextMin = 1;
+export const addRequestCommentBodyTextMax = 1000;
+
+
+
+export const AddRequestCommentBody = zod.object({
+  "text": zod.string().min(addRequestCommentBodyTextMin).max(addRequestCommentBodyTextMax)
+})
+
+
+export const changeRequestStatusBodyNoteOneMin = 1;
+export const changeRequestStatusBodyNoteOneMax = 1000;
+
+export const changeRequestStatusBodyNoteDefault = null;
+
+export const ChangeRequestStatusBody = zod.object({
+  "status": zod.enum(['open', 'in_progress', 'resolved', 'closed']),
+  "note": zod.union([zod.string().min(changeRequestStatusBodyNoteOneMin).max(changeRequestStatusBodyNoteOneMax),zod.null()]).default(changeRequestStatusBodyNoteDefault)
 })
 
 

@@ -2,6 +2,7 @@ import * as SecureStore from 'expo-secure-store';
 import type { Services } from '../services';
 import { NativeDatePicker } from './DatePicker';
 import { nativeFiles } from './files';
+import { NativeLocationMap } from './LocationMap';
 import { nativePush } from './push';
 import { NativeQrScanner } from './QrScanner';
 
@@ -18,5 +19,6 @@ export const nativeServices: Services = {
   push: nativePush,
   files: nativeFiles,
   DatePicker: NativeDatePicker,
+  LocationMap: NativeLocationMap,
   QrScanner: NativeQrScanner,
 };

@@ -1,5 +1,5 @@
-import { FinanceScreen } from '@/features/home/FinanceScreen';
+import { AmenitiesScreen } from '@/features/amenities/AmenitiesScreen';
 import { tTabs } from '@/session/HomeTabs';
 import { requireCondo } from '@/session/requireCondo';
 
-export default requireCondo(FinanceScreen, { tabTitle: tTabs('amenities') });
+export default requireCondo(AmenitiesScreen, { tabTitle: tTabs('amenities') });

@@ -1,5 +1,5 @@
-import { FinanceScreen } from '@/features/home/FinanceScreen';
+import { RequestsScreen } from '@/features/requests/RequestsScreen';
 import { tTabs } from '@/session/HomeTabs';
 import { requireCondo } from '@/session/requireCondo';
 
-export default requireCondo(FinanceScreen, { tabTitle: tTabs('requests') });
+export default requireCondo(RequestsScreen, { tabTitle: tTabs('requests') });

@@ -1,0 +1,4 @@
+import { AmenityFormScreen } from '@/features/amenities/AmenityFormScreen';
+import { requireCondo } from '@/session/requireCondo';
+
+export default requireCondo(AmenityFormScreen, { role: 'isManager' });

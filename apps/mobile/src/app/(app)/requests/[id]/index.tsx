@@ -1,0 +1,4 @@
+import { RequestScreen } from '@/features/requests/RequestScreen';
+import { requireCondo } from '@/session/requireCondo';
+
+export default requireCondo(RequestScreen);

@@ -1,0 +1,4 @@
+import { NewRequestScreen } from '@/features/requests/NewRequestScreen';
+import { requireCondo } from '@/session/requireCondo';
+
+export default requireCondo(NewRequestScreen);

@@ -1,0 +1,74 @@
+import { api, renderApp } from '@test/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildTimestamp, getOpenMinutes, getToday } from './schedule';
+
+const TODAY = getToday('America/Sao_Paulo');
+const PERIOD = { start: `${TODAY}T16:00:00Z`, end: `${TODAY}T19:00:00Z` };
+
+function buildAvailability(state: string) {
+  return { days: [{ date: TODAY, slots: [{ ...PERIOD, state, placesLeft: 1, isOwn: false }] }] };
+}
+
+test('a lost race shows "Slot just taken" and refreshes the calendar', async () => {
+  api.onGet('/amenities/amenity-1').reply(200, {
+    id: 'amenity-1',
+    name: 'Barbecue area',
+    kind: 'barbecue',
+    openFrom: '10:00',
+    openTo: '22:00',
+    capacity: 1,
+    feeCents: 6000,
+    advanceDaysMax: 30,
+    rules: '',
+  });
+  api
+    .onGet('/amenities/amenity-1/availability')
+    .reply(() => [200, buildAvailability(api.history.post.length > 0 ? 'taken' : 'free')]);
+  api.onPost('/amenities/amenity-1/bookings').reply(409, { code: 'slot_taken' });
+  renderApp('/amenities/amenity-1');
+
+  fireEvent.press(await screen.findByText('13:00–16:00'));
+  fireEvent.press(screen.getByText('Confirm · R$60.00'));
+
+  expect(await screen.findByText('Slot just taken')).toBeOnTheScreen();
+  expect(await screen.findByText('Taken')).toBeOnTheScreen();
+});
+
+test.each([
+  ['open', true, /fee will be cancelled/],
+  ['paid', true, /fee will be refunded/],
+  ['open', false, /fee is still due/],
+  ['paid', false, /fee won't be refunded/],
+])(
+  'the cancel sheet explains a charge that is %s when isCancellationFree is %s',
+  async (chargeStatus, isCancellationFree, expectedText) => {
+    api.onGet('/bookings/booking-1').reply(200, {
+      ...PERIOD,
+      id: 'booking-1',
+      status: 'confirmed',
+      amenityName: 'Barbecue area',
+      amenityKind: 'barbecue',
+      person: { id: 'user-1', name: 'Ana Souza', photo: null },
+      feeCents: 6000,
+      chargeId: 'charge-1',
+      canCancel: true,
+      chargeStatus,
+      isCancellationFree,
+    });
+    renderApp('/bookings/booking-1');
+
+    fireEvent.press(await screen.findByText('Cancel booking'));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+test('opening hours may run past midnight', () => {
+  expect(getOpenMinutes({ openFrom: '22:00', openTo: '01:30' })).toBe(210);
+});
+
+test("a timestamp is built in the condo's time zone", () => {
+  expect(buildTimestamp('2027-01-16', '22:30', 'America/Rio_Branco')).toBe(
+    '2027-01-17T03:30:00.000Z',
+  );
+});

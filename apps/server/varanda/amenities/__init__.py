@@ -1,0 +1,1 @@
+"""Shared spaces, their slots and their bookings."""

@@ -1,0 +1,1 @@
+"""Maintenance requests and their timelines."""

@@ -1,0 +1,12 @@
+from varanda.core.i18n import Text
+from varanda.maintenance.models import RequestStatus
+
+FILED_TITLE = Text("New maintenance request", "Novo chamado")
+COMMENT_TITLE = Text("New comment on a request", "Novo comentário no chamado")
+ASSIGNMENT_TITLE = Text("Request assignee changed", "Responsável pelo chamado alterado")
+STATUS_TITLES = {
+    RequestStatus.OPEN: Text("Request reopened", "Chamado reaberto"),
+    RequestStatus.IN_PROGRESS: Text("Request in progress", "Chamado em andamento"),
+    RequestStatus.RESOLVED: Text("Request resolved", "Chamado resolvido"),
+    RequestStatus.CLOSED: Text("Request closed", "Chamado encerrado"),
+}

@@ -1,0 +1,35 @@
+import { expect, findField, findText, tap, test } from '../support/fixtures';
+
+const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1000;
+
+async function changeStatus(page, action) {
+  await tap(page, action);
+  await page.getByRole('dialog').getByRole('button', { name: action }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+test('a request is filed, resolved, closed automatically and reopened', async ({
+  api,
+  openApp,
+}) => {
+  const building = await api.createBuilding();
+  const page = await openApp(await building.addMember('Ana Souza', 'A-101'), '/requests');
+  await tap(page, 'New request');
+  await tap(page, 'Plumbing');
+  await findField(page, 'Place').fill('Garage');
+  await findField(page, 'What is wrong?').fill('A pipe is leaking.');
+  await tap(page, 'Send request');
+  await expect(findText(page, 'Request filed')).toBeVisible();
+
+  const managerPage = await openApp(building.manager, '/requests');
+  await tap(managerPage, 'Garage');
+  await changeStatus(managerPage, 'Start work');
+  await changeStatus(managerPage, 'Mark resolved');
+  await api.setClock(new Date(Date.now() + EIGHT_DAYS_MS).toISOString());
+  await api.runJobs();
+
+  await page.reload();
+  await expect(findText(page, 'Closed automatically')).toBeVisible();
+  await changeStatus(page, 'Reopen');
+  await expect(findText(page, 'Reopened')).toBeVisible();
+});
