@@ -20,7 +20,9 @@ class Brush:
     def locate(self, x: float, y: float) -> tuple[float, float]:
         return self.center_x + x * self.scale, 670 - y * self.scale
 
-    def draw_box(self, width: float, bottom: float, top: float, color: str, radius: int = 0) -> None:
+    def draw_box(
+        self, width: float, bottom: float, top: float, color: str, radius: int = 0
+    ) -> None:
         corners = (self.locate(-width / 2, top), self.locate(width / 2, bottom))
         self.canvas.rounded_rectangle(corners, radius * self.scale, color)
 
@@ -77,7 +79,14 @@ def draw_honey(brush: Brush) -> None:
     brush.draw_box(56, 0, 68, "#EBA825", 14)
     brush.draw_box(50, 72, 84, "#7A4A21", 3)
     brush.draw_box(56, 18, 50, "#FFF9EC")
-    hexagon: list[tuple[float, float]] = [(0, 45), (10, 39), (10, 29), (0, 23), (-10, 29), (-10, 39)]
+    hexagon: list[tuple[float, float]] = [
+        (0, 45),
+        (10, 39),
+        (10, 29),
+        (0, 23),
+        (-10, 29),
+        (-10, 39),
+    ]
     brush.draw_polygon(hexagon, "#C77F0A")
 
 

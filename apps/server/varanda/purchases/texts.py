@@ -41,7 +41,9 @@ AUDIT_EXTENDED = Text("Extended {title} to {deadline}", "Prorrogou {title} até 
 AUDIT_CANCELLED = Text(
     "Cancelled the purchase {title}: {note}", "Cancelou a compra {title}: {note}"
 )
-AUDIT_DROPPED = Text("Removed an unpaid order from {title}", "Retirou um pedido não pago de {title}")
+AUDIT_DROPPED = Text(
+    "Removed an unpaid order from {title}", "Retirou um pedido não pago de {title}"
+)
 AUDIT_DELIVERED = Text(
     "Recorded the delivery of {title}: {delivered} of {ordered}",
     "Registrou a entrega de {title}: {delivered} de {ordered}",

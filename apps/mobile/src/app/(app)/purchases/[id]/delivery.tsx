@@ -1,0 +1,4 @@
+import { DeliveryScreen } from '@/features/purchases/DeliveryScreen';
+import { requireCondo } from '@/session/requireCondo';
+
+export default requireCondo(DeliveryScreen, { role: 'isManager' });

@@ -1,0 +1,4 @@
+import { PurchaseScreen } from '@/features/purchases/PurchaseScreen';
+import { requireCondo } from '@/session/requireCondo';
+
+export default requireCondo(PurchaseScreen);

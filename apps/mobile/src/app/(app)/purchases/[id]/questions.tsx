@@ -1,0 +1,4 @@
+import { QuestionsScreen } from '@/features/purchases/QuestionsScreen';
+import { requireCondo } from '@/session/requireCondo';
+
+export default requireCondo(QuestionsScreen);

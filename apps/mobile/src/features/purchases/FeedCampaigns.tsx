@@ -1,0 +1,77 @@
+import { type GroupPurchaseLine, useListGroupPurchases } from '@varanda/api';
+import { Card, Column, ProgressBar, Row, radius, Section, sizes, spacing, Text } from '@varanda/ui';
+import { router } from 'expo-router';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { joinParts } from '@/i18n/format';
+import { useCondo } from '@/session/AccountProvider';
+import { PriceTag, ProductImage } from './CampaignParts';
+import { getStatusBadge } from './campaign';
+import { useLiveCampaigns, useNow } from './hooks';
+import { t } from './messages';
+
+const MAX_CAMPAIGN_COUNT = 6;
+
+function CampaignTile({ purchase }: { purchase: GroupPurchaseLine }) {
+  const { committedQty, minQty } = purchase;
+  const isConfirmed = committedQty >= minQty;
+  const timeLeft = getStatusBadge(purchase, useNow()).label;
+  return (
+    <Card onPress={() => router.push(`/purchases/${purchase.id}`)}>
+      <Row>
+        <ProductImage photo={purchase.photos[0]} style={styles.image} />
+        <Column gap="xs" fill>
+          <Text variant="label" numberOfLines={1}>
+            {purchase.title}
+          </Text>
+          <PriceTag
+            priceCents={purchase.priceCents}
+            comparisonCents={purchase.shopPriceCents}
+            variant="subheading"
+          />
+          <ProgressBar ratio={committedQty / minQty} color={isConfirmed ? 'success' : 'primary'} />
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {joinParts(timeLeft, !isConfirmed && `${committedQty}/${minQty}`)}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+/** The open campaigns as a horizontal strip. Renders nothing until there is one. */
+export function FeedCampaigns() {
+  const query = useListGroupPurchases(useCondo().id, { filter: 'open', limit: MAX_CAMPAIGN_COUNT });
+  useLiveCampaigns();
+  const [first, ...others] = query.data?.items ?? [];
+  if (!first) return null;
+  return (
+    <Section
+      title={t('buyTogether')}
+      action={{ label: t('seeAll'), onPress: () => router.push('/purchases') }}
+    >
+      {others.length === 0 ? (
+        <CampaignTile purchase={first} />
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.strip}
+          contentContainerStyle={styles.stripContent}
+        >
+          {[first, ...others].map((purchase) => (
+            <View key={purchase.id} style={styles.tile}>
+              <CampaignTile purchase={purchase} />
+            </View>
+          ))}
+        </ScrollView>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { width: 76, height: 76, borderRadius: radius.input },
+  tile: { width: 296 },
+  strip: { marginHorizontal: -sizes.screenMargin },
+  stripContent: { gap: spacing.md, paddingHorizontal: sizes.screenMargin },
+});

@@ -1,0 +1,35 @@
+import type { GroupPurchaseLine } from '@varanda/api';
+import { Badge, Card, Column, Row, radius, Text } from '@varanda/ui';
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { GoalProgress, PriceTag, ProductImage, StatusBadge } from './CampaignParts';
+import { t } from './messages';
+
+export function PurchaseCard({ purchase }: { purchase: GroupPurchaseLine }) {
+  return (
+    <Card onPress={() => router.push(`/purchases/${purchase.id}`)}>
+      <Row>
+        <ProductImage photo={purchase.photos[0]} style={styles.image} />
+        <Column gap="xs" fill>
+          <Text variant="subheading" numberOfLines={2}>
+            {purchase.title}
+          </Text>
+          <PriceTag
+            priceCents={purchase.priceCents}
+            comparisonCents={purchase.shopPriceCents}
+            variant="heading"
+          />
+          <Row gap="xs" wrap>
+            <StatusBadge campaign={purchase} />
+            {purchase.myQty !== null && (
+              <Badge tone="primary" label={t('yourQty', { qty: purchase.myQty })} />
+            )}
+          </Row>
+        </Column>
+      </Row>
+      <GoalProgress campaign={purchase} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ image: { width: 84, height: 84, borderRadius: radius.input } });

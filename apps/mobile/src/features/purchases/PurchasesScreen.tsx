@@ -1,0 +1,101 @@
+import {
+  type PurchaseFilter,
+  useGetPurchaseSavings,
+  useListGroupPurchasesInfinite,
+} from '@varanda/api';
+import { Amount, Button, Card, Column, Row, SegmentedControl, Text } from '@varanda/ui';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { PagedList } from '@/components/PagedList';
+import { ScreenFrame } from '@/components/Screen';
+import { useSheet } from '@/components/sheets';
+import { PAGED } from '@/data/queryClient';
+import { formatMoney, formatRoundMoney } from '@/i18n/format';
+import { useCondo } from '@/session/AccountProvider';
+import { useLiveCampaigns } from './hooks';
+import { t } from './messages';
+import { ProposalList, ProposeSheet } from './Proposals';
+import { PurchaseCard } from './PurchaseCard';
+
+const SEGMENTS = (['open', 'mine', 'past', 'ideas'] as const).map((value) => ({
+  value,
+  label: t(`segment_${value}`),
+}));
+
+function SavingsCard() {
+  const { data } = useGetPurchaseSavings(useCondo().id);
+  if (!data?.campaignCount) return null;
+  const hasOwnSavings = data.myCents !== 0;
+  return (
+    <Card variant="savings" gap="xs">
+      <Row align="flex-end" justify="space-between" wrap>
+        <Column gap="none">
+          <Text variant="caption" color="onSummaryMuted">
+            {t(hasOwnSavings ? 'youSaved' : 'buildingSaved')}
+          </Text>
+          <Amount value={formatMoney(data.myCents || data.buildingCents)} color="onSummary" />
+        </Column>
+        {hasOwnSavings && (
+          <Column gap="xs" align="flex-end">
+            <Text variant="caption" color="onSummaryMuted">
+              {t('buildingSaved')}
+            </Text>
+            <Text variant="heading" color="onSummary" numeric>
+              {formatRoundMoney(data.buildingCents)}
+            </Text>
+          </Column>
+        )}
+      </Row>
+      <Text variant="caption" color="onSummaryMuted">
+        {t('savingsBasis', { count: data.campaignCount })}
+      </Text>
+    </Card>
+  );
+}
+
+function PurchaseList({ filter, header }: { filter: PurchaseFilter; header: ReactNode }) {
+  const query = useListGroupPurchasesInfinite(useCondo().id, { filter }, PAGED);
+  return (
+    <PagedList
+      query={query}
+      layout="cards"
+      header={header}
+      renderItem={(purchase) => <PurchaseCard purchase={purchase} />}
+      empty={{ icon: 'basket', title: t(`empty_${filter}`), text: t('emptyText') }}
+    />
+  );
+}
+
+export function PurchasesScreen() {
+  const { isManager } = useCondo();
+  const parameters = useLocalSearchParams<{ segment?: string }>();
+  const segment = SEGMENTS.find(({ value }) => value === parameters.segment)?.value ?? 'open';
+  const proposeSheet = useSheet();
+  useLiveCampaigns();
+  const selectSegment = (value: string) => router.setParams({ segment: value });
+  const header = (
+    <>
+      <SavingsCard />
+      <SegmentedControl options={SEGMENTS} value={segment} onChange={selectSegment} />
+    </>
+  );
+  return (
+    <ScreenFrame
+      title={t('purchases')}
+      footer={
+        isManager && segment !== 'ideas' ? (
+          <Button icon="add" label={t('newPurchase')} onPress={() => router.push('/purchases/new')} />
+        ) : (
+          <Button variant="soft" icon="bulb" label={t('suggest')} onPress={proposeSheet.open} />
+        )
+      }
+    >
+      {segment === 'ideas' ? (
+        <ProposalList header={header} />
+      ) : (
+        <PurchaseList filter={segment} header={header} />
+      )}
+      <ProposeSheet {...proposeSheet} onProposed={() => selectSegment('ideas')} />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,125 @@
+import { Badge, Card, Column, createStyles, Icon, Row, radius, spacing, Text } from '@varanda/ui';
+import { View } from 'react-native';
+import { formatMoney, formatNumber } from '@/i18n/format';
+import {
+  type Campaign,
+  describeNextGoal,
+  formatQuantity,
+  listPriceSteps,
+  type PriceStep,
+} from './campaign';
+import { t } from './messages';
+
+const TRACK_HEIGHT = 10;
+const MARKER_SIZE = 20;
+const MAX_HORIZONTAL_STEP_COUNT = 3;
+
+/** The filled share of the track, on which each step sits at the centre of an equal column. */
+function getTrackRatio(steps: PriceStep[], qty: number): number {
+  const getPosition = (index: number) => Math.max(0, (index + 0.5) / steps.length);
+  const nextIndex = steps.findIndex((step) => step.minQty > qty);
+  const next = steps[nextIndex];
+  if (!next) return 1;
+  const startQty = steps[nextIndex - 1]?.minQty ?? 0;
+  const start = getPosition(nextIndex - 1);
+  return start + ((getPosition(nextIndex) - start) * (qty - startQty)) / (next.minQty - startQty);
+}
+
+function TierTrack({ campaign }: { campaign: Campaign }) {
+  const styles = useStyles();
+  const { committedQty, minQty } = campaign;
+  const steps = listPriceSteps(campaign);
+  const hasMarkers = steps.length > 1 && steps.length <= MAX_HORIZONTAL_STEP_COUNT;
+  const goalQty = steps.at(-1)?.minQty ?? minQty;
+  const ratio = hasMarkers ? getTrackRatio(steps, committedQty) : committedQty / goalQty;
+  const current = steps.filter((step) => step.minQty <= committedQty).at(-1);
+  return (
+    <Column gap="sm">
+      <View
+        role="progressbar"
+        aria-valuemin={0}
+        aria-valuemax={goalQty}
+        aria-valuenow={Math.min(committedQty, goalQty)}
+        style={styles.track}
+      >
+        <View style={[styles.fill, { width: `${Math.min(ratio, 1) * 100}%` }]} />
+      </View>
+      {steps.length > 1 && (
+        <View style={hasMarkers ? styles.columns : styles.rows}>
+          {steps.map((step) => {
+            const price = formatMoney(step.unitPriceCents);
+            const qty = formatNumber(step.minQty);
+            return (
+              <View
+                key={step.minQty}
+                accessible
+                aria-label={t('tierLabel', { price, qty })}
+                style={hasMarkers ? styles.column : styles.row}
+              >
+                <View style={[styles.marker, step.minQty <= committedQty && styles.reached]} />
+                <Text variant="label" color={step === current ? 'primary' : 'text'} numeric>
+                  {price}
+                </Text>
+                <Text variant="caption" color="textMuted">
+                  {qty}+
+                </Text>
+              </View>
+            );
+          })}
+        </View>
+      )}
+    </Column>
+  );
+}
+
+export function TierCard({ campaign }: { campaign: Campaign }) {
+  const styles = useStyles();
+  const { committedQty, minQty, unitLabel } = campaign;
+  return (
+    <Card>
+      <Row justify="space-between" gap="sm" wrap>
+        <Text variant="label" aria-live="polite">
+          {t('committed', { quantity: formatQuantity(committedQty, unitLabel) })}
+        </Text>
+        {committedQty >= minQty ? (
+          <Badge tone="success" icon="checkmark" label={t('minimumReached')} />
+        ) : (
+          <Badge label={t('minimumValue', { qty: formatNumber(minQty) })} />
+        )}
+      </Row>
+      <TierTrack campaign={campaign} />
+      {campaign.status === 'open' && (
+        <Row gap="sm" style={styles.goal}>
+          <Icon name="sparkles" size={16} color="primary" />
+          <Text variant="label">{describeNextGoal(campaign)}</Text>
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  track: {
+    height: TRACK_HEIGHT,
+    marginTop: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.neutralTint,
+  },
+  fill: { height: TRACK_HEIGHT, borderRadius: radius.pill, backgroundColor: colors.primary },
+  // The negative margin centres the markers on the track.
+  columns: { flexDirection: 'row', marginTop: -spacing.sm - (TRACK_HEIGHT + MARKER_SIZE) / 2 },
+  column: { flex: 1, alignItems: 'center' },
+  rows: { gap: spacing.xs, paddingTop: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    marginBottom: spacing.xs,
+    borderRadius: radius.pill,
+    borderWidth: 4,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  reached: { borderColor: colors.primary },
+  goal: { padding: spacing.md, borderRadius: radius.tile, backgroundColor: colors.background },
+}));
