@@ -52,7 +52,12 @@ function FrontDeskActions() {
         label={t('scan')}
         onPress={() => router.push('/packages/pickup')}
       />
-      <Button fill icon="add" label={t('logPackage')} onPress={() => router.push('/packages/new')} />
+      <Button
+        fill
+        icon="add"
+        label={t('logPackage')}
+        onPress={() => router.push('/packages/new')}
+      />
     </Row>
   );
 }

@@ -106,7 +106,11 @@ export function GoalProgress({ campaign }: { campaign: Campaign }) {
   );
 }
 
-export function QuantityStepper(props: { value: number; max: number; onChange(qty: number): void }) {
+export function QuantityStepper(props: {
+  value: number;
+  max: number;
+  onChange(qty: number): void;
+}) {
   return (
     <Stepper
       {...props}

@@ -152,6 +152,8 @@ function Orders({ purchase }: { purchase: GroupPurchaseDetail }) {
 
 export function OrdersScreen() {
   return (
-    <PurchaseRoute title={t('orders')}>{(purchase) => <Orders purchase={purchase} />}</PurchaseRoute>
+    <PurchaseRoute title={t('orders')}>
+      {(purchase) => <Orders purchase={purchase} />}
+    </PurchaseRoute>
   );
 }

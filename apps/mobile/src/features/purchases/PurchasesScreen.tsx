@@ -84,7 +84,11 @@ export function PurchasesScreen() {
       title={t('purchases')}
       footer={
         isManager && segment !== 'ideas' ? (
-          <Button icon="add" label={t('newPurchase')} onPress={() => router.push('/purchases/new')} />
+          <Button
+            icon="add"
+            label={t('newPurchase')}
+            onPress={() => router.push('/purchases/new')}
+          />
         ) : (
           <Button variant="soft" icon="bulb" label={t('suggest')} onPress={proposeSheet.open} />
         )
