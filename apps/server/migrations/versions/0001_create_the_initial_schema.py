@@ -276,6 +276,69 @@ def upgrade() -> None:
         postgresql_where=sa.text("kind = 'ordinary' AND cancelled_at IS NULL"),
     )
     op.create_table(
+        "group_purchases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("shop_price_cents", sa.BigInteger(), nullable=True),
+        sa.Column("max_qty", sa.Integer(), nullable=True),
+        sa.Column("max_qty_per_person", sa.Integer(), nullable=True),
+        sa.Column("delivery_details", sa.Text(), nullable=False),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delivered_qty", sa.Integer(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("unit_label", sa.Text(), nullable=False),
+        sa.Column("supplier", sa.Text(), nullable=False),
+        sa.Column("unit_price_cents", sa.BigInteger(), nullable=False),
+        sa.Column("min_qty", sa.Integer(), nullable=False),
+        sa.Column("tiers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("deadline", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "succeeded",
+                "failed",
+                "delivered",
+                "cancelled",
+                name="campaignstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("cancel_note", sa.Text(), nullable=True),
+        sa.Column("committed_qty", sa.Integer(), nullable=False),
+        sa.Column("participant_count", sa.Integer(), nullable=False),
+        sa.Column("price_cents", sa.BigInteger(), nullable=False),
+        sa.Column("announced_price_cents", sa.BigInteger(), nullable=True),
+        sa.Column("is_last_day_announced", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("committed_qty <= max_qty", name=op.f("ck_group_purchases_within_cap")),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_group_purchases_condo_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_group_purchases_created_by")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_group_purchases")),
+    )
+    op.create_index(
+        op.f("ix_group_purchases_condo_id_deadline_id"),
+        "group_purchases",
+        ["condo_id", "deadline", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_group_purchases_deadline_condo_id"),
+        "group_purchases",
+        ["deadline", "condo_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -680,6 +743,55 @@ def upgrade() -> None:
         postgresql_where=sa.text("status != 'removed'"),
     )
     op.create_table(
+        "packages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("carrier", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("logged_by", sa.Uuid(), nullable=False),
+        sa.Column("pickup_token", sa.Text(), nullable=False),
+        sa.Column("is_reminded", sa.Boolean(), nullable=False),
+        sa.Column("collected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("confirmed_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["condo_id"], ["condos.id"], name=op.f("fk_packages_condo_id")),
+        sa.ForeignKeyConstraint(
+            ["confirmed_by"], ["users.id"], name=op.f("fk_packages_confirmed_by")
+        ),
+        sa.ForeignKeyConstraint(["logged_by"], ["users.id"], name=op.f("fk_packages_logged_by")),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["stored_files.id"], name=op.f("fk_packages_photo_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_packages_recipient_id")
+        ),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_packages_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_packages")),
+        sa.UniqueConstraint("pickup_token", name=op.f("uq_packages_pickup_token")),
+    )
+    op.create_index(
+        op.f("ix_packages_condo_id_collected_at_id"),
+        "packages",
+        ["condo_id", "collected_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_packages_created_at"),
+        "packages",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("collected_at IS NULL AND NOT is_reminded"),
+    )
+    op.create_index(
+        op.f("ix_packages_unit_id_collected_at_id"),
+        "packages",
+        ["unit_id", "collected_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "post_comments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("condo_id", sa.Uuid(), nullable=False),
@@ -735,6 +847,59 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_post_reports_post_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_post_reports_user_id")),
         sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_post_reports")),
+    )
+    op.create_table(
+        "purchase_proposals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("purchase_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_purchase_proposals_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_purchase_proposals_condo_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["purchase_id"], ["group_purchases.id"], name=op.f("fk_purchase_proposals_purchase_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchase_proposals")),
+    )
+    op.create_index(
+        op.f("ix_purchase_proposals_condo_id_created_at_id"),
+        "purchase_proposals",
+        ["condo_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("purchase_id IS NULL"),
+    )
+    op.create_table(
+        "purchase_questions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("purchase_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("answer", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_purchase_questions_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_purchase_questions_condo_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["purchase_id"], ["group_purchases.id"], name=op.f("fk_purchase_questions_purchase_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchase_questions")),
+    )
+    op.create_index(
+        op.f("ix_purchase_questions_purchase_id"),
+        "purchase_questions",
+        ["purchase_id"],
+        unique=False,
     )
     op.create_table(
         "bookings",
@@ -815,6 +980,40 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_bookings_user_id_start_id"), "bookings", ["user_id", "start", "id"], unique=False
     )
+    op.create_table(
+        "commitments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("purchase_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("charge_id", sa.Uuid(), nullable=True),
+        sa.Column("delivered_qty", sa.Integer(), nullable=True),
+        sa.Column("package_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "delivered_qty BETWEEN 0 AND qty", name=op.f("ck_commitments_delivered_within_qty")
+        ),
+        sa.CheckConstraint("qty > 0", name=op.f("ck_commitments_positive_qty")),
+        sa.ForeignKeyConstraint(
+            ["charge_id"], ["charges.id"], name=op.f("fk_commitments_charge_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["package_id"], ["packages.id"], name=op.f("fk_commitments_package_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["purchase_id"], ["group_purchases.id"], name=op.f("fk_commitments_purchase_id")
+        ),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_commitments_unit_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_commitments_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_commitments")),
+        sa.UniqueConstraint("charge_id", name=op.f("uq_commitments_charge_id")),
+        sa.UniqueConstraint("package_id", name=op.f("uq_commitments_package_id")),
+        sa.UniqueConstraint(
+            "purchase_id", "user_id", name=op.f("uq_commitments_purchase_id_user_id")
+        ),
+    )
+    op.create_index(op.f("ix_commitments_user_id"), "commitments", ["user_id"], unique=False)
     op.create_table(
         "income_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -899,6 +1098,22 @@ def upgrade() -> None:
         ["charge_id"],
         unique=True,
         postgresql_where=sa.text("status = 'succeeded'"),
+    )
+    op.create_table(
+        "proposal_interests",
+        sa.Column("proposal_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["proposal_id"],
+            ["purchase_proposals.id"],
+            name=op.f("fk_proposal_interests_proposal_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_proposal_interests_user_id")
+        ),
+        sa.PrimaryKeyConstraint("proposal_id", "user_id", name=op.f("pk_proposal_interests")),
     )
     op.create_table(
         "request_events",

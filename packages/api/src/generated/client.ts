@@ -372,6 +372,28 @@ export interface BroadcastResult {
   postIds: string[];
 }
 
+export type CampaignStatus = typeof CampaignStatus[keyof typeof CampaignStatus];
+
+
+export const CampaignStatus = {
+  open: 'open',
+  succeeded: 'succeeded',
+  failed: 'failed',
+  delivered: 'delivered',
+  cancelled: 'cancelled',
+} as const;
+
+/**
+ * Emitted as `campaign` when a group or joint purchase changes.
+ */
+export interface CampaignEvent {
+  id: string;
+  status: CampaignStatus;
+  committedQty: number;
+  participantCount: number;
+  priceCents: number;
+}
+
 export type CancelReason = typeof CancelReason[keyof typeof CancelReason];
 
 
@@ -658,6 +680,10 @@ export interface CondoUpdate {
   timeZone?: TimeZone | null;
 }
 
+export interface DeadlineInput {
+  deadline: string;
+}
+
 export type DevicePlatform = typeof DevicePlatform[keyof typeof DevicePlatform];
 
 
@@ -821,6 +847,197 @@ export const FractionSource = {
   area: 'area',
   equal: 'equal',
 } as const;
+
+export interface FrontDeskSummary {
+  waitingCount: number;
+  lateCount: number;
+  collectedTodayCount: number;
+}
+
+export interface PriceTier {
+  /**
+     * @minimum 1
+     * @maximum 100000
+     */
+  minQty: number;
+  /**
+     * @minimum 1
+     * @maximum 100000000
+     */
+  unitPriceCents: number;
+}
+
+export interface PurchaseParticipant {
+  id: string;
+  person: Person;
+  unitLabel: string;
+  qty: number;
+}
+
+export type OrderPayment = typeof OrderPayment[keyof typeof OrderPayment];
+
+
+export const OrderPayment = {
+  unpaid: 'unpaid',
+  paid: 'paid',
+  cancelled: 'cancelled',
+} as const;
+
+/**
+ * A commitment after success. `manualRefundCents` is owed on a payment made outside the app.
+ */
+export interface PurchaseOrder {
+  id: string;
+  buyer: Person;
+  unitLabel: string;
+  qty: number;
+  deliveredQty: number | null;
+  chargeId: string;
+  payment: OrderPayment;
+  amountCents: number;
+  refundedCents: number;
+  manualRefundCents: number;
+  packageId: string | null;
+  collectedAt: string | null;
+}
+
+/**
+ * Totals of the orders that are not cancelled.
+ */
+export interface OrderTotals {
+  qty: number;
+  orderCount: number;
+  paidCount: number;
+  collectedCount: number;
+  totalCents: number;
+  paidCents: number;
+}
+
+/**
+ * `orderTotals` is set only for managers, once charges exist.
+ */
+export interface GroupPurchaseDetail {
+  id: string;
+  title: string;
+  unitLabel: string;
+  status: CampaignStatus;
+  deadline: string;
+  unitPriceCents: number;
+  minQty: number;
+  tiers: PriceTier[];
+  priceCents: number;
+  committedQty: number;
+  participantCount: number;
+  photos: Photo[];
+  shopPriceCents: number | null;
+  maxQty: number | null;
+  myQty: number | null;
+  condoId: string;
+  description: string;
+  supplier: string;
+  deliveryDetails: string;
+  maxQtyPerPerson: number | null;
+  deliveredQty: number | null;
+  cancelNote: string | null;
+  questionCount: number;
+  unansweredCount: number;
+  firstParticipants: PurchaseParticipant[];
+  myOrder: PurchaseOrder | null;
+  orderTotals: OrderTotals | null;
+}
+
+export interface GroupPurchaseInput {
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  title: string;
+  /** @maxLength 2000 */
+  description?: string;
+  /** @maxLength 24 */
+  unitLabel?: string;
+  /** @maxLength 120 */
+  supplier?: string;
+  /**
+     * @minimum 1
+     * @maximum 100000000
+     */
+  unitPriceCents: number;
+  /**
+     * @minimum 1
+     * @maximum 100000
+     */
+  minQty: number;
+  /** @maxItems 5 */
+  tiers?: PriceTier[];
+  deadline: string;
+  /** @maxItems 4 */
+  photoIds?: string[];
+  shopPriceCents?: number | null;
+  maxQty?: number | null;
+  maxQtyPerPerson?: number | null;
+  /** @maxLength 2000 */
+  deliveryDetails?: string;
+  proposalId?: string | null;
+  templateId?: string | null;
+}
+
+export interface GroupPurchaseLine {
+  id: string;
+  title: string;
+  unitLabel: string;
+  status: CampaignStatus;
+  deadline: string;
+  unitPriceCents: number;
+  minQty: number;
+  tiers: PriceTier[];
+  priceCents: number;
+  committedQty: number;
+  participantCount: number;
+  photos: Photo[];
+  shopPriceCents: number | null;
+  maxQty: number | null;
+  myQty: number | null;
+}
+
+export interface GroupPurchaseLinePage {
+  items: GroupPurchaseLine[];
+  nextCursor: string | null;
+}
+
+export interface GroupPurchaseTerms {
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  title: string;
+  /** @maxLength 2000 */
+  description?: string;
+  /** @maxLength 24 */
+  unitLabel?: string;
+  /** @maxLength 120 */
+  supplier?: string;
+  /**
+     * @minimum 1
+     * @maximum 100000000
+     */
+  unitPriceCents: number;
+  /**
+     * @minimum 1
+     * @maximum 100000
+     */
+  minQty: number;
+  /** @maxItems 5 */
+  tiers?: PriceTier[];
+  deadline: string;
+  /** @maxItems 4 */
+  photoIds?: string[];
+  shopPriceCents?: number | null;
+  maxQty?: number | null;
+  maxQtyPerPerson?: number | null;
+  /** @maxLength 2000 */
+  deliveryDetails?: string;
+}
 
 export type ProblemCode = typeof ProblemCode[keyof typeof ProblemCode];
 
@@ -1059,6 +1276,18 @@ export interface NotificationSettings {
   mutedTopics: Topic[];
 }
 
+export interface OrderQuery {
+  cursor?: string | null;
+  /**
+     * @minimum 1
+     * @maximum 200
+     */
+  limit?: number;
+  /** @maxLength 120 */
+  search?: string;
+  payment?: OrderPayment | null;
+}
+
 export interface OwnMembership {
   id: string;
   condoId: string;
@@ -1071,6 +1300,69 @@ export interface OwnMembership {
   occupancy: Occupancy | null;
   unitId: string | null;
   unitLabel: string | null;
+}
+
+export interface PackageDetail {
+  id: string;
+  unitLabel: string;
+  carrier: string;
+  note: string;
+  photo: Photo | null;
+  isPurchase: boolean;
+  loggedAt: string;
+  collectedAt: string | null;
+  pickupToken: string | null;
+  loggedBy: Person;
+  confirmedBy: Person | null;
+}
+
+export interface PackageInput {
+  unitId: string;
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  carrier: string;
+  /** @maxLength 200 */
+  note?: string;
+  photoId?: string | null;
+}
+
+/**
+ * `pickupToken` is null unless the package is addressed to the caller.
+ */
+export interface PackageLine {
+  id: string;
+  unitLabel: string;
+  carrier: string;
+  note: string;
+  photo: Photo | null;
+  isPurchase: boolean;
+  loggedAt: string;
+  collectedAt: string | null;
+  pickupToken: string | null;
+}
+
+export interface PackageLineItems {
+  items: PackageLine[];
+}
+
+export interface PackageLinePage {
+  items: PackageLine[];
+  nextCursor: string | null;
+}
+
+export interface PackageQuery {
+  cursor?: string | null;
+  /**
+     * @minimum 1
+     * @maximum 200
+     */
+  limit?: number;
+  /** @maxLength 120 */
+  search?: string;
+  isCollected?: boolean;
+  mine?: boolean;
 }
 
 export interface PageQuery {
@@ -1093,6 +1385,17 @@ export interface PaymentInput {
 
 export interface PersonItems {
   items: Person[];
+}
+
+/**
+ * `code` is the scanned or typed `pickupToken`.
+ */
+export interface PickupInput {
+  /**
+     * @minLength 1
+     * @maxLength 4000
+     */
+  code: string;
 }
 
 export interface PinInput {
@@ -1170,6 +1473,121 @@ export interface ProfileUpdate {
   roleDefault?: AccountRole | null;
   language?: Language | null;
   photoId?: string | null;
+}
+
+export interface ProposalInput {
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  title: string;
+  /** @maxLength 2000 */
+  description?: string;
+  /**
+     * @minimum 1
+     * @maximum 100000
+     */
+  qty?: number;
+}
+
+export interface ProposalLine {
+  id: string;
+  createdAt: string;
+  author: Person;
+  title: string;
+  description: string;
+  interestedCount: number;
+  totalQty: number;
+  myQty: number | null;
+}
+
+export interface ProposalLinePage {
+  items: ProposalLine[];
+  nextCursor: string | null;
+}
+
+export interface Shortfall {
+  orderId: string;
+  /**
+     * @minimum 0
+     * @maximum 100000
+     */
+  deliveredQty: number;
+}
+
+/**
+ * Every order that is absent from `shortfalls` was delivered in full.
+ */
+export interface PurchaseDeliveryInput {
+  /** @maxItems 5000 */
+  shortfalls?: Shortfall[];
+}
+
+export type PurchaseFilter = typeof PurchaseFilter[keyof typeof PurchaseFilter];
+
+
+export const PurchaseFilter = {
+  open: 'open',
+  mine: 'mine',
+  past: 'past',
+} as const;
+
+export interface PurchaseOrderPage {
+  items: PurchaseOrder[];
+  nextCursor: string | null;
+}
+
+export interface PurchaseParticipantPage {
+  items: PurchaseParticipant[];
+  nextCursor: string | null;
+}
+
+export interface PurchaseQuery {
+  cursor?: string | null;
+  /**
+     * @minimum 1
+     * @maximum 200
+     */
+  limit?: number;
+  filter?: PurchaseFilter | null;
+}
+
+export interface PurchaseQuestionLine {
+  id: string;
+  createdAt: string;
+  author: Person;
+  text: string;
+  answer: string | null;
+}
+
+export interface PurchaseQuestionLinePage {
+  items: PurchaseQuestionLine[];
+  nextCursor: string | null;
+}
+
+/**
+ * Savings against shop prices, on delivered quantities.
+ */
+export interface PurchaseSavings {
+  myCents: number;
+  buildingCents: number;
+  campaignCount: number;
+}
+
+export interface PurchaseTextInput {
+  /**
+     * @minLength 1
+     * @maxLength 1000
+     */
+  text: string;
+}
+
+export interface QuantityInput {
+  /**
+     * @minimum 1
+     * @maximum 100000
+     */
+  qty: number;
 }
 
 export interface ReportedPost {
@@ -1493,6 +1911,17 @@ export type ListFeeRunsParams = {
   limit?: number;
 };
 
+export type ListGroupPurchasesParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+  filter?: PurchaseFilter;
+};
+
 export type ListMembersParams = {
   /** @maxLength 1000 */
   cursor?: string;
@@ -1514,6 +1943,20 @@ export const ListMembersStatus = {
   active: 'active',
 } as const;
 
+export type ListPackagesParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+  /** @maxLength 120 */
+  search?: string;
+  isCollected?: boolean;
+  mine?: boolean;
+};
+
 export type ListPendingBookingsParams = {
   /** @maxLength 1000 */
   cursor?: string;
@@ -1525,6 +1968,16 @@ export type ListPendingBookingsParams = {
 };
 
 export type ListFeedParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+};
+
+export type ListPurchaseProposalsParams = {
   /** @maxLength 1000 */
   cursor?: string;
   /**
@@ -1565,6 +2018,39 @@ export type DownloadFileParams = {
   expires: number;
   signature: string;
   thumbnail?: boolean;
+};
+
+export type ListPurchaseOrdersParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+  /** @maxLength 120 */
+  search?: string;
+  payment?: OrderPayment;
+};
+
+export type ListPurchaseParticipantsParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+};
+
+export type ListPurchaseQuestionsParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
 };
 
 export type ListNotificationsParams = {
@@ -4834,6 +5320,414 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       return useMutation(getPreviewFeeRunMutationOptions(options), queryClient);
     }
 
+export const getFrontDeskSummary = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<FrontDeskSummary>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/front-desk`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetFrontDeskSummaryQueryKey = (condoId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}/front-desk`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getFrontDeskSummary>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetFrontDeskSummaryQueryOptions = <TData = Awaited<ReturnType<typeof getFrontDeskSummary>>, TError = ErrorType<ErrorBody>>(condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getFrontDeskSummary>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetFrontDeskSummaryQueryKey(condoId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getFrontDeskSummary>>> = ({ signal }) => getFrontDeskSummary(condoId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getFrontDeskSummary>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFrontDeskSummary>>, TError> }
+}
+
+export type GetFrontDeskSummaryQueryResult = NonNullable<Awaited<ReturnType<typeof getFrontDeskSummary>>>
+export type GetFrontDeskSummaryQueryError = ErrorType<ErrorBody>
+
+
+export function useGetFrontDeskSummary<TData = Awaited<ReturnType<typeof getFrontDeskSummary>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getFrontDeskSummary>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getFrontDeskSummary>>,
+          TError,
+          Awaited<ReturnType<typeof getFrontDeskSummary>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFrontDeskSummary>>, TError> }
+export function useGetFrontDeskSummary<TData = Awaited<ReturnType<typeof getFrontDeskSummary>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getFrontDeskSummary>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getFrontDeskSummary>>,
+          TError,
+          Awaited<ReturnType<typeof getFrontDeskSummary>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFrontDeskSummary>>, TError> }
+export function useGetFrontDeskSummary<TData = Awaited<ReturnType<typeof getFrontDeskSummary>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getFrontDeskSummary>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFrontDeskSummary>>, TError> }
+export function useGetFrontDeskSummary<TData = Awaited<ReturnType<typeof getFrontDeskSummary>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getFrontDeskSummary>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFrontDeskSummary>>, TError> } {
+
+  const queryOptions = getGetFrontDeskSummaryQueryOptions(condoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFrontDeskSummary>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const getPurchaseSavings = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<PurchaseSavings>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/group-purchase-savings`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetPurchaseSavingsQueryKey = (condoId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}/group-purchase-savings`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getPurchaseSavings>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetPurchaseSavingsQueryOptions = <TData = Awaited<ReturnType<typeof getPurchaseSavings>>, TError = ErrorType<ErrorBody>>(condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPurchaseSavings>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetPurchaseSavingsQueryKey(condoId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getPurchaseSavings>>> = ({ signal }) => getPurchaseSavings(condoId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getPurchaseSavings>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPurchaseSavings>>, TError> }
+}
+
+export type GetPurchaseSavingsQueryResult = NonNullable<Awaited<ReturnType<typeof getPurchaseSavings>>>
+export type GetPurchaseSavingsQueryError = ErrorType<ErrorBody>
+
+
+export function useGetPurchaseSavings<TData = Awaited<ReturnType<typeof getPurchaseSavings>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPurchaseSavings>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getPurchaseSavings>>,
+          TError,
+          Awaited<ReturnType<typeof getPurchaseSavings>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPurchaseSavings>>, TError> }
+export function useGetPurchaseSavings<TData = Awaited<ReturnType<typeof getPurchaseSavings>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPurchaseSavings>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getPurchaseSavings>>,
+          TError,
+          Awaited<ReturnType<typeof getPurchaseSavings>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPurchaseSavings>>, TError> }
+export function useGetPurchaseSavings<TData = Awaited<ReturnType<typeof getPurchaseSavings>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPurchaseSavings>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPurchaseSavings>>, TError> }
+export function useGetPurchaseSavings<TData = Awaited<ReturnType<typeof getPurchaseSavings>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPurchaseSavings>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPurchaseSavings>>, TError> } {
+
+  const queryOptions = getGetPurchaseSavingsQueryOptions(condoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPurchaseSavings>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const listGroupPurchases = (
+    condoId: string,
+    params?: ListGroupPurchasesParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<GroupPurchaseLinePage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/group-purchases`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListGroupPurchasesInfiniteQueryKey = (condoId: string,
+    params?: ListGroupPurchasesParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/group-purchases`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listGroupPurchases>>, ListGroupPurchasesParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListGroupPurchasesQueryKey = (condoId: string,
+    params?: ListGroupPurchasesParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/group-purchases`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listGroupPurchases>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListGroupPurchasesInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listGroupPurchases>>, ListGroupPurchasesParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListGroupPurchasesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listGroupPurchases>>, TError, TData, QueryKey, ListGroupPurchasesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListGroupPurchasesInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listGroupPurchases>>, QueryKey, ListGroupPurchasesParams['cursor']> = ({ signal, pageParam }) => listGroupPurchases(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listGroupPurchases>>, TError, TData, QueryKey, ListGroupPurchasesParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listGroupPurchases>>, ListGroupPurchasesParams['cursor']>, TError> }
+}
+
+export type ListGroupPurchasesInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listGroupPurchases>>>
+export type ListGroupPurchasesInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListGroupPurchasesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listGroupPurchases>>, ListGroupPurchasesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListGroupPurchasesParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listGroupPurchases>>, TError, TData, QueryKey, ListGroupPurchasesParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listGroupPurchases>>,
+          TError,
+          Awaited<ReturnType<typeof listGroupPurchases>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listGroupPurchases>>, ListGroupPurchasesParams['cursor']>, TError> }
+export function useListGroupPurchasesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listGroupPurchases>>, ListGroupPurchasesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListGroupPurchasesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listGroupPurchases>>, TError, TData, QueryKey, ListGroupPurchasesParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listGroupPurchases>>,
+          TError,
+          Awaited<ReturnType<typeof listGroupPurchases>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listGroupPurchases>>, ListGroupPurchasesParams['cursor']>, TError> }
+export function useListGroupPurchasesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listGroupPurchases>>, ListGroupPurchasesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListGroupPurchasesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listGroupPurchases>>, TError, TData, QueryKey, ListGroupPurchasesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listGroupPurchases>>, ListGroupPurchasesParams['cursor']>, TError> }
+export function useListGroupPurchasesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listGroupPurchases>>, ListGroupPurchasesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListGroupPurchasesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listGroupPurchases>>, TError, TData, QueryKey, ListGroupPurchasesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listGroupPurchases>>, ListGroupPurchasesParams['cursor']>, TError> } {
+
+  const queryOptions = getListGroupPurchasesInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listGroupPurchases>>, ListGroupPurchasesParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListGroupPurchasesQueryOptions = <TData = Awaited<ReturnType<typeof listGroupPurchases>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListGroupPurchasesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listGroupPurchases>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListGroupPurchasesQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listGroupPurchases>>> = ({ signal }) => listGroupPurchases(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listGroupPurchases>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listGroupPurchases>>, TError> }
+}
+
+export type ListGroupPurchasesQueryResult = NonNullable<Awaited<ReturnType<typeof listGroupPurchases>>>
+export type ListGroupPurchasesQueryError = ErrorType<ErrorBody>
+
+
+export function useListGroupPurchases<TData = Awaited<ReturnType<typeof listGroupPurchases>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListGroupPurchasesParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listGroupPurchases>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listGroupPurchases>>,
+          TError,
+          Awaited<ReturnType<typeof listGroupPurchases>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listGroupPurchases>>, TError> }
+export function useListGroupPurchases<TData = Awaited<ReturnType<typeof listGroupPurchases>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListGroupPurchasesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listGroupPurchases>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listGroupPurchases>>,
+          TError,
+          Awaited<ReturnType<typeof listGroupPurchases>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listGroupPurchases>>, TError> }
+export function useListGroupPurchases<TData = Awaited<ReturnType<typeof listGroupPurchases>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListGroupPurchasesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listGroupPurchases>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listGroupPurchases>>, TError> }
+export function useListGroupPurchases<TData = Awaited<ReturnType<typeof listGroupPurchases>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListGroupPurchasesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listGroupPurchases>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listGroupPurchases>>, TError> } {
+
+  const queryOptions = getListGroupPurchasesQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listGroupPurchases>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const openGroupPurchase = (
+    condoId: string,
+    groupPurchaseInput: GroupPurchaseInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<GroupPurchaseDetail>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/group-purchases`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: groupPurchaseInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getOpenGroupPurchaseMutationKey = () => ['openGroupPurchase'] as const;
+
+export const getOpenGroupPurchaseMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof openGroupPurchase>>, TError,OpenGroupPurchaseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof openGroupPurchase>>, TError,OpenGroupPurchaseMutationVariables, TContext> => {
+
+const mutationKey = getOpenGroupPurchaseMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof openGroupPurchase>>, OpenGroupPurchaseMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  openGroupPurchase(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type OpenGroupPurchaseMutationResult = NonNullable<Awaited<ReturnType<typeof openGroupPurchase>>>
+    export type OpenGroupPurchaseMutationBody = GroupPurchaseInput
+    export type OpenGroupPurchaseMutationError = ErrorType<ErrorBody>
+    export type OpenGroupPurchaseMutationVariables = {condoId: string;data: GroupPurchaseInput}
+
+    export const useOpenGroupPurchase = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof openGroupPurchase>>, TError,OpenGroupPurchaseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof openGroupPurchase>>,
+        TError,
+        OpenGroupPurchaseMutationVariables,
+        TContext
+      > => {
+      return useMutation(getOpenGroupPurchaseMutationOptions(options), queryClient);
+    }
+
 export const regenerateInviteCode = (
     condoId: string,
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
@@ -5152,6 +6046,93 @@ export function useGetChargeBalance<TData = Awaited<ReturnType<typeof getChargeB
 
 
 
+export const listMyWaitingPackages = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<PackageLineItems>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/my-packages`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getListMyWaitingPackagesQueryKey = (condoId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}/my-packages`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listMyWaitingPackages>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListMyWaitingPackagesQueryOptions = <TData = Awaited<ReturnType<typeof listMyWaitingPackages>>, TError = ErrorType<ErrorBody>>(condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listMyWaitingPackages>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListMyWaitingPackagesQueryKey(condoId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listMyWaitingPackages>>> = ({ signal }) => listMyWaitingPackages(condoId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listMyWaitingPackages>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMyWaitingPackages>>, TError> }
+}
+
+export type ListMyWaitingPackagesQueryResult = NonNullable<Awaited<ReturnType<typeof listMyWaitingPackages>>>
+export type ListMyWaitingPackagesQueryError = ErrorType<ErrorBody>
+
+
+export function useListMyWaitingPackages<TData = Awaited<ReturnType<typeof listMyWaitingPackages>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listMyWaitingPackages>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listMyWaitingPackages>>,
+          TError,
+          Awaited<ReturnType<typeof listMyWaitingPackages>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMyWaitingPackages>>, TError> }
+export function useListMyWaitingPackages<TData = Awaited<ReturnType<typeof listMyWaitingPackages>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listMyWaitingPackages>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listMyWaitingPackages>>,
+          TError,
+          Awaited<ReturnType<typeof listMyWaitingPackages>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMyWaitingPackages>>, TError> }
+export function useListMyWaitingPackages<TData = Awaited<ReturnType<typeof listMyWaitingPackages>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listMyWaitingPackages>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMyWaitingPackages>>, TError> }
+export function useListMyWaitingPackages<TData = Awaited<ReturnType<typeof listMyWaitingPackages>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listMyWaitingPackages>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMyWaitingPackages>>, TError> } {
+
+  const queryOptions = getListMyWaitingPackagesQueryOptions(condoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMyWaitingPackages>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
 export const publishNotice = (
     condoId: string,
     noticeInput: NoticeInput,
@@ -5213,6 +6194,318 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
         TContext
       > => {
       return useMutation(getPublishNoticeMutationOptions(options), queryClient);
+    }
+
+/**
+ * Mark the package with this code collected. A repeat is a conflict.
+ */
+export const redeemPickupCode = (
+    condoId: string,
+    pickupInput: PickupInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<PackageDetail>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/package-pickups`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: pickupInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getRedeemPickupCodeMutationKey = () => ['redeemPickupCode'] as const;
+
+export const getRedeemPickupCodeMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof redeemPickupCode>>, TError,RedeemPickupCodeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof redeemPickupCode>>, TError,RedeemPickupCodeMutationVariables, TContext> => {
+
+const mutationKey = getRedeemPickupCodeMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof redeemPickupCode>>, RedeemPickupCodeMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  redeemPickupCode(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RedeemPickupCodeMutationResult = NonNullable<Awaited<ReturnType<typeof redeemPickupCode>>>
+    export type RedeemPickupCodeMutationBody = PickupInput
+    export type RedeemPickupCodeMutationError = ErrorType<ErrorBody>
+    export type RedeemPickupCodeMutationVariables = {condoId: string;data: PickupInput}
+
+    /** Mark the package with this code collected. A repeat is a conflict. */
+export const useRedeemPickupCode = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof redeemPickupCode>>, TError,RedeemPickupCodeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof redeemPickupCode>>,
+        TError,
+        RedeemPickupCodeMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRedeemPickupCodeMutationOptions(options), queryClient);
+    }
+
+/**
+ * The front desk sees every package of the condo; other members see their own.
+ */
+export const listPackages = (
+    condoId: string,
+    params?: ListPackagesParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<PackageLinePage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/packages`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListPackagesInfiniteQueryKey = (condoId: string,
+    params?: ListPackagesParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/packages`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listPackages>>, ListPackagesParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListPackagesQueryKey = (condoId: string,
+    params?: ListPackagesParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/packages`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listPackages>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListPackagesInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listPackages>>, ListPackagesParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListPackagesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPackages>>, TError, TData, QueryKey, ListPackagesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListPackagesInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listPackages>>, QueryKey, ListPackagesParams['cursor']> = ({ signal, pageParam }) => listPackages(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPackages>>, TError, TData, QueryKey, ListPackagesParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPackages>>, ListPackagesParams['cursor']>, TError> }
+}
+
+export type ListPackagesInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listPackages>>>
+export type ListPackagesInfiniteQueryError = ErrorType<ErrorBody>
+
+
+/** The front desk sees every package of the condo; other members see their own. */
+export function useListPackagesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPackages>>, ListPackagesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListPackagesParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPackages>>, TError, TData, QueryKey, ListPackagesParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPackages>>,
+          TError,
+          Awaited<ReturnType<typeof listPackages>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPackages>>, ListPackagesParams['cursor']>, TError> }
+/** The front desk sees every package of the condo; other members see their own. */
+export function useListPackagesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPackages>>, ListPackagesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListPackagesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPackages>>, TError, TData, QueryKey, ListPackagesParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPackages>>,
+          TError,
+          Awaited<ReturnType<typeof listPackages>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPackages>>, ListPackagesParams['cursor']>, TError> }
+/** The front desk sees every package of the condo; other members see their own. */
+export function useListPackagesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPackages>>, ListPackagesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListPackagesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPackages>>, TError, TData, QueryKey, ListPackagesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPackages>>, ListPackagesParams['cursor']>, TError> }
+/** The front desk sees every package of the condo; other members see their own. */
+export function useListPackagesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPackages>>, ListPackagesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListPackagesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPackages>>, TError, TData, QueryKey, ListPackagesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPackages>>, ListPackagesParams['cursor']>, TError> } {
+
+  const queryOptions = getListPackagesInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPackages>>, ListPackagesParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListPackagesQueryOptions = <TData = Awaited<ReturnType<typeof listPackages>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListPackagesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPackages>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListPackagesQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listPackages>>> = ({ signal }) => listPackages(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listPackages>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPackages>>, TError> }
+}
+
+export type ListPackagesQueryResult = NonNullable<Awaited<ReturnType<typeof listPackages>>>
+export type ListPackagesQueryError = ErrorType<ErrorBody>
+
+
+/** The front desk sees every package of the condo; other members see their own. */
+export function useListPackages<TData = Awaited<ReturnType<typeof listPackages>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListPackagesParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPackages>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPackages>>,
+          TError,
+          Awaited<ReturnType<typeof listPackages>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPackages>>, TError> }
+/** The front desk sees every package of the condo; other members see their own. */
+export function useListPackages<TData = Awaited<ReturnType<typeof listPackages>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListPackagesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPackages>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPackages>>,
+          TError,
+          Awaited<ReturnType<typeof listPackages>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPackages>>, TError> }
+/** The front desk sees every package of the condo; other members see their own. */
+export function useListPackages<TData = Awaited<ReturnType<typeof listPackages>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListPackagesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPackages>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPackages>>, TError> }
+/** The front desk sees every package of the condo; other members see their own. */
+export function useListPackages<TData = Awaited<ReturnType<typeof listPackages>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListPackagesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPackages>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPackages>>, TError> } {
+
+  const queryOptions = getListPackagesQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPackages>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const logPackage = (
+    condoId: string,
+    packageInput: PackageInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<PackageDetail>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/packages`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: packageInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getLogPackageMutationKey = () => ['logPackage'] as const;
+
+export const getLogPackageMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof logPackage>>, TError,LogPackageMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof logPackage>>, TError,LogPackageMutationVariables, TContext> => {
+
+const mutationKey = getLogPackageMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof logPackage>>, LogPackageMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  logPackage(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type LogPackageMutationResult = NonNullable<Awaited<ReturnType<typeof logPackage>>>
+    export type LogPackageMutationBody = PackageInput
+    export type LogPackageMutationError = ErrorType<ErrorBody>
+    export type LogPackageMutationVariables = {condoId: string;data: PackageInput}
+
+    export const useLogPackage = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof logPackage>>, TError,LogPackageMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof logPackage>>,
+        TError,
+        LogPackageMutationVariables,
+        TContext
+      > => {
+      return useMutation(getLogPackageMutationOptions(options), queryClient);
     }
 
 export const listPendingBookings = (
@@ -5629,6 +6922,240 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
         TContext
       > => {
       return useMutation(getCreatePostMutationOptions(options), queryClient);
+    }
+
+export const listPurchaseProposals = (
+    condoId: string,
+    params?: ListPurchaseProposalsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ProposalLinePage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/purchase-proposals`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListPurchaseProposalsInfiniteQueryKey = (condoId: string,
+    params?: ListPurchaseProposalsParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/purchase-proposals`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseProposals>>, ListPurchaseProposalsParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListPurchaseProposalsQueryKey = (condoId: string,
+    params?: ListPurchaseProposalsParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/purchase-proposals`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listPurchaseProposals>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListPurchaseProposalsInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listPurchaseProposals>>, ListPurchaseProposalsParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListPurchaseProposalsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseProposals>>, TError, TData, QueryKey, ListPurchaseProposalsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListPurchaseProposalsInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listPurchaseProposals>>, QueryKey, ListPurchaseProposalsParams['cursor']> = ({ signal, pageParam }) => listPurchaseProposals(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseProposals>>, TError, TData, QueryKey, ListPurchaseProposalsParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseProposals>>, ListPurchaseProposalsParams['cursor']>, TError> }
+}
+
+export type ListPurchaseProposalsInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listPurchaseProposals>>>
+export type ListPurchaseProposalsInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListPurchaseProposalsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPurchaseProposals>>, ListPurchaseProposalsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListPurchaseProposalsParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseProposals>>, TError, TData, QueryKey, ListPurchaseProposalsParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPurchaseProposals>>,
+          TError,
+          Awaited<ReturnType<typeof listPurchaseProposals>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseProposals>>, ListPurchaseProposalsParams['cursor']>, TError> }
+export function useListPurchaseProposalsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPurchaseProposals>>, ListPurchaseProposalsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListPurchaseProposalsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseProposals>>, TError, TData, QueryKey, ListPurchaseProposalsParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPurchaseProposals>>,
+          TError,
+          Awaited<ReturnType<typeof listPurchaseProposals>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseProposals>>, ListPurchaseProposalsParams['cursor']>, TError> }
+export function useListPurchaseProposalsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPurchaseProposals>>, ListPurchaseProposalsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListPurchaseProposalsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseProposals>>, TError, TData, QueryKey, ListPurchaseProposalsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseProposals>>, ListPurchaseProposalsParams['cursor']>, TError> }
+export function useListPurchaseProposalsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPurchaseProposals>>, ListPurchaseProposalsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListPurchaseProposalsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseProposals>>, TError, TData, QueryKey, ListPurchaseProposalsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseProposals>>, ListPurchaseProposalsParams['cursor']>, TError> } {
+
+  const queryOptions = getListPurchaseProposalsInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseProposals>>, ListPurchaseProposalsParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListPurchaseProposalsQueryOptions = <TData = Awaited<ReturnType<typeof listPurchaseProposals>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListPurchaseProposalsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPurchaseProposals>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListPurchaseProposalsQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listPurchaseProposals>>> = ({ signal }) => listPurchaseProposals(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listPurchaseProposals>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseProposals>>, TError> }
+}
+
+export type ListPurchaseProposalsQueryResult = NonNullable<Awaited<ReturnType<typeof listPurchaseProposals>>>
+export type ListPurchaseProposalsQueryError = ErrorType<ErrorBody>
+
+
+export function useListPurchaseProposals<TData = Awaited<ReturnType<typeof listPurchaseProposals>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListPurchaseProposalsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPurchaseProposals>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPurchaseProposals>>,
+          TError,
+          Awaited<ReturnType<typeof listPurchaseProposals>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseProposals>>, TError> }
+export function useListPurchaseProposals<TData = Awaited<ReturnType<typeof listPurchaseProposals>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListPurchaseProposalsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPurchaseProposals>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPurchaseProposals>>,
+          TError,
+          Awaited<ReturnType<typeof listPurchaseProposals>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseProposals>>, TError> }
+export function useListPurchaseProposals<TData = Awaited<ReturnType<typeof listPurchaseProposals>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListPurchaseProposalsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPurchaseProposals>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseProposals>>, TError> }
+export function useListPurchaseProposals<TData = Awaited<ReturnType<typeof listPurchaseProposals>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListPurchaseProposalsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPurchaseProposals>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseProposals>>, TError> } {
+
+  const queryOptions = getListPurchaseProposalsQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseProposals>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const proposePurchase = (
+    condoId: string,
+    proposalInput: ProposalInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ProposalLine>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/purchase-proposals`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: proposalInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getProposePurchaseMutationKey = () => ['proposePurchase'] as const;
+
+export const getProposePurchaseMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof proposePurchase>>, TError,ProposePurchaseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof proposePurchase>>, TError,ProposePurchaseMutationVariables, TContext> => {
+
+const mutationKey = getProposePurchaseMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof proposePurchase>>, ProposePurchaseMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  proposePurchase(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ProposePurchaseMutationResult = NonNullable<Awaited<ReturnType<typeof proposePurchase>>>
+    export type ProposePurchaseMutationBody = ProposalInput
+    export type ProposePurchaseMutationError = ErrorType<ErrorBody>
+    export type ProposePurchaseMutationVariables = {condoId: string;data: ProposalInput}
+
+    export const useProposePurchase = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof proposePurchase>>, TError,ProposePurchaseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof proposePurchase>>,
+        TError,
+        ProposePurchaseMutationVariables,
+        TContext
+      > => {
+      return useMutation(getProposePurchaseMutationOptions(options), queryClient);
     }
 
 export const listReportedPosts = (
@@ -6774,6 +8301,1353 @@ export function useDownloadFile<TData = Awaited<ReturnType<typeof downloadFile>>
 
 
 
+
+export const getGroupPurchase = (
+    purchaseId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<GroupPurchaseDetail>(
+      {url: `/group-purchases/${encodeURIComponent(String(purchaseId))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetGroupPurchaseQueryKey = (purchaseId: string,) => {
+    const queryKey = [
+    `/group-purchases/${purchaseId}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getGroupPurchase>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetGroupPurchaseQueryOptions = <TData = Awaited<ReturnType<typeof getGroupPurchase>>, TError = ErrorType<ErrorBody>>(purchaseId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getGroupPurchase>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetGroupPurchaseQueryKey(purchaseId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getGroupPurchase>>> = ({ signal }) => getGroupPurchase(purchaseId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: purchaseId !== null && purchaseId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getGroupPurchase>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getGroupPurchase>>, TError> }
+}
+
+export type GetGroupPurchaseQueryResult = NonNullable<Awaited<ReturnType<typeof getGroupPurchase>>>
+export type GetGroupPurchaseQueryError = ErrorType<ErrorBody>
+
+
+export function useGetGroupPurchase<TData = Awaited<ReturnType<typeof getGroupPurchase>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getGroupPurchase>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getGroupPurchase>>,
+          TError,
+          Awaited<ReturnType<typeof getGroupPurchase>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getGroupPurchase>>, TError> }
+export function useGetGroupPurchase<TData = Awaited<ReturnType<typeof getGroupPurchase>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getGroupPurchase>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getGroupPurchase>>,
+          TError,
+          Awaited<ReturnType<typeof getGroupPurchase>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getGroupPurchase>>, TError> }
+export function useGetGroupPurchase<TData = Awaited<ReturnType<typeof getGroupPurchase>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getGroupPurchase>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getGroupPurchase>>, TError> }
+export function useGetGroupPurchase<TData = Awaited<ReturnType<typeof getGroupPurchase>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getGroupPurchase>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getGroupPurchase>>, TError> } {
+
+  const queryOptions = getGetGroupPurchaseQueryOptions(purchaseId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getGroupPurchase>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+/**
+ * Replace the terms. Once anyone has committed, no price may rise.
+ */
+export const editGroupPurchase = (
+    purchaseId: string,
+    groupPurchaseTerms: GroupPurchaseTerms,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/group-purchases/${encodeURIComponent(String(purchaseId))}`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: groupPurchaseTerms, signal
+    },
+      options);
+    }
+
+
+
+
+export const getEditGroupPurchaseMutationKey = () => ['editGroupPurchase'] as const;
+
+export const getEditGroupPurchaseMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof editGroupPurchase>>, TError,EditGroupPurchaseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof editGroupPurchase>>, TError,EditGroupPurchaseMutationVariables, TContext> => {
+
+const mutationKey = getEditGroupPurchaseMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof editGroupPurchase>>, EditGroupPurchaseMutationVariables> = (props) => {
+          const {purchaseId,data} = props ?? {};
+
+          return  editGroupPurchase(purchaseId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type EditGroupPurchaseMutationResult = NonNullable<Awaited<ReturnType<typeof editGroupPurchase>>>
+    export type EditGroupPurchaseMutationBody = GroupPurchaseTerms
+    export type EditGroupPurchaseMutationError = ErrorType<ErrorBody>
+    export type EditGroupPurchaseMutationVariables = {purchaseId: string;data: GroupPurchaseTerms}
+
+    /** Replace the terms. Once anyone has committed, no price may rise. */
+export const useEditGroupPurchase = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof editGroupPurchase>>, TError,EditGroupPurchaseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof editGroupPurchase>>,
+        TError,
+        EditGroupPurchaseMutationVariables,
+        TContext
+      > => {
+      return useMutation(getEditGroupPurchaseMutationOptions(options), queryClient);
+    }
+
+/**
+ * Cancel an open or succeeded campaign, refunding what was paid.
+ */
+export const cancelGroupPurchase = (
+    purchaseId: string,
+    cancellation: Cancellation,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/group-purchases/${encodeURIComponent(String(purchaseId))}/cancel`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: cancellation, signal
+    },
+      options);
+    }
+
+
+
+
+export const getCancelGroupPurchaseMutationKey = () => ['cancelGroupPurchase'] as const;
+
+export const getCancelGroupPurchaseMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof cancelGroupPurchase>>, TError,CancelGroupPurchaseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof cancelGroupPurchase>>, TError,CancelGroupPurchaseMutationVariables, TContext> => {
+
+const mutationKey = getCancelGroupPurchaseMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof cancelGroupPurchase>>, CancelGroupPurchaseMutationVariables> = (props) => {
+          const {purchaseId,data} = props ?? {};
+
+          return  cancelGroupPurchase(purchaseId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CancelGroupPurchaseMutationResult = NonNullable<Awaited<ReturnType<typeof cancelGroupPurchase>>>
+    export type CancelGroupPurchaseMutationBody = Cancellation
+    export type CancelGroupPurchaseMutationError = ErrorType<ErrorBody>
+    export type CancelGroupPurchaseMutationVariables = {purchaseId: string;data: Cancellation}
+
+    /** Cancel an open or succeeded campaign, refunding what was paid. */
+export const useCancelGroupPurchase = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof cancelGroupPurchase>>, TError,CancelGroupPurchaseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof cancelGroupPurchase>>,
+        TError,
+        CancelGroupPurchaseMutationVariables,
+        TContext
+      > => {
+      return useMutation(getCancelGroupPurchaseMutationOptions(options), queryClient);
+    }
+
+export const withdrawCommitment = (
+    purchaseId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/group-purchases/${encodeURIComponent(String(purchaseId))}/commitment`, method: 'DELETE', signal
+    },
+      options);
+    }
+
+
+
+
+export const getWithdrawCommitmentMutationKey = () => ['withdrawCommitment'] as const;
+
+export const getWithdrawCommitmentMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof withdrawCommitment>>, TError,WithdrawCommitmentMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof withdrawCommitment>>, TError,WithdrawCommitmentMutationVariables, TContext> => {
+
+const mutationKey = getWithdrawCommitmentMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof withdrawCommitment>>, WithdrawCommitmentMutationVariables> = (props) => {
+          const {purchaseId} = props ?? {};
+
+          return  withdrawCommitment(purchaseId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type WithdrawCommitmentMutationResult = NonNullable<Awaited<ReturnType<typeof withdrawCommitment>>>
+
+    export type WithdrawCommitmentMutationError = ErrorType<ErrorBody>
+    export type WithdrawCommitmentMutationVariables = {purchaseId: string}
+
+    export const useWithdrawCommitment = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof withdrawCommitment>>, TError,WithdrawCommitmentMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof withdrawCommitment>>,
+        TError,
+        WithdrawCommitmentMutationVariables,
+        TContext
+      > => {
+      return useMutation(getWithdrawCommitmentMutationOptions(options), queryClient);
+    }
+
+export const setCommitment = (
+    purchaseId: string,
+    quantityInput: QuantityInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<GroupPurchaseDetail>(
+      {url: `/group-purchases/${encodeURIComponent(String(purchaseId))}/commitment`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: quantityInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getSetCommitmentMutationKey = () => ['setCommitment'] as const;
+
+export const getSetCommitmentMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setCommitment>>, TError,SetCommitmentMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof setCommitment>>, TError,SetCommitmentMutationVariables, TContext> => {
+
+const mutationKey = getSetCommitmentMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof setCommitment>>, SetCommitmentMutationVariables> = (props) => {
+          const {purchaseId,data} = props ?? {};
+
+          return  setCommitment(purchaseId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SetCommitmentMutationResult = NonNullable<Awaited<ReturnType<typeof setCommitment>>>
+    export type SetCommitmentMutationBody = QuantityInput
+    export type SetCommitmentMutationError = ErrorType<ErrorBody>
+    export type SetCommitmentMutationVariables = {purchaseId: string;data: QuantityInput}
+
+    export const useSetCommitment = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setCommitment>>, TError,SetCommitmentMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof setCommitment>>,
+        TError,
+        SetCommitmentMutationVariables,
+        TContext
+      > => {
+      return useMutation(getSetCommitmentMutationOptions(options), queryClient);
+    }
+
+/**
+ * Refund or reduce the short orders, and log a package for each buyer.
+ */
+export const recordPurchaseDelivery = (
+    purchaseId: string,
+    purchaseDeliveryInput: PurchaseDeliveryInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/group-purchases/${encodeURIComponent(String(purchaseId))}/delivery`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: purchaseDeliveryInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getRecordPurchaseDeliveryMutationKey = () => ['recordPurchaseDelivery'] as const;
+
+export const getRecordPurchaseDeliveryMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof recordPurchaseDelivery>>, TError,RecordPurchaseDeliveryMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof recordPurchaseDelivery>>, TError,RecordPurchaseDeliveryMutationVariables, TContext> => {
+
+const mutationKey = getRecordPurchaseDeliveryMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof recordPurchaseDelivery>>, RecordPurchaseDeliveryMutationVariables> = (props) => {
+          const {purchaseId,data} = props ?? {};
+
+          return  recordPurchaseDelivery(purchaseId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RecordPurchaseDeliveryMutationResult = NonNullable<Awaited<ReturnType<typeof recordPurchaseDelivery>>>
+    export type RecordPurchaseDeliveryMutationBody = PurchaseDeliveryInput
+    export type RecordPurchaseDeliveryMutationError = ErrorType<ErrorBody>
+    export type RecordPurchaseDeliveryMutationVariables = {purchaseId: string;data: PurchaseDeliveryInput}
+
+    /** Refund or reduce the short orders, and log a package for each buyer. */
+export const useRecordPurchaseDelivery = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof recordPurchaseDelivery>>, TError,RecordPurchaseDeliveryMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof recordPurchaseDelivery>>,
+        TError,
+        RecordPurchaseDeliveryMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRecordPurchaseDeliveryMutationOptions(options), queryClient);
+    }
+
+export const extendGroupPurchase = (
+    purchaseId: string,
+    deadlineInput: DeadlineInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/group-purchases/${encodeURIComponent(String(purchaseId))}/extend`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: deadlineInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getExtendGroupPurchaseMutationKey = () => ['extendGroupPurchase'] as const;
+
+export const getExtendGroupPurchaseMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof extendGroupPurchase>>, TError,ExtendGroupPurchaseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof extendGroupPurchase>>, TError,ExtendGroupPurchaseMutationVariables, TContext> => {
+
+const mutationKey = getExtendGroupPurchaseMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof extendGroupPurchase>>, ExtendGroupPurchaseMutationVariables> = (props) => {
+          const {purchaseId,data} = props ?? {};
+
+          return  extendGroupPurchase(purchaseId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ExtendGroupPurchaseMutationResult = NonNullable<Awaited<ReturnType<typeof extendGroupPurchase>>>
+    export type ExtendGroupPurchaseMutationBody = DeadlineInput
+    export type ExtendGroupPurchaseMutationError = ErrorType<ErrorBody>
+    export type ExtendGroupPurchaseMutationVariables = {purchaseId: string;data: DeadlineInput}
+
+    export const useExtendGroupPurchase = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof extendGroupPurchase>>, TError,ExtendGroupPurchaseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof extendGroupPurchase>>,
+        TError,
+        ExtendGroupPurchaseMutationVariables,
+        TContext
+      > => {
+      return useMutation(getExtendGroupPurchaseMutationOptions(options), queryClient);
+    }
+
+export const downloadOrderCsv = (
+    purchaseId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<Blob>(
+      {url: `/group-purchases/${encodeURIComponent(String(purchaseId))}/order-sheet.csv`, method: 'GET',
+        responseType: 'blob', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDownloadOrderCsvQueryKey = (purchaseId: string,) => {
+    const queryKey = [
+    `/group-purchases/${purchaseId}/order-sheet.csv`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof downloadOrderCsv>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getDownloadOrderCsvQueryOptions = <TData = Awaited<ReturnType<typeof downloadOrderCsv>>, TError = ErrorType<ErrorBody>>(purchaseId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadOrderCsv>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getDownloadOrderCsvQueryKey(purchaseId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof downloadOrderCsv>>> = ({ signal }) => downloadOrderCsv(purchaseId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: purchaseId !== null && purchaseId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof downloadOrderCsv>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadOrderCsv>>, TError> }
+}
+
+export type DownloadOrderCsvQueryResult = NonNullable<Awaited<ReturnType<typeof downloadOrderCsv>>>
+export type DownloadOrderCsvQueryError = ErrorType<ErrorBody>
+
+
+export function useDownloadOrderCsv<TData = Awaited<ReturnType<typeof downloadOrderCsv>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadOrderCsv>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof downloadOrderCsv>>,
+          TError,
+          Awaited<ReturnType<typeof downloadOrderCsv>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadOrderCsv>>, TError> }
+export function useDownloadOrderCsv<TData = Awaited<ReturnType<typeof downloadOrderCsv>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadOrderCsv>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof downloadOrderCsv>>,
+          TError,
+          Awaited<ReturnType<typeof downloadOrderCsv>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadOrderCsv>>, TError> }
+export function useDownloadOrderCsv<TData = Awaited<ReturnType<typeof downloadOrderCsv>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadOrderCsv>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadOrderCsv>>, TError> }
+export function useDownloadOrderCsv<TData = Awaited<ReturnType<typeof downloadOrderCsv>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadOrderCsv>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadOrderCsv>>, TError> } {
+
+  const queryOptions = getDownloadOrderCsvQueryOptions(purchaseId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadOrderCsv>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const downloadOrderPdf = (
+    purchaseId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<Blob>(
+      {url: `/group-purchases/${encodeURIComponent(String(purchaseId))}/order-sheet.pdf`, method: 'GET',
+        responseType: 'blob', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDownloadOrderPdfQueryKey = (purchaseId: string,) => {
+    const queryKey = [
+    `/group-purchases/${purchaseId}/order-sheet.pdf`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof downloadOrderPdf>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getDownloadOrderPdfQueryOptions = <TData = Awaited<ReturnType<typeof downloadOrderPdf>>, TError = ErrorType<ErrorBody>>(purchaseId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadOrderPdf>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getDownloadOrderPdfQueryKey(purchaseId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof downloadOrderPdf>>> = ({ signal }) => downloadOrderPdf(purchaseId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: purchaseId !== null && purchaseId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof downloadOrderPdf>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadOrderPdf>>, TError> }
+}
+
+export type DownloadOrderPdfQueryResult = NonNullable<Awaited<ReturnType<typeof downloadOrderPdf>>>
+export type DownloadOrderPdfQueryError = ErrorType<ErrorBody>
+
+
+export function useDownloadOrderPdf<TData = Awaited<ReturnType<typeof downloadOrderPdf>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadOrderPdf>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof downloadOrderPdf>>,
+          TError,
+          Awaited<ReturnType<typeof downloadOrderPdf>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadOrderPdf>>, TError> }
+export function useDownloadOrderPdf<TData = Awaited<ReturnType<typeof downloadOrderPdf>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadOrderPdf>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof downloadOrderPdf>>,
+          TError,
+          Awaited<ReturnType<typeof downloadOrderPdf>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadOrderPdf>>, TError> }
+export function useDownloadOrderPdf<TData = Awaited<ReturnType<typeof downloadOrderPdf>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadOrderPdf>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadOrderPdf>>, TError> }
+export function useDownloadOrderPdf<TData = Awaited<ReturnType<typeof downloadOrderPdf>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadOrderPdf>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadOrderPdf>>, TError> } {
+
+  const queryOptions = getDownloadOrderPdfQueryOptions(purchaseId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadOrderPdf>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const listPurchaseOrders = (
+    purchaseId: string,
+    params?: ListPurchaseOrdersParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<PurchaseOrderPage>(
+      {url: `/group-purchases/${encodeURIComponent(String(purchaseId))}/orders`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListPurchaseOrdersInfiniteQueryKey = (purchaseId: string,
+    params?: ListPurchaseOrdersParams,) => {
+    const queryKey = [
+    'infinite', `/group-purchases/${purchaseId}/orders`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseOrders>>, ListPurchaseOrdersParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListPurchaseOrdersQueryKey = (purchaseId: string,
+    params?: ListPurchaseOrdersParams,) => {
+    const queryKey = [
+    `/group-purchases/${purchaseId}/orders`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listPurchaseOrders>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListPurchaseOrdersInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listPurchaseOrders>>, ListPurchaseOrdersParams['cursor']>, TError = ErrorType<ErrorBody>>(purchaseId: string,
+    params?: ListPurchaseOrdersParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseOrders>>, TError, TData, QueryKey, ListPurchaseOrdersParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListPurchaseOrdersInfiniteQueryKey(purchaseId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listPurchaseOrders>>, QueryKey, ListPurchaseOrdersParams['cursor']> = ({ signal, pageParam }) => listPurchaseOrders(purchaseId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: purchaseId !== null && purchaseId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseOrders>>, TError, TData, QueryKey, ListPurchaseOrdersParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseOrders>>, ListPurchaseOrdersParams['cursor']>, TError> }
+}
+
+export type ListPurchaseOrdersInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listPurchaseOrders>>>
+export type ListPurchaseOrdersInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListPurchaseOrdersInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPurchaseOrders>>, ListPurchaseOrdersParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params: undefined |  ListPurchaseOrdersParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseOrders>>, TError, TData, QueryKey, ListPurchaseOrdersParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPurchaseOrders>>,
+          TError,
+          Awaited<ReturnType<typeof listPurchaseOrders>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseOrders>>, ListPurchaseOrdersParams['cursor']>, TError> }
+export function useListPurchaseOrdersInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPurchaseOrders>>, ListPurchaseOrdersParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params?: ListPurchaseOrdersParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseOrders>>, TError, TData, QueryKey, ListPurchaseOrdersParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPurchaseOrders>>,
+          TError,
+          Awaited<ReturnType<typeof listPurchaseOrders>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseOrders>>, ListPurchaseOrdersParams['cursor']>, TError> }
+export function useListPurchaseOrdersInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPurchaseOrders>>, ListPurchaseOrdersParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params?: ListPurchaseOrdersParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseOrders>>, TError, TData, QueryKey, ListPurchaseOrdersParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseOrders>>, ListPurchaseOrdersParams['cursor']>, TError> }
+export function useListPurchaseOrdersInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPurchaseOrders>>, ListPurchaseOrdersParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params?: ListPurchaseOrdersParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseOrders>>, TError, TData, QueryKey, ListPurchaseOrdersParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseOrders>>, ListPurchaseOrdersParams['cursor']>, TError> } {
+
+  const queryOptions = getListPurchaseOrdersInfiniteQueryOptions(purchaseId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseOrders>>, ListPurchaseOrdersParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListPurchaseOrdersQueryOptions = <TData = Awaited<ReturnType<typeof listPurchaseOrders>>, TError = ErrorType<ErrorBody>>(purchaseId: string,
+    params?: ListPurchaseOrdersParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPurchaseOrders>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListPurchaseOrdersQueryKey(purchaseId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listPurchaseOrders>>> = ({ signal }) => listPurchaseOrders(purchaseId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: purchaseId !== null && purchaseId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listPurchaseOrders>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseOrders>>, TError> }
+}
+
+export type ListPurchaseOrdersQueryResult = NonNullable<Awaited<ReturnType<typeof listPurchaseOrders>>>
+export type ListPurchaseOrdersQueryError = ErrorType<ErrorBody>
+
+
+export function useListPurchaseOrders<TData = Awaited<ReturnType<typeof listPurchaseOrders>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params: undefined |  ListPurchaseOrdersParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPurchaseOrders>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPurchaseOrders>>,
+          TError,
+          Awaited<ReturnType<typeof listPurchaseOrders>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseOrders>>, TError> }
+export function useListPurchaseOrders<TData = Awaited<ReturnType<typeof listPurchaseOrders>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params?: ListPurchaseOrdersParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPurchaseOrders>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPurchaseOrders>>,
+          TError,
+          Awaited<ReturnType<typeof listPurchaseOrders>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseOrders>>, TError> }
+export function useListPurchaseOrders<TData = Awaited<ReturnType<typeof listPurchaseOrders>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params?: ListPurchaseOrdersParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPurchaseOrders>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseOrders>>, TError> }
+export function useListPurchaseOrders<TData = Awaited<ReturnType<typeof listPurchaseOrders>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params?: ListPurchaseOrdersParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPurchaseOrders>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseOrders>>, TError> } {
+
+  const queryOptions = getListPurchaseOrdersQueryOptions(purchaseId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseOrders>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const dropPurchaseOrder = (
+    purchaseId: string,
+    orderId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/group-purchases/${encodeURIComponent(String(purchaseId))}/orders/${encodeURIComponent(String(orderId))}/drop`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDropPurchaseOrderMutationKey = () => ['dropPurchaseOrder'] as const;
+
+export const getDropPurchaseOrderMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof dropPurchaseOrder>>, TError,DropPurchaseOrderMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof dropPurchaseOrder>>, TError,DropPurchaseOrderMutationVariables, TContext> => {
+
+const mutationKey = getDropPurchaseOrderMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof dropPurchaseOrder>>, DropPurchaseOrderMutationVariables> = (props) => {
+          const {purchaseId,orderId} = props ?? {};
+
+          return  dropPurchaseOrder(purchaseId,orderId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type DropPurchaseOrderMutationResult = NonNullable<Awaited<ReturnType<typeof dropPurchaseOrder>>>
+
+    export type DropPurchaseOrderMutationError = ErrorType<ErrorBody>
+    export type DropPurchaseOrderMutationVariables = {purchaseId: string;orderId: string}
+
+    export const useDropPurchaseOrder = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof dropPurchaseOrder>>, TError,DropPurchaseOrderMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof dropPurchaseOrder>>,
+        TError,
+        DropPurchaseOrderMutationVariables,
+        TContext
+      > => {
+      return useMutation(getDropPurchaseOrderMutationOptions(options), queryClient);
+    }
+
+export const listPurchaseParticipants = (
+    purchaseId: string,
+    params?: ListPurchaseParticipantsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<PurchaseParticipantPage>(
+      {url: `/group-purchases/${encodeURIComponent(String(purchaseId))}/participants`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListPurchaseParticipantsInfiniteQueryKey = (purchaseId: string,
+    params?: ListPurchaseParticipantsParams,) => {
+    const queryKey = [
+    'infinite', `/group-purchases/${purchaseId}/participants`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseParticipants>>, ListPurchaseParticipantsParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListPurchaseParticipantsQueryKey = (purchaseId: string,
+    params?: ListPurchaseParticipantsParams,) => {
+    const queryKey = [
+    `/group-purchases/${purchaseId}/participants`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listPurchaseParticipants>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListPurchaseParticipantsInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listPurchaseParticipants>>, ListPurchaseParticipantsParams['cursor']>, TError = ErrorType<ErrorBody>>(purchaseId: string,
+    params?: ListPurchaseParticipantsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseParticipants>>, TError, TData, QueryKey, ListPurchaseParticipantsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListPurchaseParticipantsInfiniteQueryKey(purchaseId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listPurchaseParticipants>>, QueryKey, ListPurchaseParticipantsParams['cursor']> = ({ signal, pageParam }) => listPurchaseParticipants(purchaseId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: purchaseId !== null && purchaseId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseParticipants>>, TError, TData, QueryKey, ListPurchaseParticipantsParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseParticipants>>, ListPurchaseParticipantsParams['cursor']>, TError> }
+}
+
+export type ListPurchaseParticipantsInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listPurchaseParticipants>>>
+export type ListPurchaseParticipantsInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListPurchaseParticipantsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPurchaseParticipants>>, ListPurchaseParticipantsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params: undefined |  ListPurchaseParticipantsParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseParticipants>>, TError, TData, QueryKey, ListPurchaseParticipantsParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPurchaseParticipants>>,
+          TError,
+          Awaited<ReturnType<typeof listPurchaseParticipants>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseParticipants>>, ListPurchaseParticipantsParams['cursor']>, TError> }
+export function useListPurchaseParticipantsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPurchaseParticipants>>, ListPurchaseParticipantsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params?: ListPurchaseParticipantsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseParticipants>>, TError, TData, QueryKey, ListPurchaseParticipantsParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPurchaseParticipants>>,
+          TError,
+          Awaited<ReturnType<typeof listPurchaseParticipants>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseParticipants>>, ListPurchaseParticipantsParams['cursor']>, TError> }
+export function useListPurchaseParticipantsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPurchaseParticipants>>, ListPurchaseParticipantsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params?: ListPurchaseParticipantsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseParticipants>>, TError, TData, QueryKey, ListPurchaseParticipantsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseParticipants>>, ListPurchaseParticipantsParams['cursor']>, TError> }
+export function useListPurchaseParticipantsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPurchaseParticipants>>, ListPurchaseParticipantsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params?: ListPurchaseParticipantsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseParticipants>>, TError, TData, QueryKey, ListPurchaseParticipantsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseParticipants>>, ListPurchaseParticipantsParams['cursor']>, TError> } {
+
+  const queryOptions = getListPurchaseParticipantsInfiniteQueryOptions(purchaseId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseParticipants>>, ListPurchaseParticipantsParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListPurchaseParticipantsQueryOptions = <TData = Awaited<ReturnType<typeof listPurchaseParticipants>>, TError = ErrorType<ErrorBody>>(purchaseId: string,
+    params?: ListPurchaseParticipantsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPurchaseParticipants>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListPurchaseParticipantsQueryKey(purchaseId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listPurchaseParticipants>>> = ({ signal }) => listPurchaseParticipants(purchaseId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: purchaseId !== null && purchaseId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listPurchaseParticipants>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseParticipants>>, TError> }
+}
+
+export type ListPurchaseParticipantsQueryResult = NonNullable<Awaited<ReturnType<typeof listPurchaseParticipants>>>
+export type ListPurchaseParticipantsQueryError = ErrorType<ErrorBody>
+
+
+export function useListPurchaseParticipants<TData = Awaited<ReturnType<typeof listPurchaseParticipants>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params: undefined |  ListPurchaseParticipantsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPurchaseParticipants>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPurchaseParticipants>>,
+          TError,
+          Awaited<ReturnType<typeof listPurchaseParticipants>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseParticipants>>, TError> }
+export function useListPurchaseParticipants<TData = Awaited<ReturnType<typeof listPurchaseParticipants>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params?: ListPurchaseParticipantsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPurchaseParticipants>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPurchaseParticipants>>,
+          TError,
+          Awaited<ReturnType<typeof listPurchaseParticipants>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseParticipants>>, TError> }
+export function useListPurchaseParticipants<TData = Awaited<ReturnType<typeof listPurchaseParticipants>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params?: ListPurchaseParticipantsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPurchaseParticipants>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseParticipants>>, TError> }
+export function useListPurchaseParticipants<TData = Awaited<ReturnType<typeof listPurchaseParticipants>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params?: ListPurchaseParticipantsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPurchaseParticipants>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseParticipants>>, TError> } {
+
+  const queryOptions = getListPurchaseParticipantsQueryOptions(purchaseId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseParticipants>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const listPurchaseQuestions = (
+    purchaseId: string,
+    params?: ListPurchaseQuestionsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<PurchaseQuestionLinePage>(
+      {url: `/group-purchases/${encodeURIComponent(String(purchaseId))}/questions`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListPurchaseQuestionsInfiniteQueryKey = (purchaseId: string,
+    params?: ListPurchaseQuestionsParams,) => {
+    const queryKey = [
+    'infinite', `/group-purchases/${purchaseId}/questions`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseQuestions>>, ListPurchaseQuestionsParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListPurchaseQuestionsQueryKey = (purchaseId: string,
+    params?: ListPurchaseQuestionsParams,) => {
+    const queryKey = [
+    `/group-purchases/${purchaseId}/questions`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listPurchaseQuestions>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListPurchaseQuestionsInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listPurchaseQuestions>>, ListPurchaseQuestionsParams['cursor']>, TError = ErrorType<ErrorBody>>(purchaseId: string,
+    params?: ListPurchaseQuestionsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseQuestions>>, TError, TData, QueryKey, ListPurchaseQuestionsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListPurchaseQuestionsInfiniteQueryKey(purchaseId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listPurchaseQuestions>>, QueryKey, ListPurchaseQuestionsParams['cursor']> = ({ signal, pageParam }) => listPurchaseQuestions(purchaseId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: purchaseId !== null && purchaseId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseQuestions>>, TError, TData, QueryKey, ListPurchaseQuestionsParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseQuestions>>, ListPurchaseQuestionsParams['cursor']>, TError> }
+}
+
+export type ListPurchaseQuestionsInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listPurchaseQuestions>>>
+export type ListPurchaseQuestionsInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListPurchaseQuestionsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPurchaseQuestions>>, ListPurchaseQuestionsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params: undefined |  ListPurchaseQuestionsParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseQuestions>>, TError, TData, QueryKey, ListPurchaseQuestionsParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPurchaseQuestions>>,
+          TError,
+          Awaited<ReturnType<typeof listPurchaseQuestions>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseQuestions>>, ListPurchaseQuestionsParams['cursor']>, TError> }
+export function useListPurchaseQuestionsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPurchaseQuestions>>, ListPurchaseQuestionsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params?: ListPurchaseQuestionsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseQuestions>>, TError, TData, QueryKey, ListPurchaseQuestionsParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPurchaseQuestions>>,
+          TError,
+          Awaited<ReturnType<typeof listPurchaseQuestions>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseQuestions>>, ListPurchaseQuestionsParams['cursor']>, TError> }
+export function useListPurchaseQuestionsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPurchaseQuestions>>, ListPurchaseQuestionsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params?: ListPurchaseQuestionsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseQuestions>>, TError, TData, QueryKey, ListPurchaseQuestionsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseQuestions>>, ListPurchaseQuestionsParams['cursor']>, TError> }
+export function useListPurchaseQuestionsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listPurchaseQuestions>>, ListPurchaseQuestionsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params?: ListPurchaseQuestionsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listPurchaseQuestions>>, TError, TData, QueryKey, ListPurchaseQuestionsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseQuestions>>, ListPurchaseQuestionsParams['cursor']>, TError> } {
+
+  const queryOptions = getListPurchaseQuestionsInfiniteQueryOptions(purchaseId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listPurchaseQuestions>>, ListPurchaseQuestionsParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListPurchaseQuestionsQueryOptions = <TData = Awaited<ReturnType<typeof listPurchaseQuestions>>, TError = ErrorType<ErrorBody>>(purchaseId: string,
+    params?: ListPurchaseQuestionsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPurchaseQuestions>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListPurchaseQuestionsQueryKey(purchaseId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listPurchaseQuestions>>> = ({ signal }) => listPurchaseQuestions(purchaseId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: purchaseId !== null && purchaseId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listPurchaseQuestions>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseQuestions>>, TError> }
+}
+
+export type ListPurchaseQuestionsQueryResult = NonNullable<Awaited<ReturnType<typeof listPurchaseQuestions>>>
+export type ListPurchaseQuestionsQueryError = ErrorType<ErrorBody>
+
+
+export function useListPurchaseQuestions<TData = Awaited<ReturnType<typeof listPurchaseQuestions>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params: undefined |  ListPurchaseQuestionsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPurchaseQuestions>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPurchaseQuestions>>,
+          TError,
+          Awaited<ReturnType<typeof listPurchaseQuestions>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseQuestions>>, TError> }
+export function useListPurchaseQuestions<TData = Awaited<ReturnType<typeof listPurchaseQuestions>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params?: ListPurchaseQuestionsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPurchaseQuestions>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPurchaseQuestions>>,
+          TError,
+          Awaited<ReturnType<typeof listPurchaseQuestions>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseQuestions>>, TError> }
+export function useListPurchaseQuestions<TData = Awaited<ReturnType<typeof listPurchaseQuestions>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params?: ListPurchaseQuestionsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPurchaseQuestions>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseQuestions>>, TError> }
+export function useListPurchaseQuestions<TData = Awaited<ReturnType<typeof listPurchaseQuestions>>, TError = ErrorType<ErrorBody>>(
+ purchaseId: string,
+    params?: ListPurchaseQuestionsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPurchaseQuestions>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseQuestions>>, TError> } {
+
+  const queryOptions = getListPurchaseQuestionsQueryOptions(purchaseId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listPurchaseQuestions>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const askPurchaseQuestion = (
+    purchaseId: string,
+    purchaseTextInput: PurchaseTextInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<PurchaseQuestionLine>(
+      {url: `/group-purchases/${encodeURIComponent(String(purchaseId))}/questions`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: purchaseTextInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getAskPurchaseQuestionMutationKey = () => ['askPurchaseQuestion'] as const;
+
+export const getAskPurchaseQuestionMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof askPurchaseQuestion>>, TError,AskPurchaseQuestionMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof askPurchaseQuestion>>, TError,AskPurchaseQuestionMutationVariables, TContext> => {
+
+const mutationKey = getAskPurchaseQuestionMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof askPurchaseQuestion>>, AskPurchaseQuestionMutationVariables> = (props) => {
+          const {purchaseId,data} = props ?? {};
+
+          return  askPurchaseQuestion(purchaseId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type AskPurchaseQuestionMutationResult = NonNullable<Awaited<ReturnType<typeof askPurchaseQuestion>>>
+    export type AskPurchaseQuestionMutationBody = PurchaseTextInput
+    export type AskPurchaseQuestionMutationError = ErrorType<ErrorBody>
+    export type AskPurchaseQuestionMutationVariables = {purchaseId: string;data: PurchaseTextInput}
+
+    export const useAskPurchaseQuestion = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof askPurchaseQuestion>>, TError,AskPurchaseQuestionMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof askPurchaseQuestion>>,
+        TError,
+        AskPurchaseQuestionMutationVariables,
+        TContext
+      > => {
+      return useMutation(getAskPurchaseQuestionMutationOptions(options), queryClient);
+    }
+
+export const remindUnpaidBuyers = (
+    purchaseId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/group-purchases/${encodeURIComponent(String(purchaseId))}/reminders`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getRemindUnpaidBuyersMutationKey = () => ['remindUnpaidBuyers'] as const;
+
+export const getRemindUnpaidBuyersMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof remindUnpaidBuyers>>, TError,RemindUnpaidBuyersMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof remindUnpaidBuyers>>, TError,RemindUnpaidBuyersMutationVariables, TContext> => {
+
+const mutationKey = getRemindUnpaidBuyersMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof remindUnpaidBuyers>>, RemindUnpaidBuyersMutationVariables> = (props) => {
+          const {purchaseId} = props ?? {};
+
+          return  remindUnpaidBuyers(purchaseId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RemindUnpaidBuyersMutationResult = NonNullable<Awaited<ReturnType<typeof remindUnpaidBuyers>>>
+
+    export type RemindUnpaidBuyersMutationError = ErrorType<ErrorBody>
+    export type RemindUnpaidBuyersMutationVariables = {purchaseId: string}
+
+    export const useRemindUnpaidBuyers = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof remindUnpaidBuyers>>, TError,RemindUnpaidBuyersMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof remindUnpaidBuyers>>,
+        TError,
+        RemindUnpaidBuyersMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRemindUnpaidBuyersMutationOptions(options), queryClient);
+    }
 
 /**
  * Liveness: the process answers.
@@ -8207,6 +11081,221 @@ export function useOpenApp<TData = Awaited<ReturnType<typeof openApp>>, TError =
 
 
 /**
+ * Remove a waiting package that was logged by mistake.
+ */
+export const deletePackage = (
+    packageId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/packages/${encodeURIComponent(String(packageId))}`, method: 'DELETE', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDeletePackageMutationKey = () => ['deletePackage'] as const;
+
+export const getDeletePackageMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deletePackage>>, TError,DeletePackageMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof deletePackage>>, TError,DeletePackageMutationVariables, TContext> => {
+
+const mutationKey = getDeletePackageMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof deletePackage>>, DeletePackageMutationVariables> = (props) => {
+          const {packageId} = props ?? {};
+
+          return  deletePackage(packageId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type DeletePackageMutationResult = NonNullable<Awaited<ReturnType<typeof deletePackage>>>
+
+    export type DeletePackageMutationError = ErrorType<ErrorBody>
+    export type DeletePackageMutationVariables = {packageId: string}
+
+    /** Remove a waiting package that was logged by mistake. */
+export const useDeletePackage = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deletePackage>>, TError,DeletePackageMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof deletePackage>>,
+        TError,
+        DeletePackageMutationVariables,
+        TContext
+      > => {
+      return useMutation(getDeletePackageMutationOptions(options), queryClient);
+    }
+
+export const getPackage = (
+    packageId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<PackageDetail>(
+      {url: `/packages/${encodeURIComponent(String(packageId))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetPackageQueryKey = (packageId: string,) => {
+    const queryKey = [
+    `/packages/${packageId}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getPackage>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetPackageQueryOptions = <TData = Awaited<ReturnType<typeof getPackage>>, TError = ErrorType<ErrorBody>>(packageId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPackage>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetPackageQueryKey(packageId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getPackage>>> = ({ signal }) => getPackage(packageId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: packageId !== null && packageId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getPackage>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPackage>>, TError> }
+}
+
+export type GetPackageQueryResult = NonNullable<Awaited<ReturnType<typeof getPackage>>>
+export type GetPackageQueryError = ErrorType<ErrorBody>
+
+
+export function useGetPackage<TData = Awaited<ReturnType<typeof getPackage>>, TError = ErrorType<ErrorBody>>(
+ packageId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPackage>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getPackage>>,
+          TError,
+          Awaited<ReturnType<typeof getPackage>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPackage>>, TError> }
+export function useGetPackage<TData = Awaited<ReturnType<typeof getPackage>>, TError = ErrorType<ErrorBody>>(
+ packageId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPackage>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getPackage>>,
+          TError,
+          Awaited<ReturnType<typeof getPackage>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPackage>>, TError> }
+export function useGetPackage<TData = Awaited<ReturnType<typeof getPackage>>, TError = ErrorType<ErrorBody>>(
+ packageId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPackage>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPackage>>, TError> }
+export function useGetPackage<TData = Awaited<ReturnType<typeof getPackage>>, TError = ErrorType<ErrorBody>>(
+ packageId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPackage>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPackage>>, TError> } {
+
+  const queryOptions = getGetPackageQueryOptions(packageId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPackage>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+/**
+ * Mark a package collected, as its recipient or the front desk. A repeat changes nothing.
+ */
+export const collectPackage = (
+    packageId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/packages/${encodeURIComponent(String(packageId))}/collect`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getCollectPackageMutationKey = () => ['collectPackage'] as const;
+
+export const getCollectPackageMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof collectPackage>>, TError,CollectPackageMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof collectPackage>>, TError,CollectPackageMutationVariables, TContext> => {
+
+const mutationKey = getCollectPackageMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof collectPackage>>, CollectPackageMutationVariables> = (props) => {
+          const {packageId} = props ?? {};
+
+          return  collectPackage(packageId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CollectPackageMutationResult = NonNullable<Awaited<ReturnType<typeof collectPackage>>>
+
+    export type CollectPackageMutationError = ErrorType<ErrorBody>
+    export type CollectPackageMutationVariables = {packageId: string}
+
+    /** Mark a package collected, as its recipient or the front desk. A repeat changes nothing. */
+export const useCollectPackage = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof collectPackage>>, TError,CollectPackageMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof collectPackage>>,
+        TError,
+        CollectPackageMutationVariables,
+        TContext
+      > => {
+      return useMutation(getCollectPackageMutationOptions(options), queryClient);
+    }
+
+/**
  * Receive the gateway's signed callback. The body's format belongs to the gateway adapter.
  */
 export const receivePaymentCallback = (
@@ -9168,6 +12257,407 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
         TContext
       > => {
       return useMutation(getSetPollVoteMutationOptions(options), queryClient);
+    }
+
+/**
+ * Delete a proposal, as its author or a manager.
+ */
+export const deletePurchaseProposal = (
+    proposalId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/purchase-proposals/${encodeURIComponent(String(proposalId))}`, method: 'DELETE', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDeletePurchaseProposalMutationKey = () => ['deletePurchaseProposal'] as const;
+
+export const getDeletePurchaseProposalMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deletePurchaseProposal>>, TError,DeletePurchaseProposalMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof deletePurchaseProposal>>, TError,DeletePurchaseProposalMutationVariables, TContext> => {
+
+const mutationKey = getDeletePurchaseProposalMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof deletePurchaseProposal>>, DeletePurchaseProposalMutationVariables> = (props) => {
+          const {proposalId} = props ?? {};
+
+          return  deletePurchaseProposal(proposalId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type DeletePurchaseProposalMutationResult = NonNullable<Awaited<ReturnType<typeof deletePurchaseProposal>>>
+
+    export type DeletePurchaseProposalMutationError = ErrorType<ErrorBody>
+    export type DeletePurchaseProposalMutationVariables = {proposalId: string}
+
+    /** Delete a proposal, as its author or a manager. */
+export const useDeletePurchaseProposal = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deletePurchaseProposal>>, TError,DeletePurchaseProposalMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof deletePurchaseProposal>>,
+        TError,
+        DeletePurchaseProposalMutationVariables,
+        TContext
+      > => {
+      return useMutation(getDeletePurchaseProposalMutationOptions(options), queryClient);
+    }
+
+export const getPurchaseProposal = (
+    proposalId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ProposalLine>(
+      {url: `/purchase-proposals/${encodeURIComponent(String(proposalId))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetPurchaseProposalQueryKey = (proposalId: string,) => {
+    const queryKey = [
+    `/purchase-proposals/${proposalId}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getPurchaseProposal>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetPurchaseProposalQueryOptions = <TData = Awaited<ReturnType<typeof getPurchaseProposal>>, TError = ErrorType<ErrorBody>>(proposalId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPurchaseProposal>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetPurchaseProposalQueryKey(proposalId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getPurchaseProposal>>> = ({ signal }) => getPurchaseProposal(proposalId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: proposalId !== null && proposalId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getPurchaseProposal>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPurchaseProposal>>, TError> }
+}
+
+export type GetPurchaseProposalQueryResult = NonNullable<Awaited<ReturnType<typeof getPurchaseProposal>>>
+export type GetPurchaseProposalQueryError = ErrorType<ErrorBody>
+
+
+export function useGetPurchaseProposal<TData = Awaited<ReturnType<typeof getPurchaseProposal>>, TError = ErrorType<ErrorBody>>(
+ proposalId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPurchaseProposal>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getPurchaseProposal>>,
+          TError,
+          Awaited<ReturnType<typeof getPurchaseProposal>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPurchaseProposal>>, TError> }
+export function useGetPurchaseProposal<TData = Awaited<ReturnType<typeof getPurchaseProposal>>, TError = ErrorType<ErrorBody>>(
+ proposalId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPurchaseProposal>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getPurchaseProposal>>,
+          TError,
+          Awaited<ReturnType<typeof getPurchaseProposal>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPurchaseProposal>>, TError> }
+export function useGetPurchaseProposal<TData = Awaited<ReturnType<typeof getPurchaseProposal>>, TError = ErrorType<ErrorBody>>(
+ proposalId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPurchaseProposal>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPurchaseProposal>>, TError> }
+export function useGetPurchaseProposal<TData = Awaited<ReturnType<typeof getPurchaseProposal>>, TError = ErrorType<ErrorBody>>(
+ proposalId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPurchaseProposal>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPurchaseProposal>>, TError> } {
+
+  const queryOptions = getGetPurchaseProposalQueryOptions(proposalId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getPurchaseProposal>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const withdrawProposalInterest = (
+    proposalId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/purchase-proposals/${encodeURIComponent(String(proposalId))}/interest`, method: 'DELETE', signal
+    },
+      options);
+    }
+
+
+
+
+export const getWithdrawProposalInterestMutationKey = () => ['withdrawProposalInterest'] as const;
+
+export const getWithdrawProposalInterestMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof withdrawProposalInterest>>, TError,WithdrawProposalInterestMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof withdrawProposalInterest>>, TError,WithdrawProposalInterestMutationVariables, TContext> => {
+
+const mutationKey = getWithdrawProposalInterestMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof withdrawProposalInterest>>, WithdrawProposalInterestMutationVariables> = (props) => {
+          const {proposalId} = props ?? {};
+
+          return  withdrawProposalInterest(proposalId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type WithdrawProposalInterestMutationResult = NonNullable<Awaited<ReturnType<typeof withdrawProposalInterest>>>
+
+    export type WithdrawProposalInterestMutationError = ErrorType<ErrorBody>
+    export type WithdrawProposalInterestMutationVariables = {proposalId: string}
+
+    export const useWithdrawProposalInterest = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof withdrawProposalInterest>>, TError,WithdrawProposalInterestMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof withdrawProposalInterest>>,
+        TError,
+        WithdrawProposalInterestMutationVariables,
+        TContext
+      > => {
+      return useMutation(getWithdrawProposalInterestMutationOptions(options), queryClient);
+    }
+
+export const setProposalInterest = (
+    proposalId: string,
+    quantityInput: QuantityInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/purchase-proposals/${encodeURIComponent(String(proposalId))}/interest`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: quantityInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getSetProposalInterestMutationKey = () => ['setProposalInterest'] as const;
+
+export const getSetProposalInterestMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setProposalInterest>>, TError,SetProposalInterestMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof setProposalInterest>>, TError,SetProposalInterestMutationVariables, TContext> => {
+
+const mutationKey = getSetProposalInterestMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof setProposalInterest>>, SetProposalInterestMutationVariables> = (props) => {
+          const {proposalId,data} = props ?? {};
+
+          return  setProposalInterest(proposalId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SetProposalInterestMutationResult = NonNullable<Awaited<ReturnType<typeof setProposalInterest>>>
+    export type SetProposalInterestMutationBody = QuantityInput
+    export type SetProposalInterestMutationError = ErrorType<ErrorBody>
+    export type SetProposalInterestMutationVariables = {proposalId: string;data: QuantityInput}
+
+    export const useSetProposalInterest = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setProposalInterest>>, TError,SetProposalInterestMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof setProposalInterest>>,
+        TError,
+        SetProposalInterestMutationVariables,
+        TContext
+      > => {
+      return useMutation(getSetProposalInterestMutationOptions(options), queryClient);
+    }
+
+/**
+ * Delete a question, as its author or a manager.
+ */
+export const deletePurchaseQuestion = (
+    questionId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/purchase-questions/${encodeURIComponent(String(questionId))}`, method: 'DELETE', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDeletePurchaseQuestionMutationKey = () => ['deletePurchaseQuestion'] as const;
+
+export const getDeletePurchaseQuestionMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deletePurchaseQuestion>>, TError,DeletePurchaseQuestionMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof deletePurchaseQuestion>>, TError,DeletePurchaseQuestionMutationVariables, TContext> => {
+
+const mutationKey = getDeletePurchaseQuestionMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof deletePurchaseQuestion>>, DeletePurchaseQuestionMutationVariables> = (props) => {
+          const {questionId} = props ?? {};
+
+          return  deletePurchaseQuestion(questionId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type DeletePurchaseQuestionMutationResult = NonNullable<Awaited<ReturnType<typeof deletePurchaseQuestion>>>
+
+    export type DeletePurchaseQuestionMutationError = ErrorType<ErrorBody>
+    export type DeletePurchaseQuestionMutationVariables = {questionId: string}
+
+    /** Delete a question, as its author or a manager. */
+export const useDeletePurchaseQuestion = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deletePurchaseQuestion>>, TError,DeletePurchaseQuestionMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof deletePurchaseQuestion>>,
+        TError,
+        DeletePurchaseQuestionMutationVariables,
+        TContext
+      > => {
+      return useMutation(getDeletePurchaseQuestionMutationOptions(options), queryClient);
+    }
+
+export const answerPurchaseQuestion = (
+    questionId: string,
+    purchaseTextInput: PurchaseTextInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/purchase-questions/${encodeURIComponent(String(questionId))}/answer`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: purchaseTextInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getAnswerPurchaseQuestionMutationKey = () => ['answerPurchaseQuestion'] as const;
+
+export const getAnswerPurchaseQuestionMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof answerPurchaseQuestion>>, TError,AnswerPurchaseQuestionMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof answerPurchaseQuestion>>, TError,AnswerPurchaseQuestionMutationVariables, TContext> => {
+
+const mutationKey = getAnswerPurchaseQuestionMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof answerPurchaseQuestion>>, AnswerPurchaseQuestionMutationVariables> = (props) => {
+          const {questionId,data} = props ?? {};
+
+          return  answerPurchaseQuestion(questionId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type AnswerPurchaseQuestionMutationResult = NonNullable<Awaited<ReturnType<typeof answerPurchaseQuestion>>>
+    export type AnswerPurchaseQuestionMutationBody = PurchaseTextInput
+    export type AnswerPurchaseQuestionMutationError = ErrorType<ErrorBody>
+    export type AnswerPurchaseQuestionMutationVariables = {questionId: string;data: PurchaseTextInput}
+
+    export const useAnswerPurchaseQuestion = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof answerPurchaseQuestion>>, TError,AnswerPurchaseQuestionMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof answerPurchaseQuestion>>,
+        TError,
+        AnswerPurchaseQuestionMutationVariables,
+        TContext
+      > => {
+      return useMutation(getAnswerPurchaseQuestionMutationOptions(options), queryClient);
     }
 
 /**

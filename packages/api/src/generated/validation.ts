@@ -277,6 +277,76 @@ export const PreviewFeeRunBody = zod.object({
 }).describe('`reserveCents` is the part of `totalCents` that goes to the reserve fund.')
 
 
+export const openGroupPurchaseBodyTitleMin = 1;
+export const openGroupPurchaseBodyTitleMax = 120;
+
+export const openGroupPurchaseBodyDescriptionDefault = ``;
+export const openGroupPurchaseBodyDescriptionMax = 2000;
+
+export const openGroupPurchaseBodyUnitLabelDefault = ``;
+export const openGroupPurchaseBodyUnitLabelMax = 24;
+
+export const openGroupPurchaseBodySupplierDefault = ``;
+export const openGroupPurchaseBodySupplierMax = 120;
+
+export const openGroupPurchaseBodyUnitPriceCentsMin = 1;
+export const openGroupPurchaseBodyUnitPriceCentsMax = 100000000;
+
+export const openGroupPurchaseBodyMinQtyMin = 1;
+export const openGroupPurchaseBodyMinQtyMax = 100000;
+
+export const openGroupPurchaseBodyTiersItemMinQtyMin = 1;
+export const openGroupPurchaseBodyTiersItemMinQtyMax = 100000;
+
+export const openGroupPurchaseBodyTiersItemUnitPriceCentsMin = 1;
+export const openGroupPurchaseBodyTiersItemUnitPriceCentsMax = 100000000;
+
+export const openGroupPurchaseBodyTiersDefault = [];
+export const openGroupPurchaseBodyTiersMax = 5;
+
+export const openGroupPurchaseBodyPhotoIdsDefault = [];
+export const openGroupPurchaseBodyPhotoIdsMax = 4;
+
+export const openGroupPurchaseBodyShopPriceCentsOneMin = 1;
+export const openGroupPurchaseBodyShopPriceCentsOneMax = 100000000;
+
+export const openGroupPurchaseBodyShopPriceCentsDefault = null;
+export const openGroupPurchaseBodyMaxQtyOneMin = 1;
+export const openGroupPurchaseBodyMaxQtyOneMax = 100000;
+
+export const openGroupPurchaseBodyMaxQtyDefault = null;
+export const openGroupPurchaseBodyMaxQtyPerPersonOneMin = 1;
+export const openGroupPurchaseBodyMaxQtyPerPersonOneMax = 100000;
+
+export const openGroupPurchaseBodyMaxQtyPerPersonDefault = null;
+export const openGroupPurchaseBodyDeliveryDetailsDefault = ``;
+export const openGroupPurchaseBodyDeliveryDetailsMax = 2000;
+
+export const openGroupPurchaseBodyProposalIdDefault = null;
+export const openGroupPurchaseBodyTemplateIdDefault = null;
+
+export const OpenGroupPurchaseBody = zod.object({
+  "title": zod.string().min(openGroupPurchaseBodyTitleMin).max(openGroupPurchaseBodyTitleMax),
+  "description": zod.string().max(openGroupPurchaseBodyDescriptionMax).default(openGroupPurchaseBodyDescriptionDefault),
+  "unitLabel": zod.string().max(openGroupPurchaseBodyUnitLabelMax).default(openGroupPurchaseBodyUnitLabelDefault),
+  "supplier": zod.string().max(openGroupPurchaseBodySupplierMax).default(openGroupPurchaseBodySupplierDefault),
+  "unitPriceCents": zod.int().min(openGroupPurchaseBodyUnitPriceCentsMin).max(openGroupPurchaseBodyUnitPriceCentsMax),
+  "minQty": zod.int().min(openGroupPurchaseBodyMinQtyMin).max(openGroupPurchaseBodyMinQtyMax),
+  "tiers": zod.array(zod.object({
+  "minQty": zod.int().min(openGroupPurchaseBodyTiersItemMinQtyMin).max(openGroupPurchaseBodyTiersItemMinQtyMax),
+  "unitPriceCents": zod.int().min(openGroupPurchaseBodyTiersItemUnitPriceCentsMin).max(openGroupPurchaseBodyTiersItemUnitPriceCentsMax)
+})).max(openGroupPurchaseBodyTiersMax).default(openGroupPurchaseBodyTiersDefault),
+  "deadline": zod.iso.datetime({"offset":true}),
+  "photoIds": zod.array(zod.uuid()).max(openGroupPurchaseBodyPhotoIdsMax).default(openGroupPurchaseBodyPhotoIdsDefault),
+  "shopPriceCents": zod.union([zod.int().min(openGroupPurchaseBodyShopPriceCentsOneMin).max(openGroupPurchaseBodyShopPriceCentsOneMax),zod.null()]).default(openGroupPurchaseBodyShopPriceCentsDefault),
+  "maxQty": zod.union([zod.int().min(openGroupPurchaseBodyMaxQtyOneMin).max(openGroupPurchaseBodyMaxQtyOneMax),zod.null()]).default(openGroupPurchaseBodyMaxQtyDefault),
+  "maxQtyPerPerson": zod.union([zod.int().min(openGroupPurchaseBodyMaxQtyPerPersonOneMin).max(openGroupPurchaseBodyMaxQtyPerPersonOneMax),zod.null()]).default(openGroupPurchaseBodyMaxQtyPerPersonDefault),
+  "deliveryDetails": zod.string().max(openGroupPurchaseBodyDeliveryDetailsMax).default(openGroupPurchaseBodyDeliveryDetailsDefault),
+  "proposalId": zod.union([zod.uuid(),zod.null()]).default(openGroupPurchaseBodyProposalIdDefault),
+  "templateId": zod.union([zod.uuid(),zod.null()]).default(openGroupPurchaseBodyTemplateIdDefault)
+})
+
+
 export const publishNoticeBodyTitleMin = 1;
 export const publishNoticeBodyTitleMax = 120;
 
@@ -297,6 +367,35 @@ export const PublishNoticeBody = zod.object({
 })
 
 
+/**
+ * Mark the package with this code collected. A repeat is a conflict.
+ */
+export const redeemPickupCodeBodyCodeMin = 1;
+export const redeemPickupCodeBodyCodeMax = 4000;
+
+
+
+export const RedeemPickupCodeBody = zod.object({
+  "code": zod.string().min(redeemPickupCodeBodyCodeMin).max(redeemPickupCodeBodyCodeMax)
+}).describe('`code` is the scanned or typed `pickupToken`.')
+
+
+export const logPackageBodyCarrierMin = 1;
+export const logPackageBodyCarrierMax = 120;
+
+export const logPackageBodyNoteDefault = ``;
+export const logPackageBodyNoteMax = 200;
+
+export const logPackageBodyPhotoIdDefault = null;
+
+export const LogPackageBody = zod.object({
+  "unitId": zod.uuid(),
+  "carrier": zod.string().min(logPackageBodyCarrierMin).max(logPackageBodyCarrierMax),
+  "note": zod.string().max(logPackageBodyNoteMax).default(logPackageBodyNoteDefault),
+  "photoId": zod.union([zod.uuid(),zod.null()]).default(logPackageBodyPhotoIdDefault)
+})
+
+
 export const createPostBodyTextDefault = ``;
 export const createPostBodyTextMax = 2000;
 
@@ -314,6 +413,25 @@ export const CreatePostBody = zod.object({
   "photoIds": zod.array(zod.uuid()).max(createPostBodyPhotoIdsMax).optional(),
   "pollOptions": zod.array(zod.string().min(createPostBodyPollOptionsItemMin).max(createPostBodyPollOptionsItemMax)).max(createPostBodyPollOptionsMax).optional()
 }).describe('A poll\'s question is `text`.')
+
+
+export const proposePurchaseBodyTitleMin = 1;
+export const proposePurchaseBodyTitleMax = 120;
+
+export const proposePurchaseBodyDescriptionDefault = ``;
+export const proposePurchaseBodyDescriptionMax = 2000;
+
+export const proposePurchaseBodyQtyDefault = 1;
+export const proposePurchaseBodyQtyMin = 1;
+export const proposePurchaseBodyQtyMax = 100000;
+
+
+
+export const ProposePurchaseBody = zod.object({
+  "title": zod.string().min(proposePurchaseBodyTitleMin).max(proposePurchaseBodyTitleMax),
+  "description": zod.string().max(proposePurchaseBodyDescriptionMax).default(proposePurchaseBodyDescriptionDefault),
+  "qty": zod.int().min(proposePurchaseBodyQtyMin).max(proposePurchaseBodyQtyMax).default(proposePurchaseBodyQtyDefault)
+})
 
 
 export const fileRequestBodyTextMin = 1;
@@ -386,6 +504,133 @@ export const CancelFeeRunBody = zod.object({
  */
 export const UploadFileBody = zod.object({
   "file": zod.instanceof(Blob)
+})
+
+
+/**
+ * Replace the terms. Once anyone has committed, no price may rise.
+ */
+export const editGroupPurchaseBodyTitleMin = 1;
+export const editGroupPurchaseBodyTitleMax = 120;
+
+export const editGroupPurchaseBodyDescriptionDefault = ``;
+export const editGroupPurchaseBodyDescriptionMax = 2000;
+
+export const editGroupPurchaseBodyUnitLabelDefault = ``;
+export const editGroupPurchaseBodyUnitLabelMax = 24;
+
+export const editGroupPurchaseBodySupplierDefault = ``;
+export const editGroupPurchaseBodySupplierMax = 120;
+
+export const editGroupPurchaseBodyUnitPriceCentsMin = 1;
+export const editGroupPurchaseBodyUnitPriceCentsMax = 100000000;
+
+export const editGroupPurchaseBodyMinQtyMin = 1;
+export const editGroupPurchaseBodyMinQtyMax = 100000;
+
+export const editGroupPurchaseBodyTiersItemMinQtyMin = 1;
+export const editGroupPurchaseBodyTiersItemMinQtyMax = 100000;
+
+export const editGroupPurchaseBodyTiersItemUnitPriceCentsMin = 1;
+export const editGroupPurchaseBodyTiersItemUnitPriceCentsMax = 100000000;
+
+export const editGroupPurchaseBodyTiersDefault = [];
+export const editGroupPurchaseBodyTiersMax = 5;
+
+export const editGroupPurchaseBodyPhotoIdsDefault = [];
+export const editGroupPurchaseBodyPhotoIdsMax = 4;
+
+export const editGroupPurchaseBodyShopPriceCentsOneMin = 1;
+export const editGroupPurchaseBodyShopPriceCentsOneMax = 100000000;
+
+export const editGroupPurchaseBodyShopPriceCentsDefault = null;
+export const editGroupPurchaseBodyMaxQtyOneMin = 1;
+export const editGroupPurchaseBodyMaxQtyOneMax = 100000;
+
+export const editGroupPurchaseBodyMaxQtyDefault = null;
+export const editGroupPurchaseBodyMaxQtyPerPersonOneMin = 1;
+export const editGroupPurchaseBodyMaxQtyPerPersonOneMax = 100000;
+
+export const editGroupPurchaseBodyMaxQtyPerPersonDefault = null;
+export const editGroupPurchaseBodyDeliveryDetailsDefault = ``;
+export const editGroupPurchaseBodyDeliveryDetailsMax = 2000;
+
+
+
+export const EditGroupPurchaseBody = zod.object({
+  "title": zod.string().min(editGroupPurchaseBodyTitleMin).max(editGroupPurchaseBodyTitleMax),
+  "description": zod.string().max(editGroupPurchaseBodyDescriptionMax).default(editGroupPurchaseBodyDescriptionDefault),
+  "unitLabel": zod.string().max(editGroupPurchaseBodyUnitLabelMax).default(editGroupPurchaseBodyUnitLabelDefault),
+  "supplier": zod.string().max(editGroupPurchaseBodySupplierMax).default(editGroupPurchaseBodySupplierDefault),
+  "unitPriceCents": zod.int().min(editGroupPurchaseBodyUnitPriceCentsMin).max(editGroupPurchaseBodyUnitPriceCentsMax),
+  "minQty": zod.int().min(editGroupPurchaseBodyMinQtyMin).max(editGroupPurchaseBodyMinQtyMax),
+  "tiers": zod.array(zod.object({
+  "minQty": zod.int().min(editGroupPurchaseBodyTiersItemMinQtyMin).max(editGroupPurchaseBodyTiersItemMinQtyMax),
+  "unitPriceCents": zod.int().min(editGroupPurchaseBodyTiersItemUnitPriceCentsMin).max(editGroupPurchaseBodyTiersItemUnitPriceCentsMax)
+})).max(editGroupPurchaseBodyTiersMax).default(editGroupPurchaseBodyTiersDefault),
+  "deadline": zod.iso.datetime({"offset":true}),
+  "photoIds": zod.array(zod.uuid()).max(editGroupPurchaseBodyPhotoIdsMax).default(editGroupPurchaseBodyPhotoIdsDefault),
+  "shopPriceCents": zod.union([zod.int().min(editGroupPurchaseBodyShopPriceCentsOneMin).max(editGroupPurchaseBodyShopPriceCentsOneMax),zod.null()]).default(editGroupPurchaseBodyShopPriceCentsDefault),
+  "maxQty": zod.union([zod.int().min(editGroupPurchaseBodyMaxQtyOneMin).max(editGroupPurchaseBodyMaxQtyOneMax),zod.null()]).default(editGroupPurchaseBodyMaxQtyDefault),
+  "maxQtyPerPerson": zod.union([zod.int().min(editGroupPurchaseBodyMaxQtyPerPersonOneMin).max(editGroupPurchaseBodyMaxQtyPerPersonOneMax),zod.null()]).default(editGroupPurchaseBodyMaxQtyPerPersonDefault),
+  "deliveryDetails": zod.string().max(editGroupPurchaseBodyDeliveryDetailsMax).default(editGroupPurchaseBodyDeliveryDetailsDefault)
+})
+
+
+/**
+ * Cancel an open or succeeded campaign, refunding what was paid.
+ */
+export const cancelGroupPurchaseBodyNoteMin = 1;
+export const cancelGroupPurchaseBodyNoteMax = 1000;
+
+
+
+export const CancelGroupPurchaseBody = zod.object({
+  "note": zod.string().min(cancelGroupPurchaseBodyNoteMin).max(cancelGroupPurchaseBodyNoteMax)
+})
+
+
+export const setCommitmentBodyQtyMin = 1;
+export const setCommitmentBodyQtyMax = 100000;
+
+
+
+export const SetCommitmentBody = zod.object({
+  "qty": zod.int().min(setCommitmentBodyQtyMin).max(setCommitmentBodyQtyMax)
+})
+
+
+/**
+ * Refund or reduce the short orders, and log a package for each buyer.
+ */
+export const recordPurchaseDeliveryBodyShortfallsItemDeliveredQtyMin = 0;
+export const recordPurchaseDeliveryBodyShortfallsItemDeliveredQtyMax = 100000;
+
+export const recordPurchaseDeliveryBodyShortfallsDefault = [];
+export const recordPurchaseDeliveryBodyShortfallsMax = 5000;
+
+
+
+export const RecordPurchaseDeliveryBody = zod.object({
+  "shortfalls": zod.array(zod.object({
+  "orderId": zod.uuid(),
+  "deliveredQty": zod.int().min(recordPurchaseDeliveryBodyShortfallsItemDeliveredQtyMin).max(recordPurchaseDeliveryBodyShortfallsItemDeliveredQtyMax)
+})).max(recordPurchaseDeliveryBodyShortfallsMax).default(recordPurchaseDeliveryBodyShortfallsDefault)
+}).describe('Every order that is absent from `shortfalls` was delivered in full.')
+
+
+export const ExtendGroupPurchaseBody = zod.object({
+  "deadline": zod.iso.datetime({"offset":true})
+})
+
+
+export const askPurchaseQuestionBodyTextMin = 1;
+export const askPurchaseQuestionBodyTextMax = 1000;
+
+
+
+export const AskPurchaseQuestionBody = zod.object({
+  "text": zod.string().min(askPurchaseQuestionBodyTextMin).max(askPurchaseQuestionBodyTextMax)
 })
 
 
@@ -502,6 +747,26 @@ export const setPollVoteBodyVoteIndexExclusiveMax = 6;
 
 export const SetPollVoteBody = zod.object({
   "voteIndex": zod.int().min(setPollVoteBodyVoteIndexMin).lt(setPollVoteBodyVoteIndexExclusiveMax)
+})
+
+
+export const setProposalInterestBodyQtyMin = 1;
+export const setProposalInterestBodyQtyMax = 100000;
+
+
+
+export const SetProposalInterestBody = zod.object({
+  "qty": zod.int().min(setProposalInterestBodyQtyMin).max(setProposalInterestBodyQtyMax)
+})
+
+
+export const answerPurchaseQuestionBodyTextMin = 1;
+export const answerPurchaseQuestionBodyTextMax = 1000;
+
+
+
+export const AnswerPurchaseQuestionBody = zod.object({
+  "text": zod.string().min(answerPurchaseQuestionBodyTextMin).max(answerPurchaseQuestionBodyTextMax)
 })
 
 
