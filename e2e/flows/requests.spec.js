@@ -1,6 +1,7 @@
 import { expect, findField, findText, tap, test } from '../support/fixtures';
 
 const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1000;
+const LEAK = { category: 'plumbing', location: 'Garage', text: 'A pipe is leaking.' };
 
 async function changeStatus(page, action) {
   await tap(page, action);
@@ -32,4 +33,21 @@ test('a request is filed, resolved, closed automatically and reopened', async ({
   await expect(findText(page, 'Closed automatically')).toBeVisible();
   await changeStatus(page, 'Reopen');
   await expect(findText(page, 'Reopened')).toBeVisible();
+});
+
+test('a neighbor adds "me too" and a comment in place of a duplicate', async ({ api, openApp }) => {
+  const building = await api.createBuilding();
+  const author = await building.addMember('Ana Souza', 'A-101');
+  await author.post(`${building.path}/requests`, LEAK);
+  const page = await openApp(await building.addMember('Bruno Lima', 'A-102'), '/requests/new');
+
+  await tap(page, 'Plumbing');
+  await tap(page, 'Garage');
+  await tap(page, 'Me too');
+  await findField(page, 'Write a comment').fill('It reached my parking space.');
+  await tap(page, 'Send');
+
+  await expect(findText(page, '1 more person affected')).toBeVisible();
+  await expect(findField(page, 'Write a comment')).toBeEmpty();
+  await expect(findText(page, 'It reached my parking space.')).toBeVisible();
 });

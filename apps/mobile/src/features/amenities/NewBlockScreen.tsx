@@ -3,6 +3,7 @@ import { CreateAmenityBlockBody } from '@varanda/api/validation';
 import { Column, Row } from '@varanda/ui';
 import { useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormText } from '@/components/form/fields';
@@ -68,10 +69,19 @@ export function NewBlockScreen() {
           <Column fill>
             <FormDate control={control} name={`${bound}Date`} label={t(`${bound}Date`)} />
           </Column>
-          <FormDate control={control} name={`${bound}Time`} mode="time" label={t(`${bound}Time`)} />
+          <Column style={styles.time}>
+            <FormDate
+              control={control}
+              name={`${bound}Time`}
+              mode="time"
+              label={t(`${bound}Time`)}
+            />
+          </Column>
         </Row>
       ))}
       {period.start < period.end && <BookingImpact amenityId={amenityId} period={period} />}
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ time: { minWidth: 112 } });

@@ -70,7 +70,9 @@ function SupportButton({ request: { id, isSupported } }: { request: RequestDetai
 
 /** The status changes that the user may make, or else "Me too". */
 export function RequestActions({ request }: { request: RequestDetail }) {
-  if (request.nextStatuses.length === 0) return <SupportButton request={request} />;
+  if (request.nextStatuses.length === 0) {
+    return request.canSupport ? <SupportButton request={request} /> : null;
+  }
   return (
     <Row gap="sm" align="stretch">
       {[...request.nextStatuses].reverse().map((status) => (

@@ -17,6 +17,7 @@ import { AssigneeRow } from './AssigneeRow';
 import { CATEGORY_TILES, getStatusBadge } from './display';
 import { t } from './messages';
 import { PinPreview } from './PinField';
+import { RequestActions } from './RequestActions';
 
 const STATUSES = Object.values(RequestStatus);
 
@@ -44,8 +45,6 @@ export function RequestSummary({ request }: { request: RequestDetail }) {
           )}
         </Row>
         <Text selectable>{request.text}</Text>
-        <PhotoGrid photos={request.photos} />
-        {request.pin && <PinPreview pin={request.pin} />}
       </Card>
       {autoCloseAt && (
         <Callout
@@ -54,6 +53,9 @@ export function RequestSummary({ request }: { request: RequestDetail }) {
           text={t('autoClose', { date: formatDate(autoCloseAt, 'day', timeZone) })}
         />
       )}
+      <RequestActions request={request} />
+      <PhotoGrid photos={request.photos} />
+      {request.pin && <PinPreview pin={request.pin} />}
       <ListGroup>
         <AssigneeRow request={request} />
       </ListGroup>

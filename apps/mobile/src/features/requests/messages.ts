@@ -23,8 +23,8 @@ export const t = defineMessages({
   status_closed: ['Closed', 'Encerrado'],
   commentCount_one: ['{{count}} comment', '{{count}} comentário'],
   commentCount_other: ['{{count}} comments', '{{count}} comentários'],
-  supporterCount_one: ['{{count}} more person affected', 'Mais {{count}} pessoa afetada'],
-  supporterCount_other: ['{{count}} more people affected', 'Mais {{count}} pessoas afetadas'],
+  supporterCount_one: ['{{count}} more person affected', 'Afeta mais {{count}}'],
+  supporterCount_other: ['{{count}} more people affected', 'Afeta mais {{count}}'],
 
   category: ['Category', 'Categoria'],
   area: ['Where is the problem?', 'Onde é o problema?'],
@@ -52,9 +52,8 @@ export const t = defineMessages({
   sent: ['Request sent', 'Chamado enviado'],
 
   timeline: ['Timeline', 'Histórico'],
-  addComment: ['Add comment', 'Comentar'],
-  comment: ['Comment', 'Comentário'],
-  sendComment: ['Send comment', 'Enviar comentário'],
+  writeComment: ['Write a comment', 'Escreva um comentário'],
+  commentSent: ['Comment sent', 'Comentário enviado'],
   meToo: ['Me too', 'Eu também'],
   undoMeToo: ['Undo "me too"', 'Desfazer "eu também"'],
   meTooAdded: ["You'll be notified of progress", 'Você receberá avisos do andamento'],
@@ -65,7 +64,7 @@ export const t = defineMessages({
   action_open: ['Reopen', 'Reabrir'],
   action_in_progress: ['Start work', 'Iniciar atendimento'],
   action_resolved: ['Mark resolved', 'Marcar como resolvido'],
-  action_closed: ['Close request', 'Encerrar chamado'],
+  action_closed: ['Close request', 'Encerrar'],
   consequence_open: [
     'The request goes back to the open list.',
     'O chamado volta para a lista de abertos.',

@@ -1,7 +1,7 @@
 import { api, buildPage, CONDO_ID, renderApp } from '@test/renderApp';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-function renderRequest(changes: object) {
+async function renderRequest(changes: object) {
   api.onGet('/requests/request-1').reply(200, {
     id: 'request-1',
     createdAt: '2027-01-08T12:00:00Z',
@@ -16,19 +16,21 @@ function renderRequest(changes: object) {
   });
   api.onGet('/requests/request-1/events').reply(200, buildPage([]));
   renderApp('/requests/request-1');
+  await screen.findByText('Request filed');
 }
 
 test('a neighbor can add "me too"', async () => {
   api.onPut('/requests/request-1/support').reply(204);
-  renderRequest({ canSupport: true });
+  await renderRequest({ canSupport: true });
 
   fireEvent.press(await screen.findByText('Me too'));
 
-  await waitFor(() => expect(api.history.put).toHaveLength(1));
+  expect(await screen.findByText("You'll be notified of progress")).toBeOnTheScreen();
+  expect(api.history.put).toHaveLength(1);
 });
 
 test('the author of a resolved request can close or reopen it', async () => {
-  renderRequest({ status: 'resolved', nextStatuses: ['closed', 'open'] });
+  await renderRequest({ status: 'resolved', nextStatuses: ['closed', 'open'] });
 
   expect(await screen.findByText('Close request')).toBeOnTheScreen();
   expect(screen.getByText('Reopen')).toBeOnTheScreen();

@@ -35,6 +35,8 @@ def change_status(
 
 
 def resolve_request(world: World, request_id: UUID, days: float, note: str | None = None) -> None:
+    with world.travel_to(world.get_past(days=days + 1.3)):
+        service.assign_request(world.manager, request_id, world.manager.user_id)
     change_status(world, request_id, days + 1.2, RequestStatus.IN_PROGRESS)
     change_status(world, request_id, days, RequestStatus.RESOLVED, note)
 
