@@ -1,0 +1,116 @@
+"""Previews an imported file against the recorded expenses, then applies it whole."""
+
+from collections import Counter
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import select, true
+
+from varanda.audit.models import AuditArea
+from varanda.audit.service import record_audit
+from varanda.core.database import commit, insert_row, insert_rows, session
+from varanda.core.errors import InvalidInputError, NotFoundError
+from varanda.core.i18n import format_money
+from varanda.core.months import start_of_month
+from varanda.core.runtime import run_in_thread
+from varanda.core.search import fold_text
+from varanda.identity.callers import Member
+from varanda.spending import texts
+from varanda.spending.import_files import ParsedFile, parse_file
+from varanda.spending.ledger import list_closed_months, lock_books, write_expenses
+from varanda.spending.listing import list_last_expenses
+from varanda.spending.models import IS_COUNTED, Expense, ExpenseImport
+from varanda.spending.schemas import (
+    ExpenseImportInput,
+    ExpenseImportPreview,
+    ExpenseTotal,
+    ImportedExpense,
+)
+
+
+def build_import_key(day: date, amount_cents: int, description: str) -> str:
+    return f"{day}|{amount_cents}|{fold_text(description)}"
+
+
+def mark_duplicates(condo_id: UUID, rows: list[ImportedExpense]) -> None:
+    """Match rows to recorded expenses one to one, so that identical rows stay distinct."""
+    recorded = session.execute(
+        select(Expense.date, Expense.amount_cents, Expense.description, Expense.import_key).where(
+            Expense.condo_id == condo_id, IS_COUNTED | Expense.import_key.is_not(None)
+        )
+    )
+    keys = Counter(row.import_key or build_import_key(*row[:3]) for row in recorded)
+    for row in rows:
+        key = build_import_key(row.date, row.amount_cents, row.description)
+        row.is_duplicate = keys[key] > 0
+        keys[key] -= 1
+    unmatched = Counter(tuple(key.split("|")[:2]) for key in keys.elements())
+    for row in rows:
+        if not row.is_duplicate:
+            date_and_amount = (str(row.date), str(row.amount_cents))
+            row.is_similar = unmatched[date_and_amount] > 0
+            unmatched[date_and_amount] -= 1
+
+
+def apply_supplier_categories(condo_id: UUID, parsed: ParsedFile) -> None:
+    last_expenses = list_last_expenses(condo_id, true())
+    categories = {fold_text(last.supplier): last.category for last in last_expenses}
+    for index in parsed.uncategorized_indexes:
+        row = parsed.expenses[index]
+        row.category = categories.get(fold_text(row.supplier or row.description), row.category)
+
+
+def preview_import(member: Member, content: bytes) -> ExpenseImportPreview:
+    commit()
+    parsed = run_in_thread(lambda: parse_file(content))
+    rows = parsed.expenses
+    if not rows:
+        return ExpenseImportPreview(errors=parsed.problems)
+    apply_supplier_categories(member.condo_id, parsed)
+    mark_duplicates(member.condo_id, rows)
+    closed_months = list_closed_months(member.condo_id)
+    for row in rows:
+        row.is_locked = start_of_month(row.date) in closed_months
+    stored_rows = [row.model_dump(mode="json") for row in rows]
+    stored = insert_row(ExpenseImport(condo_id=member.condo_id, rows=stored_rows))
+    return ExpenseImportPreview(import_id=stored.id, expenses=rows)
+
+
+def load_rows(condo_id: UUID, details: ExpenseImportInput) -> list[ImportedExpense]:
+    stored = session.get(ExpenseImport, details.import_id)
+    if stored is None or stored.condo_id != condo_id:
+        raise NotFoundError(f"importId {details.import_id} does not exist", code="import_expired")
+    rows = [ImportedExpense.model_validate(row) for row in stored.rows]
+    for correction in details.corrections:
+        if not 0 <= correction.index < len(rows):
+            message = f"corrections has index {correction.index}; the import has {len(rows)} rows"
+            raise InvalidInputError("invalid_input", message, {"corrections": message})
+        rows[correction.index].category = correction.category
+    return rows
+
+
+def apply_import(member: Member, details: ExpenseImportInput) -> ExpenseTotal:
+    rows = load_rows(member.condo_id, details)
+    lock_books(member.condo_id)
+    mark_duplicates(member.condo_id, rows)
+    skipped_indexes = set(details.skipped_indexes)
+    rows = [row for row in rows if not row.is_duplicate and row.index not in skipped_indexes]
+    total = ExpenseTotal(amount_cents=sum(row.amount_cents for row in rows), expense_count=len(rows))
+    if not rows:
+        return total
+    copied_fields = ("date", "amount_cents", "description", "supplier", "category", "fund")
+    values = [
+        {
+            **{name: getattr(row, name) for name in copied_fields},
+            "condo_id": member.condo_id,
+            "created_by": member.user_id,
+            "supplier_key": fold_text(row.supplier),
+            "import_key": build_import_key(row.date, row.amount_cents, row.description),
+        }
+        for row in rows
+    ]
+    with write_expenses(member.condo_id, {row.date for row in rows}):
+        insert_rows(Expense, values)
+    summary = texts.AUDIT_IMPORTED.format(count=len(rows), amount=format_money(total.amount_cents))
+    record_audit(member, AuditArea.MONEY, summary)
+    return total
