@@ -68,5 +68,7 @@ def save_budget(member: Member, details: BudgetInput) -> None:
         ],
     )
     total = format_money(sum(entry.amount_cents for entry in details.entries))
-    record_audit(member, AuditArea.MONEY, texts.AUDIT_BUDGET.format(year=details.year, amount=total))
+    record_audit(
+        member, AuditArea.MONEY, texts.AUDIT_BUDGET.format(year=details.year, amount=total)
+    )
     spending_changed.send(member.condo_id)

@@ -73,7 +73,9 @@ def list_fund_balances(condo_id: UUID, month: date) -> list[FundBalance]:
 
 def get_monthly_balance(condo_id: UUID, month: date) -> int:
     """Return the income received minus the expenses of `month`, in cents, over both funds."""
-    return sum(fund.income_cents - fund.expense_cents for fund in list_fund_balances(condo_id, month))
+    return sum(
+        fund.income_cents - fund.expense_cents for fund in list_fund_balances(condo_id, month)
+    )
 
 
 def get_statement(condo_id: UUID, month: date) -> FundStatement:

@@ -46,7 +46,7 @@ def build_text_parser(max_length: int) -> Callable[[Cell], str]:
 
 
 def read_amounts(table: Table, *, ignores_sign: bool) -> list[int | None]:
-    """Amounts may be all negative, as in a bank's export. Among positives a negative is an error."""
+    """Amounts may all be negative, as in a bank export. Among positives, one is an error."""
     amounts = [table.parse_cell(row, "amount", parse_cents) for row in table.rows]
     allows_negative = ignores_sign or not any(cents and cents > 0 for cents in amounts)
     for row, cents in zip(table.rows, amounts, strict=True):
@@ -55,7 +55,9 @@ def read_amounts(table: Table, *, ignores_sign: bool) -> list[int | None]:
     return [cents and abs(cents) for cents in amounts]
 
 
-def read_expense(table: Table, row: TableRow, index: int, cents: int | None) -> ImportedExpense | None:
+def read_expense(
+    table: Table, row: TableRow, index: int, cents: int | None
+) -> ImportedExpense | None:
     day = table.parse_cell(row, "date", parse_date)
     description = table.parse_cell(row, "description", build_text_parser(MAX_DESCRIPTION_LENGTH))
     parse_supplier = build_text_parser(MAX_SUPPLIER_LENGTH)

@@ -95,7 +95,9 @@ def apply_import(member: Member, details: ExpenseImportInput) -> ExpenseTotal:
     mark_duplicates(member.condo_id, rows)
     skipped_indexes = set(details.skipped_indexes)
     rows = [row for row in rows if not row.is_duplicate and row.index not in skipped_indexes]
-    total = ExpenseTotal(amount_cents=sum(row.amount_cents for row in rows), expense_count=len(rows))
+    total = ExpenseTotal(
+        amount_cents=sum(row.amount_cents for row in rows), expense_count=len(rows)
+    )
     if not rows:
         return total
     copied_fields = ("date", "amount_cents", "description", "supplier", "category", "fund")

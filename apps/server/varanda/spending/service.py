@@ -103,7 +103,9 @@ def void_expense(member: Member, expense_id: UUID, reason: str) -> None:
         expense.voided_at, expense.next_due_on = get_now(), None
     before = dump_values(expense)
     session.add(
-        ExpenseRevision(expense_id=expense_id, author_id=member.user_id, reason=reason, before=before)
+        ExpenseRevision(
+            expense_id=expense_id, author_id=member.user_id, reason=reason, before=before
+        )
     )
     summary = texts.AUDIT_VOIDED.format(
         expense=expense.description, amount=format_money(expense.amount_cents), reason=reason

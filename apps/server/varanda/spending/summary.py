@@ -41,7 +41,9 @@ CONTEXT_STATEMENT = select(
     .label("latest_complete_month"),
     select(
         func.json_agg(
-            func.json_build_array(BudgetAmount.year, BudgetAmount.category, BudgetAmount.amount_cents)
+            func.json_build_array(
+                BudgetAmount.year, BudgetAmount.category, BudgetAmount.amount_cents
+            )
         )
     )
     .where(BudgetAmount.condo_id == bindparam("condo_id"))
@@ -69,7 +71,9 @@ def list_bar_months(month: date, current_month: date, period: SpendingPeriod) ->
     return [add_months(last_month, offset) for offset in range(1 - BAR_COUNT, 1)]
 
 
-def add_up(amounts_by_month: Mapping[date, Mapping[str, int]], months: Iterable[date]) -> Counter[str]:
+def add_up(
+    amounts_by_month: Mapping[date, Mapping[str, int]], months: Iterable[date]
+) -> Counter[str]:
     totals: Counter[str] = Counter()
     for month in months:
         totals.update(amounts_by_month.get(month, {}))
@@ -83,7 +87,9 @@ def choose_default_month(context: Any, current_month: date) -> date:
     return min(context.latest_month or current_month, current_month)
 
 
-def get_summary(member: Member, query: SpendingQuery) -> SpendingSummary:
+def get_summary(
+    member: Member, query: SpendingQuery, last_bar_month: date | None = None
+) -> SpendingSummary:
     current_month = start_of_month(member.today)
     connection = session.connection()
     parameters = {"condo_id": member.condo_id, "previous_month": add_months(current_month, -1)}
@@ -91,7 +97,7 @@ def get_summary(member: Member, query: SpendingQuery) -> SpendingSummary:
     month = query.month or choose_default_month(context, current_month)
 
     is_year = query.period == SpendingPeriod.YEAR
-    bar_months = list_bar_months(month, current_month, query.period)
+    bar_months = list_bar_months(month, last_bar_month or current_month, query.period)
     months = bar_months if is_year else [month]
     complete_months = [item for item in months if item < current_month]
     previous_months = [] if is_year else [add_months(month, -1)]
@@ -124,7 +130,9 @@ def get_summary(member: Member, query: SpendingQuery) -> SpendingSummary:
             previous_cents=previous[category],
             year_ago_cents=year_ago[category],
         )
-        for category in sorted({*spent, *budget, *previous, *year_ago}, key=lambda c: (-spent[c], c))
+        for category in sorted(
+            {*spent, *budget, *previous, *year_ago}, key=lambda c: (-spent[c], c)
+        )
     ]
     return SpendingSummary(
         month=month,
@@ -165,7 +173,9 @@ def get_breakdown(condo_id: UUID, query: BreakdownQuery) -> CategoryBreakdown:
     amount = sum_cents(Expense.amount_cents).label("amount_cents")
     suppliers = (
         select(
-            func.max(Expense.supplier).label("supplier"), amount, func.count().label("expense_count")
+            func.max(Expense.supplier).label("supplier"),
+            amount,
+            func.count().label("expense_count"),
         )
         .where(*is_in_category, match_months(Expense.date, query.from_month, query.to_month))
         .group_by(Expense.supplier_key)
@@ -200,7 +210,9 @@ def get_costs_per_unit(
         MonthlyTotal.month, add_months(current_month, -12), add_months(current_month, -1)
     )
     month_count = func.count(MonthlyTotal.month.distinct())
-    unit_count = select(func.count()).where(Unit.condo_id == MonthlyTotal.condo_id).scalar_subquery()
+    unit_count = (
+        select(func.count()).where(Unit.condo_id == MonthlyTotal.condo_id).scalar_subquery()
+    )
     divisors = (
         select(MonthlyTotal.condo_id, (month_count * unit_count).label("divisor"))
         .where(is_in_window)

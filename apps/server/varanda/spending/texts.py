@@ -36,9 +36,15 @@ ANSWER_TITLE = Text("Answer about {expense}", "Resposta sobre {expense}")
 
 AUDIT_RECORDED = Text("Recorded {expense} ({amount})", "Lançou {expense} ({amount})")
 AUDIT_EDITED = Text("Edited {expense}: {reason}", "Editou {expense}: {reason}")
-AUDIT_VOIDED = Text("Voided {expense} ({amount}): {reason}", "Anulou {expense} ({amount}): {reason}")
-AUDIT_IMPORTED = Text("Imported {count} expenses ({amount})", "Importou {count} despesas ({amount})")
-AUDIT_BUDGET = Text("Set the {year} budget to {amount}", "Definiu o orçamento de {year} em {amount}")
+AUDIT_VOIDED = Text(
+    "Voided {expense} ({amount}): {reason}", "Anulou {expense} ({amount}): {reason}"
+)
+AUDIT_IMPORTED = Text(
+    "Imported {count} expenses ({amount})", "Importou {count} despesas ({amount})"
+)
+AUDIT_BUDGET = Text(
+    "Set the {year} budget to {amount}", "Definiu o orçamento de {year} em {amount}"
+)
 AUDIT_INCOME = Text("Recorded income {title} ({amount})", "Lançou a receita {title} ({amount})")
 AUDIT_OPENING = Text(
     "Set the opening balances: {ordinary} ordinary, {reserve} reserve",

@@ -36,7 +36,12 @@ interface ExpenseFormProps {
 }
 
 /** The whole screen for recording or editing an expense. */
-export function ExpenseForm({ initialValues, initialReceipts, children, ...screen }: ExpenseFormProps) {
+export function ExpenseForm({
+  initialValues,
+  initialReceipts,
+  children,
+  ...screen
+}: ExpenseFormProps) {
   const form = useAppForm(RecordExpenseBody, {
     description: '',
     supplier: '',
@@ -76,7 +81,12 @@ export function ExpenseForm({ initialValues, initialReceipts, children, ...scree
       />
       <SupplierField {...supplier} value={String(supplier.value ?? '')} onMatch={fillEmptyFields} />
       <FormText control={control} name="description" label={tForm('description')} />
-      <FormSelect control={control} name="category" label={tForm('category')} options={CATEGORY_OPTIONS} />
+      <FormSelect
+        control={control}
+        name="category"
+        label={tForm('category')}
+        options={CATEGORY_OPTIONS}
+      />
       {consumptionUnit && (
         <FormInteger
           control={control}
@@ -88,7 +98,12 @@ export function ExpenseForm({ initialValues, initialReceipts, children, ...scree
       <FormDate control={control} name="date" label={tForm('date')} maximumDate={new Date()} />
       <FormChoice control={control} name="fund" label={tForm('fund')} options={FUND_OPTIONS} />
       <ListGroup>
-        <FormSwitch control={control} name="isRecurring" title={tForm('repeats')} subtitle={tForm('repeatsHint')} />
+        <FormSwitch
+          control={control}
+          name="isRecurring"
+          title={tForm('repeats')}
+          subtitle={tForm('repeatsHint')}
+        />
         <SwitchRow
           title={tForm('restrict')}
           subtitle={tForm('restrictHint')}
@@ -96,7 +111,9 @@ export function ExpenseForm({ initialValues, initialReceipts, children, ...scree
           onChange={(isOn) => restriction.onChange(isOn ? tForm('defaultRestriction') : null)}
         />
       </ListGroup>
-      {isRestricted && <FormText control={control} name="receiptRestriction" label={tForm('restriction')} />}
+      {isRestricted && (
+        <FormText control={control} name="receiptRestriction" label={tForm('restriction')} />
+      )}
     </FormScreen>
   );
 }

@@ -12,12 +12,18 @@ export const spendingErrors = {
     'This expense has reached its limit of questions.',
     'Esta despesa atingiu o limite de perguntas.',
   ],
-  expense_question_answered: ['This question was already answered.', 'Esta pergunta já foi respondida.'],
+  expense_question_answered: [
+    'This question was already answered.',
+    'Esta pergunta já foi respondida.',
+  ],
   opening_balance_locked: [
     'Opening balances can’t change while a report is published.',
     'Os saldos iniciais não podem mudar enquanto houver prestação de contas publicada.',
   ],
-  import_expired: ['This preview expired. Choose the file again.', 'A prévia expirou. Escolha o arquivo de novo.'],
+  import_expired: [
+    'This preview expired. Choose the file again.',
+    'A prévia expirou. Escolha o arquivo de novo.',
+  ],
   statement_truncated: [
     'The statement is incomplete. Download it from the bank again.',
     'O extrato está incompleto. Baixe-o do banco novamente.',

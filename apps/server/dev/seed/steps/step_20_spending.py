@@ -123,7 +123,9 @@ def seed_discussion(world: World) -> None:
         )
         water.consumption = None
         edit_expense(world.manager, water.id, edit)
-        questions.ask_question(world.neighbors[0], water.id, "Por que a água subiu tanto neste mês?")
+        questions.ask_question(
+            world.neighbors[0], water.id, "Por que a água subiu tanto neste mês?"
+        )
         question_id = session.scalars(select(ExpenseQuestion.id)).one()
         answer = "O consumo subiu, não a tarifa. Chamei uma empresa para procurar vazamentos."
         questions.answer_question(world.manager, question_id, answer)
