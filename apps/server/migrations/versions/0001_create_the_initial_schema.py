@@ -239,6 +239,187 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "budget_amounts",
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "staff",
+                "water",
+                "energy",
+                "gas",
+                "elevators",
+                "maintenance",
+                "cleaning",
+                "security",
+                "garden",
+                "insurance",
+                "administration",
+                "taxes",
+                "works",
+                "other",
+                name="expensecategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_budget_amounts_condo_id")
+        ),
+        sa.PrimaryKeyConstraint("condo_id", "year", "category", name=op.f("pk_budget_amounts")),
+    )
+    op.create_table(
+        "closed_months",
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_closed_months_condo_id")
+        ),
+        sa.PrimaryKeyConstraint("condo_id", "month", name=op.f("pk_closed_months")),
+    )
+    op.create_table(
+        "comparison_consents",
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_comparison_consents_condo_id")
+        ),
+        sa.PrimaryKeyConstraint("condo_id", name=op.f("pk_comparison_consents")),
+    )
+    op.create_table(
+        "contracts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("supplier", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "staff",
+                "water",
+                "energy",
+                "gas",
+                "elevators",
+                "maintenance",
+                "cleaning",
+                "security",
+                "garden",
+                "insurance",
+                "administration",
+                "taxes",
+                "works",
+                "other",
+                name="expensecategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("monthly_cents", sa.BigInteger(), nullable=False),
+        sa.Column("renews_on", sa.Date(), nullable=False),
+        sa.Column("reminded_day_count", sa.Integer(), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["condo_id"], ["condos.id"], name=op.f("fk_contracts_condo_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contracts")),
+    )
+    op.create_index(
+        op.f("ix_contracts_condo_id_renews_on_id"),
+        "contracts",
+        ["condo_id", "renews_on", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "expense_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("rows", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_expense_imports_condo_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_expense_imports")),
+    )
+    op.create_table(
+        "expenses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "staff",
+                "water",
+                "energy",
+                "gas",
+                "elevators",
+                "maintenance",
+                "cleaning",
+                "security",
+                "garden",
+                "insurance",
+                "administration",
+                "taxes",
+                "works",
+                "other",
+                name="expensecategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("supplier", sa.Text(), server_default="", nullable=False),
+        sa.Column("supplier_key", sa.Text(), server_default="", nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "fund",
+            sa.Enum("ordinary", "reserve", name="fund", native_enum=False, length=40),
+            server_default="ordinary",
+            nullable=False,
+        ),
+        sa.Column("consumption", sa.Integer(), nullable=True),
+        sa.Column(
+            "receipt_file_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False
+        ),
+        sa.Column("receipt_restriction", sa.Text(), nullable=True),
+        sa.Column("next_due_on", sa.Date(), nullable=True),
+        sa.Column("source_title", sa.Text(), nullable=True),
+        sa.Column("source_path", sa.Text(), nullable=True),
+        sa.Column("import_key", sa.Text(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("amount_cents > 0", name=op.f("ck_expenses_positive_amount")),
+        sa.ForeignKeyConstraint(["condo_id"], ["condos.id"], name=op.f("fk_expenses_condo_id")),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_expenses_created_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_expenses")),
+    )
+    op.create_index(
+        op.f("ix_expenses_condo_id_category_date_id"),
+        "expenses",
+        ["condo_id", "category", "date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_expenses_condo_id_date_id"), "expenses", ["condo_id", "date", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_expenses_condo_id_next_due_on"),
+        "expenses",
+        ["condo_id", "next_due_on"],
+        unique=False,
+        postgresql_where=sa.text("next_due_on IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_expenses_condo_id_supplier_key_date_id"),
+        "expenses",
+        ["condo_id", "supplier_key", "date", "id"],
+        unique=False,
+    )
+    op.create_table(
         "fee_runs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("condo_id", sa.Uuid(), nullable=False),
@@ -339,6 +520,74 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'open'"),
     )
     op.create_table(
+        "monthly_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("figures", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("published_by", sa.Uuid(), nullable=False),
+        sa.Column("reopened_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reopen_reason", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_monthly_reports_condo_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["published_by"], ["users.id"], name=op.f("fk_monthly_reports_published_by")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_monthly_reports")),
+    )
+    op.create_index(
+        op.f("ix_monthly_reports_condo_id_month_id"),
+        "monthly_reports",
+        ["condo_id", "month", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_monthly_reports_current",
+        "monthly_reports",
+        ["condo_id", "month"],
+        unique=True,
+        postgresql_where=sa.text("reopened_at IS NULL"),
+    )
+    op.create_table(
+        "monthly_totals",
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "staff",
+                "water",
+                "energy",
+                "gas",
+                "elevators",
+                "maintenance",
+                "cleaning",
+                "security",
+                "garden",
+                "insurance",
+                "administration",
+                "taxes",
+                "works",
+                "other",
+                name="expensecategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("reserve_cents", sa.BigInteger(), nullable=False),
+        sa.Column("receipted_cents", sa.BigInteger(), nullable=False),
+        sa.Column("expense_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_monthly_totals_condo_id")
+        ),
+        sa.PrimaryKeyConstraint("condo_id", "month", "category", name=op.f("pk_monthly_totals")),
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -396,6 +645,20 @@ def upgrade() -> None:
         "notifications",
         ["user_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "opening_balances",
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "fund",
+            sa.Enum("ordinary", "reserve", name="fund", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_opening_balances_condo_id")
+        ),
+        sa.PrimaryKeyConstraint("condo_id", "fund", name=op.f("pk_opening_balances")),
     )
     op.create_table(
         "posts",
@@ -588,6 +851,63 @@ def upgrade() -> None:
         "charges",
         ["unit_id", "due_date", "id"],
         unique=False,
+    )
+    op.create_table(
+        "expense_questions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expense_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("answer", sa.Text(), nullable=True),
+        sa.Column("answered_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["answered_by"], ["users.id"], name=op.f("fk_expense_questions_answered_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_expense_questions_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_expense_questions_condo_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["expense_id"], ["expenses.id"], name=op.f("fk_expense_questions_expense_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_expense_questions")),
+    )
+    op.create_index(
+        op.f("ix_expense_questions_condo_id"),
+        "expense_questions",
+        ["condo_id"],
+        unique=False,
+        postgresql_where=sa.text("answer IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_expense_questions_expense_id"), "expense_questions", ["expense_id"], unique=False
+    )
+    op.create_table(
+        "expense_revisions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expense_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("before", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("after", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column(
+            "removed_file_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_expense_revisions_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["expense_id"], ["expenses.id"], name=op.f("fk_expense_revisions_expense_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_expense_revisions")),
+    )
+    op.create_index(
+        op.f("ix_expense_revisions_expense_id"), "expense_revisions", ["expense_id"], unique=False
     )
     op.create_table(
         "maintenance_requests",
@@ -902,6 +1222,71 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "tenders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("scope", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "staff",
+                "water",
+                "energy",
+                "gas",
+                "elevators",
+                "maintenance",
+                "cleaning",
+                "security",
+                "garden",
+                "insurance",
+                "administration",
+                "taxes",
+                "works",
+                "other",
+                name="expensecategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("current_monthly_cents", sa.BigInteger(), nullable=True),
+        sa.Column("contract_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "awarded", "cancelled", name="tenderstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("decision_note", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["condo_id"], ["condos.id"], name=op.f("fk_tenders_condo_id")),
+        sa.ForeignKeyConstraint(
+            ["contract_id"], ["contracts.id"], name=op.f("fk_tenders_contract_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tenders")),
+    )
+    op.create_index(op.f("ix_tenders_condo_id_id"), "tenders", ["condo_id", "id"], unique=False)
+    op.create_index(op.f("ix_tenders_contract_id"), "tenders", ["contract_id"], unique=False)
+    op.create_table(
+        "bids",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("tender_id", sa.Uuid(), nullable=False),
+        sa.Column("supplier", sa.Text(), nullable=False),
+        sa.Column("monthly_cents", sa.BigInteger(), nullable=False),
+        sa.Column("upfront_cents", sa.BigInteger(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("attachment_file_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("is_awarded", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["condo_id"], ["condos.id"], name=op.f("fk_bids_condo_id")),
+        sa.ForeignKeyConstraint(["tender_id"], ["tenders.id"], name=op.f("fk_bids_tender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bids")),
+    )
+    op.create_index(op.f("ix_bids_tender_id"), "bids", ["tender_id"], unique=False)
+    op.create_table(
         "bookings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("condo_id", sa.Uuid(), nullable=False),
@@ -1046,6 +1431,56 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "initiatives",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "staff",
+                "water",
+                "energy",
+                "gas",
+                "elevators",
+                "maintenance",
+                "cleaning",
+                "security",
+                "garden",
+                "insurance",
+                "administration",
+                "taxes",
+                "works",
+                "other",
+                name="expensecategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("baseline_cents", sa.BigInteger(), nullable=False),
+        sa.Column("first_month", sa.Date(), nullable=False),
+        sa.Column("last_month", sa.Date(), nullable=True),
+        sa.Column(
+            "supplier_keys", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False
+        ),
+        sa.Column("expense_id", sa.Uuid(), nullable=True),
+        sa.Column("building_count", sa.Integer(), nullable=True),
+        sa.Column("tender_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["condo_id"], ["condos.id"], name=op.f("fk_initiatives_condo_id")),
+        sa.ForeignKeyConstraint(
+            ["expense_id"], ["expenses.id"], name=op.f("fk_initiatives_expense_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tender_id"], ["tenders.id"], name=op.f("fk_initiatives_tender_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_initiatives")),
+        sa.UniqueConstraint("expense_id", name=op.f("uq_initiatives_expense_id")),
+        sa.UniqueConstraint("tender_id", name=op.f("uq_initiatives_tender_id")),
+    )
+    op.create_index(op.f("ix_initiatives_condo_id"), "initiatives", ["condo_id"], unique=False)
+    op.create_table(
         "payments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1181,6 +1616,104 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("request_id", "user_id", name=op.f("pk_request_supporters")),
     )
     op.create_table(
+        "spending_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "contract_renewal",
+                "duplicate_payment",
+                "consumption_spike",
+                "price_creep",
+                "above_history",
+                "over_budget",
+                "missing_receipt",
+                name="spendingalertkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "staff",
+                "water",
+                "energy",
+                "gas",
+                "elevators",
+                "maintenance",
+                "cleaning",
+                "security",
+                "garden",
+                "insurance",
+                "administration",
+                "taxes",
+                "works",
+                "other",
+                name="expensecategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("observed", sa.BigInteger(), nullable=False),
+        sa.Column("reference", sa.BigInteger(), nullable=False),
+        sa.Column("cost_cents", sa.BigInteger(), nullable=False),
+        sa.Column("history", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("expense_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("contract_id", sa.Uuid(), nullable=True),
+        sa.Column("tender_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "acted",
+                "dismissed",
+                name="spendingalertstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("resolved_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_spending_alerts_condo_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["contract_id"], ["contracts.id"], name=op.f("fk_spending_alerts_contract_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["resolved_by"], ["users.id"], name=op.f("fk_spending_alerts_resolved_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tender_id"], ["tenders.id"], name=op.f("fk_spending_alerts_tender_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_spending_alerts")),
+        sa.UniqueConstraint(
+            "condo_id", "kind", "key", name=op.f("uq_spending_alerts_condo_id_kind_key")
+        ),
+    )
+    op.create_table(
+        "bid_votes",
+        sa.Column("tender_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("bid_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["bid_id"], ["bids.id"], name=op.f("fk_bid_votes_bid_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["tender_id"], ["tenders.id"], name=op.f("fk_bid_votes_tender_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_bid_votes_user_id")),
+        sa.PrimaryKeyConstraint("tender_id", "user_id", name=op.f("pk_bid_votes")),
+    )
+    op.create_index(op.f("ix_bid_votes_bid_id"), "bid_votes", ["bid_id"], unique=False)
+    op.create_table(
         "refunds",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1201,3 +1734,65 @@ def upgrade() -> None:
         postgresql_where=sa.text("sent_at IS NULL"),
     )
     op.create_index(op.f("ix_refunds_payment_id"), "refunds", ["payment_id"], unique=False)
+    op.create_table(
+        "saving_ideas",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "staff",
+                "water",
+                "energy",
+                "gas",
+                "elevators",
+                "maintenance",
+                "cleaning",
+                "security",
+                "garden",
+                "insurance",
+                "administration",
+                "taxes",
+                "works",
+                "other",
+                name="expensecategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "proposed", "adopted", "declined", name="ideastatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("decision_note", sa.Text(), nullable=True),
+        sa.Column("initiative_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_saving_ideas_author_id")
+        ),
+        sa.ForeignKeyConstraint(["condo_id"], ["condos.id"], name=op.f("fk_saving_ideas_condo_id")),
+        sa.ForeignKeyConstraint(
+            ["initiative_id"], ["initiatives.id"], name=op.f("fk_saving_ideas_initiative_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saving_ideas")),
+    )
+    op.create_index(
+        op.f("ix_saving_ideas_condo_id_id"), "saving_ideas", ["condo_id", "id"], unique=False
+    )
+    op.create_table(
+        "idea_supports",
+        sa.Column("idea_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["idea_id"], ["saving_ideas.id"], name=op.f("fk_idea_supports_idea_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_idea_supports_user_id")),
+        sa.PrimaryKeyConstraint("idea_id", "user_id", name=op.f("pk_idea_supports")),
+    )

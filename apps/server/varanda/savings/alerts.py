@@ -59,7 +59,7 @@ def load_records(condo_id: UUID, today: date) -> Records:
     ):
         totals[category][total_month] = cents
     budget = get_budget_amounts(condo_id, today.year)
-    return Records(today, [Payment(*row) for row in payments], totals, budget)
+    return Records(today, list(map(Payment._make, payments)), totals, budget)
 
 
 def find_renewals(condo_id: UUID, today: date) -> Iterator[Finding]:

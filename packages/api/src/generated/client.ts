@@ -44,6 +44,167 @@ export interface AgendaQuery {
   date: string;
 }
 
+/**
+ * Declared in descending priority.
+ */
+export type SpendingAlertKind = typeof SpendingAlertKind[keyof typeof SpendingAlertKind];
+
+
+export const SpendingAlertKind = {
+  contract_renewal: 'contract_renewal',
+  duplicate_payment: 'duplicate_payment',
+  consumption_spike: 'consumption_spike',
+  price_creep: 'price_creep',
+  above_history: 'above_history',
+  over_budget: 'over_budget',
+  missing_receipt: 'missing_receipt',
+} as const;
+
+export type SpendingAlertStatus = typeof SpendingAlertStatus[keyof typeof SpendingAlertStatus];
+
+
+export const SpendingAlertStatus = {
+  open: 'open',
+  acted: 'acted',
+  dismissed: 'dismissed',
+} as const;
+
+export type ExpenseCategory = typeof ExpenseCategory[keyof typeof ExpenseCategory];
+
+
+export const ExpenseCategory = {
+  staff: 'staff',
+  water: 'water',
+  energy: 'energy',
+  gas: 'gas',
+  elevators: 'elevators',
+  maintenance: 'maintenance',
+  cleaning: 'cleaning',
+  security: 'security',
+  garden: 'garden',
+  insurance: 'insurance',
+  administration: 'administration',
+  taxes: 'taxes',
+  works: 'works',
+  other: 'other',
+} as const;
+
+export interface AlertPoint {
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  month: string;
+  value: number;
+}
+
+/**
+ * Signed URLs of an image. Validates from a bare file id, so lists need no join.
+ */
+export interface Photo {
+  id: string;
+  url: string;
+  thumbnailUrl: string;
+}
+
+/**
+ * What other users may see of a user.
+ */
+export interface Person {
+  id: string;
+  name: string;
+  photo: Photo | null;
+}
+
+export type Fund = typeof Fund[keyof typeof Fund];
+
+
+export const Fund = {
+  ordinary: 'ordinary',
+  reserve: 'reserve',
+} as const;
+
+export interface ExpenseLine {
+  id: string;
+  category: ExpenseCategory;
+  description: string;
+  supplier: string;
+  amountCents: number;
+  date: string;
+  fund: Fund;
+  receiptCount: number;
+  voidedAt: string | null;
+}
+
+export interface AlertDetail {
+  id: string;
+  kind: SpendingAlertKind;
+  status: SpendingAlertStatus;
+  category: ExpenseCategory | null;
+  subject: string;
+  day: string;
+  observed: number;
+  reference: number;
+  costCents: number;
+  contractId: string | null;
+  tenderId: string | null;
+  bidCount: number;
+  note: string | null;
+  history: AlertPoint[];
+  resolver: Person | null;
+  expenses: ExpenseLine[];
+}
+
+/**
+ * `observed` and `reference` are cents, except for a consumption spike (m³ or kWh).
+ *
+ * `costCents` is the amount in question. For missing receipts, `observed` is their count.
+ */
+export interface AlertLine {
+  id: string;
+  kind: SpendingAlertKind;
+  status: SpendingAlertStatus;
+  category: ExpenseCategory | null;
+  subject: string;
+  day: string;
+  observed: number;
+  reference: number;
+  costCents: number;
+  contractId: string | null;
+  tenderId: string | null;
+  bidCount: number;
+  note: string | null;
+}
+
+export interface AlertLinePage {
+  items: AlertLine[];
+  nextCursor: string | null;
+}
+
+export interface AlertQuery {
+  cursor?: string | null;
+  /**
+     * @minimum 1
+     * @maximum 200
+     */
+  limit?: number;
+  isOpen?: boolean;
+}
+
+export type AlertResolutionStatus = typeof AlertResolutionStatus[keyof typeof AlertResolutionStatus];
+
+
+export const AlertResolutionStatus = {
+  acted: 'acted',
+  dismissed: 'dismissed',
+} as const;
+
+export interface AlertResolution {
+  status: AlertResolutionStatus;
+  /**
+     * @minLength 1
+     * @maxLength 1000
+     */
+  note: string;
+}
+
 export type SlotState = typeof SlotState[keyof typeof SlotState];
 
 
@@ -109,15 +270,6 @@ export const AmenityKind = {
   other: 'other',
 } as const;
 
-/**
- * Signed URLs of an image. Validates from a bare file id, so lists need no join.
- */
-export interface Photo {
-  id: string;
-  url: string;
-  thumbnailUrl: string;
-}
-
 export interface AmenityDetail {
   id: string;
   name: string;
@@ -182,6 +334,26 @@ export interface AmenityList {
 }
 
 /**
+ * `suggestedCents` is last year's spending, scaled to 12 months if fewer were recorded.
+ */
+export interface BudgetLine {
+  category: ExpenseCategory;
+  amountCents: number;
+  spentCents: number;
+  suggestedCents: number;
+}
+
+/**
+ * `monthlyFeeCents` is the building's monthly fee that covers `totalCents`.
+ */
+export interface AnnualBudget {
+  year: number;
+  totalCents: number;
+  monthlyFeeCents: number;
+  lines: BudgetLine[];
+}
+
+/**
  * An image or a PDF. `thumbnailUrl` serves a PDF unchanged.
  */
 export interface Attachment {
@@ -200,15 +372,6 @@ export const AuditArea = {
   members: 'members',
   settings: 'settings',
 } as const;
-
-/**
- * What other users may see of a user.
- */
-export interface Person {
-  id: string;
-  name: string;
-  photo: Photo | null;
-}
 
 export interface AuditLine {
   id: string;
@@ -241,6 +404,55 @@ export interface AvailabilityQuery {
      * @maximum 14
      */
   dayCount?: number;
+}
+
+export interface BaselineQuery {
+  category: ExpenseCategory;
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  firstMonth: string;
+}
+
+/**
+ * A null `bidId` withdraws the vote.
+ */
+export interface BidChoice {
+  bidId: string | null;
+}
+
+export interface BidInput {
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  supplier: string;
+  /**
+     * @minimum 0
+     * @maximum 99999999999
+     */
+  monthlyCents?: number;
+  /**
+     * @minimum 0
+     * @maximum 99999999999
+     */
+  upfrontCents?: number;
+  /** @maxLength 1000 */
+  notes?: string;
+  /** @maxItems 4 */
+  attachmentFileIds?: string[];
+}
+
+export interface BidLine {
+  id: string;
+  supplier: string;
+  monthlyCents: number;
+  upfrontCents: number;
+  notes: string;
+  isAwarded: boolean;
+  voteCount: number;
+  isOwnVote: boolean;
+  attachments: Attachment[];
+  /** The cost of the first year. */
+  readonly yearlyCents: number;
 }
 
 export interface BookingCancellation {
@@ -368,8 +580,43 @@ export interface BookingState {
   chargeId: string | null;
 }
 
+export interface BreakdownQuery {
+  category: ExpenseCategory;
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  fromMonth: string;
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  toMonth: string;
+}
+
 export interface BroadcastResult {
   postIds: string[];
+}
+
+export interface BudgetEntry {
+  category: ExpenseCategory;
+  /**
+     * @minimum 0
+     * @maximum 99999999999
+     */
+  amountCents: number;
+}
+
+export interface BudgetInput {
+  /**
+     * @minimum 1990
+     * @maximum 2100
+     */
+  year: number;
+  /** @maxItems 14 */
+  entries: BudgetEntry[];
+}
+
+export interface BudgetQuery {
+  /**
+     * @minimum 1990
+     * @maximum 2100
+     */
+  year: number;
 }
 
 export type CampaignStatus = typeof CampaignStatus[keyof typeof CampaignStatus];
@@ -409,6 +656,37 @@ export interface Cancellation {
      * @maxLength 1000
      */
   note: string;
+}
+
+export interface SupplierSpending {
+  supplier: string;
+  amountCents: number;
+  expenseCount: number;
+}
+
+export interface MeteredMonth {
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  month: string;
+  consumption: number;
+  amountCents: number;
+}
+
+export interface CategoryBreakdown {
+  suppliers: SupplierSpending[];
+  meteredMonths: MeteredMonth[];
+}
+
+export interface CategoryCorrection {
+  index: number;
+  category: ExpenseCategory;
+}
+
+export interface CategorySpending {
+  category: ExpenseCategory;
+  amountCents: number;
+  budgetCents: number;
+  previousCents: number;
+  yearAgoCents: number;
 }
 
 export type ChargeKind = typeof ChargeKind[keyof typeof ChargeKind];
@@ -569,6 +847,20 @@ export interface CommentInput {
   text: string;
 }
 
+export interface ComparisonSetting {
+  isOptedIn: boolean;
+}
+
+export type ComparisonStatus = typeof ComparisonStatus[keyof typeof ComparisonStatus];
+
+
+export const ComparisonStatus = {
+  opted_out: 'opted_out',
+  too_little_history: 'too_little_history',
+  too_few_peers: 'too_few_peers',
+  ready: 'ready',
+} as const;
+
 export type State = typeof State[keyof typeof State];
 
 
@@ -680,6 +972,70 @@ export interface CondoUpdate {
   timeZone?: TimeZone | null;
 }
 
+export interface ContractInput {
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  title: string;
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  supplier: string;
+  category: ExpenseCategory;
+  /**
+     * @minimum 1
+     * @maximum 99999999999
+     */
+  monthlyCents: number;
+  renewsOn: string;
+}
+
+export interface ContractLine {
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  title: string;
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  supplier: string;
+  category: ExpenseCategory;
+  /**
+     * @minimum 1
+     * @maximum 99999999999
+     */
+  monthlyCents: number;
+  renewsOn: string;
+  id: string;
+  openTenderId: string | null;
+}
+
+export interface ContractLinePage {
+  items: ContractLine[];
+  nextCursor: string | null;
+}
+
+/**
+ * Monthly cents per unit. A null `category` is the total.
+ */
+export interface CostBenchmark {
+  category: ExpenseCategory | null;
+  ownCents: number;
+  lowerQuartileCents: number;
+  medianCents: number;
+  upperQuartileCents: number;
+  peerCount: number;
+}
+
+export interface CostComparison {
+  status: ComparisonStatus;
+  benchmarks: CostBenchmark[];
+}
+
 export interface DeadlineInput {
   deadline: string;
 }
@@ -701,12 +1057,246 @@ export interface DeviceInput {
   platform: DevicePlatform;
 }
 
+export interface DraftSkip {
+  date: string;
+  endsSeries?: boolean;
+}
+
 export type ErrorBodyFields = {[key: string]: string} | null;
 
 export interface ErrorBody {
   code: string;
   message: string;
   fields?: ErrorBodyFields;
+}
+
+export interface ExpenseValues {
+  category: ExpenseCategory;
+  /**
+     * @minLength 1
+     * @maxLength 200
+     */
+  description: string;
+  /**
+     * @minimum 1
+     * @maximum 99999999999
+     */
+  amountCents: number;
+  date: string;
+  /** @maxLength 120 */
+  supplier: string;
+  fund: Fund;
+  consumption: number | null;
+  receiptRestriction: string | null;
+  receiptCount: number;
+}
+
+/**
+ * `after` is null for a void.
+ */
+export interface ExpenseRevisionLine {
+  id: string;
+  createdAt: string;
+  author: Person;
+  reason: string;
+  before: ExpenseValues;
+  after: ExpenseValues | null;
+}
+
+export interface ExpenseQuestionLine {
+  id: string;
+  createdAt: string;
+  author: Person;
+  text: string;
+  answer: string | null;
+  answerer: Person | null;
+}
+
+/**
+ * `receipts` is empty for a caller from whom `receiptRestriction` hides them.
+ */
+export interface ExpenseDetail {
+  id: string;
+  category: ExpenseCategory;
+  description: string;
+  supplier: string;
+  amountCents: number;
+  date: string;
+  fund: Fund;
+  receiptCount: number;
+  voidedAt: string | null;
+  createdAt: string;
+  author: Person;
+  consumption: number | null;
+  receiptRestriction: string | null;
+  sourceTitle: string | null;
+  sourcePath: string | null;
+  isRecurring: boolean;
+  isLocked: boolean;
+  receipts: Attachment[];
+  revisions: ExpenseRevisionLine[];
+  questions: ExpenseQuestionLine[];
+}
+
+/**
+ * The next occurrence of the recurring expense `id`.
+ */
+export interface ExpenseDraft {
+  id: string;
+  category: ExpenseCategory;
+  description: string;
+  supplier: string;
+  amountCents: number;
+  fund: Fund;
+  receiptRestriction: string | null;
+  date: string;
+}
+
+export interface ExpenseDraftItems {
+  items: ExpenseDraft[];
+}
+
+export interface ExpenseEdit {
+  category: ExpenseCategory;
+  /**
+     * @minLength 1
+     * @maxLength 200
+     */
+  description: string;
+  /**
+     * @minimum 1
+     * @maximum 99999999999
+     */
+  amountCents: number;
+  date: string;
+  /** @maxLength 120 */
+  supplier?: string;
+  fund?: Fund;
+  consumption?: number | null;
+  receiptRestriction?: string | null;
+  /** @maxItems 4 */
+  receiptFileIds?: string[];
+  isRecurring?: boolean;
+  /**
+     * @minLength 1
+     * @maxLength 1000
+     */
+  reason: string;
+}
+
+export interface ExpenseFilter {
+  cursor?: string | null;
+  /**
+     * @minimum 1
+     * @maximum 200
+     */
+  limit?: number;
+  /** @maxLength 120 */
+  search?: string;
+  fromMonth?: string | null;
+  toMonth?: string | null;
+  category?: ExpenseCategory | null;
+  supplier?: string | null;
+  fund?: Fund | null;
+  withoutReceipt?: boolean;
+  withOpenQuestion?: boolean;
+}
+
+export interface ExpenseImportInput {
+  importId: string;
+  /** @maxItems 20000 */
+  corrections?: CategoryCorrection[];
+  /** @maxItems 20000 */
+  skippedIndexes?: number[];
+}
+
+/**
+ * `isDuplicate` rows are never added. `isSimilar` rows match an expense's date and amount.
+ */
+export interface ImportedExpense {
+  index: number;
+  date: string;
+  amountCents: number;
+  description: string;
+  supplier: string;
+  category: ExpenseCategory;
+  fund: Fund;
+  isDuplicate: boolean;
+  isSimilar: boolean;
+  isLocked: boolean;
+}
+
+export type ProblemCode = typeof ProblemCode[keyof typeof ProblemCode];
+
+
+export const ProblemCode = {
+  missing_columns: 'missing_columns',
+  duplicate_column: 'duplicate_column',
+  no_rows: 'no_rows',
+  missing_value: 'missing_value',
+  extra_cells: 'extra_cells',
+  too_long: 'too_long',
+  invalid_number: 'invalid_number',
+  ambiguous_number: 'ambiguous_number',
+  not_positive: 'not_positive',
+  invalid_date: 'invalid_date',
+  duplicate_unit: 'duplicate_unit',
+  unknown_unit: 'unknown_unit',
+  too_many_units: 'too_many_units',
+  fraction_sum: 'fraction_sum',
+} as const;
+
+/**
+ * `row` is the 1-based row in the file; it is null for a problem of the whole file.
+ */
+export interface ImportProblem {
+  code: ProblemCode;
+  message: string;
+  row: number | null;
+  column: string | null;
+  value: string | null;
+}
+
+export interface ExpenseImportPreview {
+  importId: string | null;
+  expenses: ImportedExpense[];
+  errors: ImportProblem[];
+}
+
+/**
+ * `consumption` is in m³ or kWh. `receiptRestriction` hides the receipts from residents.
+ */
+export interface ExpenseInput {
+  category: ExpenseCategory;
+  /**
+     * @minLength 1
+     * @maxLength 200
+     */
+  description: string;
+  /**
+     * @minimum 1
+     * @maximum 99999999999
+     */
+  amountCents: number;
+  date: string;
+  /** @maxLength 120 */
+  supplier?: string;
+  fund?: Fund;
+  consumption?: number | null;
+  receiptRestriction?: string | null;
+  /** @maxItems 4 */
+  receiptFileIds?: string[];
+  isRecurring?: boolean;
+}
+
+export interface ExpenseLinePage {
+  items: ExpenseLine[];
+  nextCursor: string | null;
+}
+
+export interface ExpenseTotal {
+  amountCents: number;
+  expenseCount: number;
 }
 
 /**
@@ -839,6 +1429,14 @@ export interface FileQuery {
   thumbnail?: boolean;
 }
 
+export interface FinanceNote {
+  /**
+     * @minLength 1
+     * @maxLength 1000
+     */
+  note: string;
+}
+
 export type FractionSource = typeof FractionSource[keyof typeof FractionSource];
 
 
@@ -852,6 +1450,42 @@ export interface FrontDeskSummary {
   waitingCount: number;
   lateCount: number;
   collectedTodayCount: number;
+}
+
+export interface FundBalance {
+  fund: Fund;
+  openingCents: number;
+  incomeCents: number;
+  expenseCents: number;
+  readonly closingCents: number;
+}
+
+export interface OtherIncome {
+  id: string;
+  description: string;
+  amountCents: number;
+  receivedOn: string;
+  fund: Fund;
+}
+
+export interface OpeningBalances {
+  /**
+     * @minimum -99999999999
+     * @maximum 99999999999
+     */
+  ordinaryCents: number;
+  /**
+     * @minimum -99999999999
+     * @maximum 99999999999
+     */
+  reserveCents: number;
+}
+
+export interface FundStatement {
+  funds: FundBalance[];
+  otherIncome: OtherIncome[];
+  openingBalances: OpeningBalances;
+  isLocked: boolean;
 }
 
 export interface PriceTier {
@@ -1039,35 +1673,52 @@ export interface GroupPurchaseTerms {
   deliveryDetails?: string;
 }
 
-export type ProblemCode = typeof ProblemCode[keyof typeof ProblemCode];
+export interface IdeaInput {
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  title: string;
+  /** @maxLength 1000 */
+  text?: string;
+  category: ExpenseCategory;
+}
+
+export type IdeaStatus = typeof IdeaStatus[keyof typeof IdeaStatus];
 
 
-export const ProblemCode = {
-  missing_columns: 'missing_columns',
-  duplicate_column: 'duplicate_column',
-  no_rows: 'no_rows',
-  missing_value: 'missing_value',
-  extra_cells: 'extra_cells',
-  too_long: 'too_long',
-  invalid_number: 'invalid_number',
-  ambiguous_number: 'ambiguous_number',
-  not_positive: 'not_positive',
-  invalid_date: 'invalid_date',
-  duplicate_unit: 'duplicate_unit',
-  unknown_unit: 'unknown_unit',
-  too_many_units: 'too_many_units',
-  fraction_sum: 'fraction_sum',
+export const IdeaStatus = {
+  proposed: 'proposed',
+  adopted: 'adopted',
+  declined: 'declined',
 } as const;
 
-/**
- * `row` is the 1-based row in the file; it is null for a problem of the whole file.
- */
-export interface ImportProblem {
-  code: ProblemCode;
-  message: string;
-  row: number | null;
-  column: string | null;
-  value: string | null;
+export interface IdeaLine {
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  title: string;
+  /** @maxLength 1000 */
+  text: string;
+  category: ExpenseCategory;
+  id: string;
+  createdAt: string;
+  author: Person;
+  status: IdeaStatus;
+  decisionNote: string | null;
+  initiativeId: string | null;
+  supportCount: number;
+  isSupported: boolean;
+}
+
+export interface IdeaLinePage {
+  items: IdeaLine[];
+  nextCursor: string | null;
+}
+
+export interface IdeaSupportInput {
+  isSupported: boolean;
 }
 
 /**
@@ -1105,6 +1756,52 @@ export interface InboxItem {
 export interface InboxItemPage {
   items: InboxItem[];
   nextCursor: string | null;
+}
+
+/**
+ * `ideaId` adopts that idea. `alertId` marks that alert as acted on.
+ */
+export interface InitiativeInput {
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  title: string;
+  category: ExpenseCategory;
+  /**
+     * @minimum 1
+     * @maximum 99999999999
+     */
+  baselineCents: number;
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  firstMonth: string;
+  ideaId?: string | null;
+  alertId?: string | null;
+}
+
+export interface MeasuredMonth {
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  month: string;
+  spentCents: number;
+  billCount: number;
+}
+
+/**
+ * `savedCents` is the baseline minus the spending of each of `months`; it can be negative.
+ */
+export interface InitiativeResult {
+  id: string;
+  title: string;
+  category: ExpenseCategory;
+  baselineCents: number;
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  firstMonth: string;
+  lastMonth: string | null;
+  expenseId: string | null;
+  buildingCount: number | null;
+  tenderId: string | null;
+  months: MeasuredMonth[];
+  readonly savedCents: number;
 }
 
 export interface UnitOption {
@@ -1215,6 +1912,87 @@ export interface MembershipState {
   status: MembershipStatus;
 }
 
+export interface MonthQuery {
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  month: string;
+}
+
+export type SpendingBarCentsByCategory = {[key: string]: number};
+
+export interface SpendingBar {
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  month: string;
+  totalCents: number;
+  budgetCents: number;
+  centsByCategory: SpendingBarCentsByCategory;
+}
+
+/**
+ * `previousCents` is the month before. `yearAgoCents` is the same months of the year before.
+ *
+ * In a year in progress, `yearAgoCents` is comparable only with `completeCents`, the total of the
+ * months that have ended.
+ */
+export interface SpendingSummary {
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  month: string;
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  fromMonth: string;
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  toMonth: string;
+  isInProgress: boolean;
+  hasExpenses: boolean;
+  totalCents: number;
+  completeCents: number;
+  budgetCents: number;
+  previousCents: number;
+  yearAgoCents: number;
+  receiptedCents: number;
+  expenseCount: number;
+  categories: CategorySpending[];
+  bars: SpendingBar[];
+}
+
+export interface Publication {
+  id: string;
+  createdAt: string;
+  publisher: Person;
+  note: string;
+}
+
+/**
+ * Without `publication`, the figures are live. `reopenReason` is that of the last reopening.
+ */
+export interface MonthlyReportDetail {
+  spending: SpendingSummary;
+  funds: FundBalance[];
+  overdueCents: number;
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  month: string;
+  publication: Publication | null;
+  reopenReason: string | null;
+}
+
+export interface MonthlyReportInput {
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  month: string;
+  /** @maxLength 1000 */
+  note?: string;
+}
+
+export interface MonthlyReportLine {
+  id: string;
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  month: string;
+  createdAt: string;
+  expenseCents: number;
+}
+
+export interface MonthlyReportLinePage {
+  items: MonthlyReportLine[];
+  nextCursor: string | null;
+}
+
 export interface NoticeBroadcast {
   /**
      * @minLength 1
@@ -1286,6 +2064,25 @@ export interface OrderQuery {
   /** @maxLength 120 */
   search?: string;
   payment?: OrderPayment | null;
+}
+
+/**
+ * `isReversal` books the amount as negative, to correct an earlier entry.
+ */
+export interface OtherIncomeInput {
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  description: string;
+  /**
+     * @minimum 1
+     * @maximum 99999999999
+     */
+  amountCents: number;
+  receivedOn: string;
+  fund?: Fund;
+  isReversal?: boolean;
 }
 
 export interface OwnMembership {
@@ -1777,6 +2574,29 @@ export interface RoleChange {
   role: RoleChangeRole;
 }
 
+/**
+ * `savedCents` covers `monthCount` months, at most the last 12; `monthlyCents` averages it.
+ */
+export interface SavingsOverview {
+  savedCents: number;
+  monthCount: number;
+  monthlyCents: number;
+  initiatives: InitiativeResult[];
+  openAlertCount: number;
+  alerts: AlertLine[];
+}
+
+export interface SearchQuery {
+  cursor?: string | null;
+  /**
+     * @minimum 1
+     * @maximum 200
+     */
+  limit?: number;
+  /** @maxLength 120 */
+  search?: string;
+}
+
 export interface SessionToken {
   token: string;
 }
@@ -1784,6 +2604,109 @@ export interface SessionToken {
 export interface Settlement {
   proofId: string;
   note?: string | null;
+}
+
+export type SpendingPeriod = typeof SpendingPeriod[keyof typeof SpendingPeriod];
+
+
+export const SpendingPeriod = {
+  month: 'month',
+  year: 'year',
+} as const;
+
+/**
+ * Without `month`: the last complete month, or else the latest month that has expenses.
+ */
+export interface SpendingQuery {
+  month?: string | null;
+  period?: SpendingPeriod;
+  category?: ExpenseCategory | null;
+}
+
+/**
+ * The category's average over the `monthCount` recorded months of the six before the start.
+ */
+export interface SuggestedBaseline {
+  averageCents: number;
+  monthCount: number;
+}
+
+/**
+ * The values of the supplier's last expense.
+ */
+export interface SupplierSuggestion {
+  supplier: string;
+  category: ExpenseCategory;
+  description: string;
+}
+
+export interface SupplierSuggestionItems {
+  items: SupplierSuggestion[];
+}
+
+export interface TenderAward {
+  bidId: string;
+  /**
+     * @minLength 1
+     * @maxLength 1000
+     */
+  note: string;
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  firstMonth: string;
+}
+
+export type TenderStatus = typeof TenderStatus[keyof typeof TenderStatus];
+
+
+export const TenderStatus = {
+  open: 'open',
+  awarded: 'awarded',
+  cancelled: 'cancelled',
+} as const;
+
+export interface TenderDetail {
+  id: string;
+  createdAt: string;
+  title: string;
+  category: ExpenseCategory;
+  status: TenderStatus;
+  bidCount: number;
+  scope: string;
+  currentMonthlyCents: number | null;
+  decisionNote: string | null;
+  initiativeId: string | null;
+  bids: BidLine[];
+}
+
+/**
+ * `alertId` marks that alert as acted on, with a link to the comparison.
+ */
+export interface TenderInput {
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  title: string;
+  category: ExpenseCategory;
+  /** @maxLength 1000 */
+  scope?: string;
+  currentMonthlyCents?: number | null;
+  contractId?: string | null;
+  alertId?: string | null;
+}
+
+export interface TenderLine {
+  id: string;
+  createdAt: string;
+  title: string;
+  category: ExpenseCategory;
+  status: TenderStatus;
+  bidCount: number;
+}
+
+export interface TenderLinePage {
+  items: TenderLine[];
+  nextCursor: string | null;
 }
 
 export interface UnitDetail {
@@ -1821,6 +2744,14 @@ export interface UnitPreview {
   errors: ImportProblem[];
   fractionSource: FractionSource;
   originalSum: string | null;
+}
+
+/**
+ * The sum of the fractions of the caller's units; an average unit's if they have none.
+ */
+export interface UnitShare {
+  fraction: string;
+  unitCount: number;
 }
 
 export interface UnreadNotifications {
@@ -1884,6 +2815,14 @@ export type ListBookingsParams = {
   scope?: BookingScope;
 };
 
+export type GetBudgetParams = {
+  /**
+   * @minimum 1990
+   * @maximum 2100
+   */
+  year: number;
+};
+
 export type ListChargesParams = {
   /** @maxLength 1000 */
   cursor?: string;
@@ -1901,6 +2840,86 @@ export type ListChargesParams = {
   unitId?: string;
 };
 
+export type ListContractsParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+};
+
+export type PreviewExpenseImportBody = {
+  file: Blob | File;
+};
+
+export type GetExpenseTotalParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+  /** @maxLength 120 */
+  search?: string;
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  fromMonth?: string;
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  toMonth?: string;
+  category?: ExpenseCategory;
+  /** @maxLength 120 */
+  supplier?: string;
+  fund?: Fund;
+  withoutReceipt?: boolean;
+  withOpenQuestion?: boolean;
+};
+
+export type ListExpensesParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+  /** @maxLength 120 */
+  search?: string;
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  fromMonth?: string;
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  toMonth?: string;
+  category?: ExpenseCategory;
+  /** @maxLength 120 */
+  supplier?: string;
+  fund?: Fund;
+  withoutReceipt?: boolean;
+  withOpenQuestion?: boolean;
+};
+
+export type ExportExpensesParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+  /** @maxLength 120 */
+  search?: string;
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  fromMonth?: string;
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  toMonth?: string;
+  category?: ExpenseCategory;
+  /** @maxLength 120 */
+  supplier?: string;
+  fund?: Fund;
+  withoutReceipt?: boolean;
+  withOpenQuestion?: boolean;
+};
+
 export type ListFeeRunsParams = {
   /** @maxLength 1000 */
   cursor?: string;
@@ -1909,6 +2928,11 @@ export type ListFeeRunsParams = {
    * @maximum 200
    */
   limit?: number;
+};
+
+export type GetFundStatementParams = {
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  month: string;
 };
 
 export type ListGroupPurchasesParams = {
@@ -1942,6 +2966,26 @@ export const ListMembersStatus = {
   pending: 'pending',
   active: 'active',
 } as const;
+
+export type GetMonthlyReportParams = {
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  month: string;
+};
+
+export type DownloadMonthlyReportParams = {
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  month: string;
+};
+
+export type ListMonthlyReportsParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+};
 
 export type ListPackagesParams = {
   /** @maxLength 1000 */
@@ -2008,6 +3052,70 @@ export type ListRequestsParams = {
   status?: RequestStatus;
   mine?: boolean;
   similarTo?: RequestCategory;
+};
+
+export type ListSavingIdeasParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+};
+
+export type ListSpendingAlertsParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+  isOpen?: boolean;
+};
+
+export type GetSpendingBreakdownParams = {
+  category: ExpenseCategory;
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  fromMonth: string;
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  toMonth: string;
+};
+
+export type GetSpendingSummaryParams = {
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  month?: string;
+  period?: SpendingPeriod;
+  category?: ExpenseCategory;
+};
+
+export type SuggestBaselineParams = {
+  category: ExpenseCategory;
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  firstMonth: string;
+};
+
+export type SuggestSuppliersParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+  /** @maxLength 120 */
+  search?: string;
+};
+
+export type ListTendersParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
 };
 
 export type UploadFileBody = {
@@ -4765,6 +5873,164 @@ export function useListBookings<TData = Awaited<ReturnType<typeof listBookings>>
 
 
 
+export const getBudget = (
+    condoId: string,
+    params: GetBudgetParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<AnnualBudget>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/budget`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetBudgetQueryKey = (condoId: string,
+    params?: GetBudgetParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/budget`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getBudget>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetBudgetQueryOptions = <TData = Awaited<ReturnType<typeof getBudget>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params: GetBudgetParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBudget>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetBudgetQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getBudget>>> = ({ signal }) => getBudget(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getBudget>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBudget>>, TError> }
+}
+
+export type GetBudgetQueryResult = NonNullable<Awaited<ReturnType<typeof getBudget>>>
+export type GetBudgetQueryError = ErrorType<ErrorBody>
+
+
+export function useGetBudget<TData = Awaited<ReturnType<typeof getBudget>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: GetBudgetParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBudget>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getBudget>>,
+          TError,
+          Awaited<ReturnType<typeof getBudget>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBudget>>, TError> }
+export function useGetBudget<TData = Awaited<ReturnType<typeof getBudget>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: GetBudgetParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBudget>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getBudget>>,
+          TError,
+          Awaited<ReturnType<typeof getBudget>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBudget>>, TError> }
+export function useGetBudget<TData = Awaited<ReturnType<typeof getBudget>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: GetBudgetParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBudget>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBudget>>, TError> }
+export function useGetBudget<TData = Awaited<ReturnType<typeof getBudget>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: GetBudgetParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBudget>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBudget>>, TError> } {
+
+  const queryOptions = getGetBudgetQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBudget>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const saveBudget = (
+    condoId: string,
+    budgetInput: BudgetInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/budget`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: budgetInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getSaveBudgetMutationKey = () => ['saveBudget'] as const;
+
+export const getSaveBudgetMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof saveBudget>>, TError,SaveBudgetMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof saveBudget>>, TError,SaveBudgetMutationVariables, TContext> => {
+
+const mutationKey = getSaveBudgetMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof saveBudget>>, SaveBudgetMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  saveBudget(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SaveBudgetMutationResult = NonNullable<Awaited<ReturnType<typeof saveBudget>>>
+    export type SaveBudgetMutationBody = BudgetInput
+    export type SaveBudgetMutationError = ErrorType<ErrorBody>
+    export type SaveBudgetMutationVariables = {condoId: string;data: BudgetInput}
+
+    export const useSaveBudget = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof saveBudget>>, TError,SaveBudgetMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof saveBudget>>,
+        TError,
+        SaveBudgetMutationVariables,
+        TContext
+      > => {
+      return useMutation(getSaveBudgetMutationOptions(options), queryClient);
+    }
+
 export const listCharges = (
     condoId: string,
     params?: ListChargesParams,
@@ -4926,6 +6192,1182 @@ export function useListCharges<TData = Awaited<ReturnType<typeof listCharges>>, 
   const queryOptions = getListChargesQueryOptions(condoId,params,options)
 
   const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listCharges>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const listContracts = (
+    condoId: string,
+    params?: ListContractsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ContractLinePage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/contracts`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListContractsInfiniteQueryKey = (condoId: string,
+    params?: ListContractsParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/contracts`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listContracts>>, ListContractsParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListContractsQueryKey = (condoId: string,
+    params?: ListContractsParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/contracts`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listContracts>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListContractsInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listContracts>>, ListContractsParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListContractsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listContracts>>, TError, TData, QueryKey, ListContractsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListContractsInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listContracts>>, QueryKey, ListContractsParams['cursor']> = ({ signal, pageParam }) => listContracts(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listContracts>>, TError, TData, QueryKey, ListContractsParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listContracts>>, ListContractsParams['cursor']>, TError> }
+}
+
+export type ListContractsInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listContracts>>>
+export type ListContractsInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListContractsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listContracts>>, ListContractsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListContractsParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listContracts>>, TError, TData, QueryKey, ListContractsParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listContracts>>,
+          TError,
+          Awaited<ReturnType<typeof listContracts>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listContracts>>, ListContractsParams['cursor']>, TError> }
+export function useListContractsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listContracts>>, ListContractsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListContractsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listContracts>>, TError, TData, QueryKey, ListContractsParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listContracts>>,
+          TError,
+          Awaited<ReturnType<typeof listContracts>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listContracts>>, ListContractsParams['cursor']>, TError> }
+export function useListContractsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listContracts>>, ListContractsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListContractsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listContracts>>, TError, TData, QueryKey, ListContractsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listContracts>>, ListContractsParams['cursor']>, TError> }
+export function useListContractsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listContracts>>, ListContractsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListContractsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listContracts>>, TError, TData, QueryKey, ListContractsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listContracts>>, ListContractsParams['cursor']>, TError> } {
+
+  const queryOptions = getListContractsInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listContracts>>, ListContractsParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListContractsQueryOptions = <TData = Awaited<ReturnType<typeof listContracts>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListContractsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listContracts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListContractsQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listContracts>>> = ({ signal }) => listContracts(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listContracts>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listContracts>>, TError> }
+}
+
+export type ListContractsQueryResult = NonNullable<Awaited<ReturnType<typeof listContracts>>>
+export type ListContractsQueryError = ErrorType<ErrorBody>
+
+
+export function useListContracts<TData = Awaited<ReturnType<typeof listContracts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListContractsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listContracts>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listContracts>>,
+          TError,
+          Awaited<ReturnType<typeof listContracts>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listContracts>>, TError> }
+export function useListContracts<TData = Awaited<ReturnType<typeof listContracts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListContractsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listContracts>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listContracts>>,
+          TError,
+          Awaited<ReturnType<typeof listContracts>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listContracts>>, TError> }
+export function useListContracts<TData = Awaited<ReturnType<typeof listContracts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListContractsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listContracts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listContracts>>, TError> }
+export function useListContracts<TData = Awaited<ReturnType<typeof listContracts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListContractsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listContracts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listContracts>>, TError> } {
+
+  const queryOptions = getListContractsQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listContracts>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const createContract = (
+    condoId: string,
+    contractInput: ContractInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ContractLine>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/contracts`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: contractInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getCreateContractMutationKey = () => ['createContract'] as const;
+
+export const getCreateContractMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createContract>>, TError,CreateContractMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof createContract>>, TError,CreateContractMutationVariables, TContext> => {
+
+const mutationKey = getCreateContractMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof createContract>>, CreateContractMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  createContract(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CreateContractMutationResult = NonNullable<Awaited<ReturnType<typeof createContract>>>
+    export type CreateContractMutationBody = ContractInput
+    export type CreateContractMutationError = ErrorType<ErrorBody>
+    export type CreateContractMutationVariables = {condoId: string;data: ContractInput}
+
+    export const useCreateContract = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createContract>>, TError,CreateContractMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof createContract>>,
+        TError,
+        CreateContractMutationVariables,
+        TContext
+      > => {
+      return useMutation(getCreateContractMutationOptions(options), queryClient);
+    }
+
+export const getCostComparison = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<CostComparison>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/cost-comparison`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetCostComparisonQueryKey = (condoId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}/cost-comparison`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getCostComparison>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetCostComparisonQueryOptions = <TData = Awaited<ReturnType<typeof getCostComparison>>, TError = ErrorType<ErrorBody>>(condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCostComparison>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetCostComparisonQueryKey(condoId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getCostComparison>>> = ({ signal }) => getCostComparison(condoId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getCostComparison>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCostComparison>>, TError> }
+}
+
+export type GetCostComparisonQueryResult = NonNullable<Awaited<ReturnType<typeof getCostComparison>>>
+export type GetCostComparisonQueryError = ErrorType<ErrorBody>
+
+
+export function useGetCostComparison<TData = Awaited<ReturnType<typeof getCostComparison>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCostComparison>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getCostComparison>>,
+          TError,
+          Awaited<ReturnType<typeof getCostComparison>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCostComparison>>, TError> }
+export function useGetCostComparison<TData = Awaited<ReturnType<typeof getCostComparison>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCostComparison>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getCostComparison>>,
+          TError,
+          Awaited<ReturnType<typeof getCostComparison>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCostComparison>>, TError> }
+export function useGetCostComparison<TData = Awaited<ReturnType<typeof getCostComparison>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCostComparison>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCostComparison>>, TError> }
+export function useGetCostComparison<TData = Awaited<ReturnType<typeof getCostComparison>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCostComparison>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCostComparison>>, TError> } {
+
+  const queryOptions = getGetCostComparisonQueryOptions(condoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCostComparison>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const setComparisonConsent = (
+    condoId: string,
+    comparisonSetting: ComparisonSetting,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/cost-comparison`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: comparisonSetting, signal
+    },
+      options);
+    }
+
+
+
+
+export const getSetComparisonConsentMutationKey = () => ['setComparisonConsent'] as const;
+
+export const getSetComparisonConsentMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setComparisonConsent>>, TError,SetComparisonConsentMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof setComparisonConsent>>, TError,SetComparisonConsentMutationVariables, TContext> => {
+
+const mutationKey = getSetComparisonConsentMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof setComparisonConsent>>, SetComparisonConsentMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  setComparisonConsent(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SetComparisonConsentMutationResult = NonNullable<Awaited<ReturnType<typeof setComparisonConsent>>>
+    export type SetComparisonConsentMutationBody = ComparisonSetting
+    export type SetComparisonConsentMutationError = ErrorType<ErrorBody>
+    export type SetComparisonConsentMutationVariables = {condoId: string;data: ComparisonSetting}
+
+    export const useSetComparisonConsent = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setComparisonConsent>>, TError,SetComparisonConsentMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof setComparisonConsent>>,
+        TError,
+        SetComparisonConsentMutationVariables,
+        TContext
+      > => {
+      return useMutation(getSetComparisonConsentMutationOptions(options), queryClient);
+    }
+
+export const listExpenseDrafts = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ExpenseDraftItems>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/expense-drafts`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getListExpenseDraftsQueryKey = (condoId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}/expense-drafts`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listExpenseDrafts>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListExpenseDraftsQueryOptions = <TData = Awaited<ReturnType<typeof listExpenseDrafts>>, TError = ErrorType<ErrorBody>>(condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listExpenseDrafts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListExpenseDraftsQueryKey(condoId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listExpenseDrafts>>> = ({ signal }) => listExpenseDrafts(condoId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listExpenseDrafts>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listExpenseDrafts>>, TError> }
+}
+
+export type ListExpenseDraftsQueryResult = NonNullable<Awaited<ReturnType<typeof listExpenseDrafts>>>
+export type ListExpenseDraftsQueryError = ErrorType<ErrorBody>
+
+
+export function useListExpenseDrafts<TData = Awaited<ReturnType<typeof listExpenseDrafts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listExpenseDrafts>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listExpenseDrafts>>,
+          TError,
+          Awaited<ReturnType<typeof listExpenseDrafts>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listExpenseDrafts>>, TError> }
+export function useListExpenseDrafts<TData = Awaited<ReturnType<typeof listExpenseDrafts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listExpenseDrafts>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listExpenseDrafts>>,
+          TError,
+          Awaited<ReturnType<typeof listExpenseDrafts>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listExpenseDrafts>>, TError> }
+export function useListExpenseDrafts<TData = Awaited<ReturnType<typeof listExpenseDrafts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listExpenseDrafts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listExpenseDrafts>>, TError> }
+export function useListExpenseDrafts<TData = Awaited<ReturnType<typeof listExpenseDrafts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listExpenseDrafts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listExpenseDrafts>>, TError> } {
+
+  const queryOptions = getListExpenseDraftsQueryOptions(condoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listExpenseDrafts>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const applyExpenseImport = (
+    condoId: string,
+    expenseImportInput: ExpenseImportInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ExpenseTotal>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/expense-imports`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: expenseImportInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getApplyExpenseImportMutationKey = () => ['applyExpenseImport'] as const;
+
+export const getApplyExpenseImportMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof applyExpenseImport>>, TError,ApplyExpenseImportMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof applyExpenseImport>>, TError,ApplyExpenseImportMutationVariables, TContext> => {
+
+const mutationKey = getApplyExpenseImportMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof applyExpenseImport>>, ApplyExpenseImportMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  applyExpenseImport(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ApplyExpenseImportMutationResult = NonNullable<Awaited<ReturnType<typeof applyExpenseImport>>>
+    export type ApplyExpenseImportMutationBody = ExpenseImportInput
+    export type ApplyExpenseImportMutationError = ErrorType<ErrorBody>
+    export type ApplyExpenseImportMutationVariables = {condoId: string;data: ExpenseImportInput}
+
+    export const useApplyExpenseImport = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof applyExpenseImport>>, TError,ApplyExpenseImportMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof applyExpenseImport>>,
+        TError,
+        ApplyExpenseImportMutationVariables,
+        TContext
+      > => {
+      return useMutation(getApplyExpenseImportMutationOptions(options), queryClient);
+    }
+
+export const previewExpenseImport = (
+    condoId: string,
+    previewExpenseImportBody: PreviewExpenseImportBody,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+      const formData = new FormData();
+formData.append(`file`, previewExpenseImportBody.file);
+
+      return sendRequest<ExpenseImportPreview>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/expense-imports/preview`, method: 'POST',
+      headers: {'Content-Type': 'multipart/form-data', },
+       data: formData, signal
+    },
+      options);
+    }
+
+
+
+
+export const getPreviewExpenseImportMutationKey = () => ['previewExpenseImport'] as const;
+
+export const getPreviewExpenseImportMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof previewExpenseImport>>, TError,PreviewExpenseImportMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof previewExpenseImport>>, TError,PreviewExpenseImportMutationVariables, TContext> => {
+
+const mutationKey = getPreviewExpenseImportMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof previewExpenseImport>>, PreviewExpenseImportMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  previewExpenseImport(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type PreviewExpenseImportMutationResult = NonNullable<Awaited<ReturnType<typeof previewExpenseImport>>>
+    export type PreviewExpenseImportMutationBody = PreviewExpenseImportBody
+    export type PreviewExpenseImportMutationError = ErrorType<ErrorBody>
+    export type PreviewExpenseImportMutationVariables = {condoId: string;data: PreviewExpenseImportBody}
+
+    export const usePreviewExpenseImport = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof previewExpenseImport>>, TError,PreviewExpenseImportMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof previewExpenseImport>>,
+        TError,
+        PreviewExpenseImportMutationVariables,
+        TContext
+      > => {
+      return useMutation(getPreviewExpenseImportMutationOptions(options), queryClient);
+    }
+
+export const getExpenseTotal = (
+    condoId: string,
+    params?: GetExpenseTotalParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ExpenseTotal>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/expense-total`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetExpenseTotalInfiniteQueryKey = (condoId: string,
+    params?: GetExpenseTotalParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/expense-total`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof getExpenseTotal>>, GetExpenseTotalParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getGetExpenseTotalQueryKey = (condoId: string,
+    params?: GetExpenseTotalParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/expense-total`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getExpenseTotal>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetExpenseTotalInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof getExpenseTotal>>, GetExpenseTotalParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: GetExpenseTotalParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof getExpenseTotal>>, TError, TData, QueryKey, GetExpenseTotalParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetExpenseTotalInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getExpenseTotal>>, QueryKey, GetExpenseTotalParams['cursor']> = ({ signal, pageParam }) => getExpenseTotal(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof getExpenseTotal>>, TError, TData, QueryKey, GetExpenseTotalParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof getExpenseTotal>>, GetExpenseTotalParams['cursor']>, TError> }
+}
+
+export type GetExpenseTotalInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof getExpenseTotal>>>
+export type GetExpenseTotalInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useGetExpenseTotalInfinite<TData = InfiniteData<Awaited<ReturnType<typeof getExpenseTotal>>, GetExpenseTotalParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  GetExpenseTotalParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof getExpenseTotal>>, TError, TData, QueryKey, GetExpenseTotalParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getExpenseTotal>>,
+          TError,
+          Awaited<ReturnType<typeof getExpenseTotal>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof getExpenseTotal>>, GetExpenseTotalParams['cursor']>, TError> }
+export function useGetExpenseTotalInfinite<TData = InfiniteData<Awaited<ReturnType<typeof getExpenseTotal>>, GetExpenseTotalParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: GetExpenseTotalParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof getExpenseTotal>>, TError, TData, QueryKey, GetExpenseTotalParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getExpenseTotal>>,
+          TError,
+          Awaited<ReturnType<typeof getExpenseTotal>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof getExpenseTotal>>, GetExpenseTotalParams['cursor']>, TError> }
+export function useGetExpenseTotalInfinite<TData = InfiniteData<Awaited<ReturnType<typeof getExpenseTotal>>, GetExpenseTotalParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: GetExpenseTotalParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof getExpenseTotal>>, TError, TData, QueryKey, GetExpenseTotalParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof getExpenseTotal>>, GetExpenseTotalParams['cursor']>, TError> }
+export function useGetExpenseTotalInfinite<TData = InfiniteData<Awaited<ReturnType<typeof getExpenseTotal>>, GetExpenseTotalParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: GetExpenseTotalParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof getExpenseTotal>>, TError, TData, QueryKey, GetExpenseTotalParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof getExpenseTotal>>, GetExpenseTotalParams['cursor']>, TError> } {
+
+  const queryOptions = getGetExpenseTotalInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof getExpenseTotal>>, GetExpenseTotalParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getGetExpenseTotalQueryOptions = <TData = Awaited<ReturnType<typeof getExpenseTotal>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: GetExpenseTotalParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getExpenseTotal>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetExpenseTotalQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getExpenseTotal>>> = ({ signal }) => getExpenseTotal(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getExpenseTotal>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getExpenseTotal>>, TError> }
+}
+
+export type GetExpenseTotalQueryResult = NonNullable<Awaited<ReturnType<typeof getExpenseTotal>>>
+export type GetExpenseTotalQueryError = ErrorType<ErrorBody>
+
+
+export function useGetExpenseTotal<TData = Awaited<ReturnType<typeof getExpenseTotal>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  GetExpenseTotalParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getExpenseTotal>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getExpenseTotal>>,
+          TError,
+          Awaited<ReturnType<typeof getExpenseTotal>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getExpenseTotal>>, TError> }
+export function useGetExpenseTotal<TData = Awaited<ReturnType<typeof getExpenseTotal>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: GetExpenseTotalParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getExpenseTotal>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getExpenseTotal>>,
+          TError,
+          Awaited<ReturnType<typeof getExpenseTotal>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getExpenseTotal>>, TError> }
+export function useGetExpenseTotal<TData = Awaited<ReturnType<typeof getExpenseTotal>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: GetExpenseTotalParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getExpenseTotal>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getExpenseTotal>>, TError> }
+export function useGetExpenseTotal<TData = Awaited<ReturnType<typeof getExpenseTotal>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: GetExpenseTotalParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getExpenseTotal>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getExpenseTotal>>, TError> } {
+
+  const queryOptions = getGetExpenseTotalQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getExpenseTotal>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const listExpenses = (
+    condoId: string,
+    params?: ListExpensesParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ExpenseLinePage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/expenses`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListExpensesInfiniteQueryKey = (condoId: string,
+    params?: ListExpensesParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/expenses`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listExpenses>>, ListExpensesParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListExpensesQueryKey = (condoId: string,
+    params?: ListExpensesParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/expenses`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listExpenses>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListExpensesInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listExpenses>>, ListExpensesParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListExpensesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listExpenses>>, TError, TData, QueryKey, ListExpensesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListExpensesInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listExpenses>>, QueryKey, ListExpensesParams['cursor']> = ({ signal, pageParam }) => listExpenses(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listExpenses>>, TError, TData, QueryKey, ListExpensesParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listExpenses>>, ListExpensesParams['cursor']>, TError> }
+}
+
+export type ListExpensesInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listExpenses>>>
+export type ListExpensesInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListExpensesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listExpenses>>, ListExpensesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListExpensesParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listExpenses>>, TError, TData, QueryKey, ListExpensesParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listExpenses>>,
+          TError,
+          Awaited<ReturnType<typeof listExpenses>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listExpenses>>, ListExpensesParams['cursor']>, TError> }
+export function useListExpensesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listExpenses>>, ListExpensesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListExpensesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listExpenses>>, TError, TData, QueryKey, ListExpensesParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listExpenses>>,
+          TError,
+          Awaited<ReturnType<typeof listExpenses>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listExpenses>>, ListExpensesParams['cursor']>, TError> }
+export function useListExpensesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listExpenses>>, ListExpensesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListExpensesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listExpenses>>, TError, TData, QueryKey, ListExpensesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listExpenses>>, ListExpensesParams['cursor']>, TError> }
+export function useListExpensesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listExpenses>>, ListExpensesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListExpensesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listExpenses>>, TError, TData, QueryKey, ListExpensesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listExpenses>>, ListExpensesParams['cursor']>, TError> } {
+
+  const queryOptions = getListExpensesInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listExpenses>>, ListExpensesParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListExpensesQueryOptions = <TData = Awaited<ReturnType<typeof listExpenses>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListExpensesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listExpenses>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListExpensesQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listExpenses>>> = ({ signal }) => listExpenses(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listExpenses>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listExpenses>>, TError> }
+}
+
+export type ListExpensesQueryResult = NonNullable<Awaited<ReturnType<typeof listExpenses>>>
+export type ListExpensesQueryError = ErrorType<ErrorBody>
+
+
+export function useListExpenses<TData = Awaited<ReturnType<typeof listExpenses>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListExpensesParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listExpenses>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listExpenses>>,
+          TError,
+          Awaited<ReturnType<typeof listExpenses>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listExpenses>>, TError> }
+export function useListExpenses<TData = Awaited<ReturnType<typeof listExpenses>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListExpensesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listExpenses>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listExpenses>>,
+          TError,
+          Awaited<ReturnType<typeof listExpenses>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listExpenses>>, TError> }
+export function useListExpenses<TData = Awaited<ReturnType<typeof listExpenses>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListExpensesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listExpenses>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listExpenses>>, TError> }
+export function useListExpenses<TData = Awaited<ReturnType<typeof listExpenses>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListExpensesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listExpenses>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listExpenses>>, TError> } {
+
+  const queryOptions = getListExpensesQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listExpenses>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const recordExpense = (
+    condoId: string,
+    expenseInput: ExpenseInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ExpenseDetail>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/expenses`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: expenseInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getRecordExpenseMutationKey = () => ['recordExpense'] as const;
+
+export const getRecordExpenseMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof recordExpense>>, TError,RecordExpenseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof recordExpense>>, TError,RecordExpenseMutationVariables, TContext> => {
+
+const mutationKey = getRecordExpenseMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof recordExpense>>, RecordExpenseMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  recordExpense(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RecordExpenseMutationResult = NonNullable<Awaited<ReturnType<typeof recordExpense>>>
+    export type RecordExpenseMutationBody = ExpenseInput
+    export type RecordExpenseMutationError = ErrorType<ErrorBody>
+    export type RecordExpenseMutationVariables = {condoId: string;data: ExpenseInput}
+
+    export const useRecordExpense = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof recordExpense>>, TError,RecordExpenseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof recordExpense>>,
+        TError,
+        RecordExpenseMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRecordExpenseMutationOptions(options), queryClient);
+    }
+
+export const exportExpenses = (
+    condoId: string,
+    params?: ExportExpensesParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<Blob>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/expenses.csv`, method: 'GET',
+        params,
+        responseType: 'blob', signal
+    },
+      options);
+    }
+
+
+
+
+export const getExportExpensesInfiniteQueryKey = (condoId: string,
+    params?: ExportExpensesParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/expenses.csv`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof exportExpenses>>, ExportExpensesParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getExportExpensesQueryKey = (condoId: string,
+    params?: ExportExpensesParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/expenses.csv`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof exportExpenses>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getExportExpensesInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof exportExpenses>>, ExportExpensesParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ExportExpensesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof exportExpenses>>, TError, TData, QueryKey, ExportExpensesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getExportExpensesInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof exportExpenses>>, QueryKey, ExportExpensesParams['cursor']> = ({ signal, pageParam }) => exportExpenses(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof exportExpenses>>, TError, TData, QueryKey, ExportExpensesParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof exportExpenses>>, ExportExpensesParams['cursor']>, TError> }
+}
+
+export type ExportExpensesInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof exportExpenses>>>
+export type ExportExpensesInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useExportExpensesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof exportExpenses>>, ExportExpensesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ExportExpensesParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof exportExpenses>>, TError, TData, QueryKey, ExportExpensesParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof exportExpenses>>,
+          TError,
+          Awaited<ReturnType<typeof exportExpenses>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof exportExpenses>>, ExportExpensesParams['cursor']>, TError> }
+export function useExportExpensesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof exportExpenses>>, ExportExpensesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ExportExpensesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof exportExpenses>>, TError, TData, QueryKey, ExportExpensesParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof exportExpenses>>,
+          TError,
+          Awaited<ReturnType<typeof exportExpenses>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof exportExpenses>>, ExportExpensesParams['cursor']>, TError> }
+export function useExportExpensesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof exportExpenses>>, ExportExpensesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ExportExpensesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof exportExpenses>>, TError, TData, QueryKey, ExportExpensesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof exportExpenses>>, ExportExpensesParams['cursor']>, TError> }
+export function useExportExpensesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof exportExpenses>>, ExportExpensesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ExportExpensesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof exportExpenses>>, TError, TData, QueryKey, ExportExpensesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof exportExpenses>>, ExportExpensesParams['cursor']>, TError> } {
+
+  const queryOptions = getExportExpensesInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof exportExpenses>>, ExportExpensesParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getExportExpensesQueryOptions = <TData = Awaited<ReturnType<typeof exportExpenses>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ExportExpensesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof exportExpenses>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getExportExpensesQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof exportExpenses>>> = ({ signal }) => exportExpenses(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof exportExpenses>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportExpenses>>, TError> }
+}
+
+export type ExportExpensesQueryResult = NonNullable<Awaited<ReturnType<typeof exportExpenses>>>
+export type ExportExpensesQueryError = ErrorType<ErrorBody>
+
+
+export function useExportExpenses<TData = Awaited<ReturnType<typeof exportExpenses>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ExportExpensesParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof exportExpenses>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof exportExpenses>>,
+          TError,
+          Awaited<ReturnType<typeof exportExpenses>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportExpenses>>, TError> }
+export function useExportExpenses<TData = Awaited<ReturnType<typeof exportExpenses>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ExportExpensesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof exportExpenses>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof exportExpenses>>,
+          TError,
+          Awaited<ReturnType<typeof exportExpenses>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportExpenses>>, TError> }
+export function useExportExpenses<TData = Awaited<ReturnType<typeof exportExpenses>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ExportExpensesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof exportExpenses>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportExpenses>>, TError> }
+export function useExportExpenses<TData = Awaited<ReturnType<typeof exportExpenses>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ExportExpensesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof exportExpenses>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportExpenses>>, TError> } {
+
+  const queryOptions = getExportExpensesQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportExpenses>>, TError> };
 
   return withQueryKey(query, queryOptions.queryKey);
 }
@@ -5407,6 +7849,101 @@ export function useGetFrontDeskSummary<TData = Awaited<ReturnType<typeof getFron
 
 
 
+export const getFundStatement = (
+    condoId: string,
+    params: GetFundStatementParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<FundStatement>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/funds`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetFundStatementQueryKey = (condoId: string,
+    params?: GetFundStatementParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/funds`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getFundStatement>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetFundStatementQueryOptions = <TData = Awaited<ReturnType<typeof getFundStatement>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params: GetFundStatementParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getFundStatement>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetFundStatementQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getFundStatement>>> = ({ signal }) => getFundStatement(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getFundStatement>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFundStatement>>, TError> }
+}
+
+export type GetFundStatementQueryResult = NonNullable<Awaited<ReturnType<typeof getFundStatement>>>
+export type GetFundStatementQueryError = ErrorType<ErrorBody>
+
+
+export function useGetFundStatement<TData = Awaited<ReturnType<typeof getFundStatement>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: GetFundStatementParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getFundStatement>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getFundStatement>>,
+          TError,
+          Awaited<ReturnType<typeof getFundStatement>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFundStatement>>, TError> }
+export function useGetFundStatement<TData = Awaited<ReturnType<typeof getFundStatement>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: GetFundStatementParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getFundStatement>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getFundStatement>>,
+          TError,
+          Awaited<ReturnType<typeof getFundStatement>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFundStatement>>, TError> }
+export function useGetFundStatement<TData = Awaited<ReturnType<typeof getFundStatement>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: GetFundStatementParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getFundStatement>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFundStatement>>, TError> }
+export function useGetFundStatement<TData = Awaited<ReturnType<typeof getFundStatement>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: GetFundStatementParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getFundStatement>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFundStatement>>, TError> } {
+
+  const queryOptions = getGetFundStatementQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getFundStatement>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
 export const getPurchaseSavings = (
     condoId: string,
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
@@ -5728,6 +8265,69 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       return useMutation(getOpenGroupPurchaseMutationOptions(options), queryClient);
     }
 
+export const startInitiative = (
+    condoId: string,
+    initiativeInput: InitiativeInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<InitiativeResult>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/initiatives`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: initiativeInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getStartInitiativeMutationKey = () => ['startInitiative'] as const;
+
+export const getStartInitiativeMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof startInitiative>>, TError,StartInitiativeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof startInitiative>>, TError,StartInitiativeMutationVariables, TContext> => {
+
+const mutationKey = getStartInitiativeMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof startInitiative>>, StartInitiativeMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  startInitiative(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type StartInitiativeMutationResult = NonNullable<Awaited<ReturnType<typeof startInitiative>>>
+    export type StartInitiativeMutationBody = InitiativeInput
+    export type StartInitiativeMutationError = ErrorType<ErrorBody>
+    export type StartInitiativeMutationVariables = {condoId: string;data: InitiativeInput}
+
+    export const useStartInitiative = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof startInitiative>>, TError,StartInitiativeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof startInitiative>>,
+        TError,
+        StartInitiativeMutationVariables,
+        TContext
+      > => {
+      return useMutation(getStartInitiativeMutationOptions(options), queryClient);
+    }
+
 export const regenerateInviteCode = (
     condoId: string,
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
@@ -5959,6 +8559,431 @@ export function useListMembers<TData = Awaited<ReturnType<typeof listMembers>>, 
 
 
 
+export const getMonthlyReport = (
+    condoId: string,
+    params: GetMonthlyReportParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<MonthlyReportDetail>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/monthly-report`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetMonthlyReportQueryKey = (condoId: string,
+    params?: GetMonthlyReportParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/monthly-report`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getMonthlyReport>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetMonthlyReportQueryOptions = <TData = Awaited<ReturnType<typeof getMonthlyReport>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params: GetMonthlyReportParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getMonthlyReport>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetMonthlyReportQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getMonthlyReport>>> = ({ signal }) => getMonthlyReport(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getMonthlyReport>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getMonthlyReport>>, TError> }
+}
+
+export type GetMonthlyReportQueryResult = NonNullable<Awaited<ReturnType<typeof getMonthlyReport>>>
+export type GetMonthlyReportQueryError = ErrorType<ErrorBody>
+
+
+export function useGetMonthlyReport<TData = Awaited<ReturnType<typeof getMonthlyReport>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: GetMonthlyReportParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getMonthlyReport>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getMonthlyReport>>,
+          TError,
+          Awaited<ReturnType<typeof getMonthlyReport>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getMonthlyReport>>, TError> }
+export function useGetMonthlyReport<TData = Awaited<ReturnType<typeof getMonthlyReport>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: GetMonthlyReportParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getMonthlyReport>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getMonthlyReport>>,
+          TError,
+          Awaited<ReturnType<typeof getMonthlyReport>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getMonthlyReport>>, TError> }
+export function useGetMonthlyReport<TData = Awaited<ReturnType<typeof getMonthlyReport>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: GetMonthlyReportParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getMonthlyReport>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getMonthlyReport>>, TError> }
+export function useGetMonthlyReport<TData = Awaited<ReturnType<typeof getMonthlyReport>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: GetMonthlyReportParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getMonthlyReport>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getMonthlyReport>>, TError> } {
+
+  const queryOptions = getGetMonthlyReportQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getMonthlyReport>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const downloadMonthlyReport = (
+    condoId: string,
+    params: DownloadMonthlyReportParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<Blob>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/monthly-report.pdf`, method: 'GET',
+        params,
+        responseType: 'blob', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDownloadMonthlyReportQueryKey = (condoId: string,
+    params?: DownloadMonthlyReportParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/monthly-report.pdf`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof downloadMonthlyReport>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getDownloadMonthlyReportQueryOptions = <TData = Awaited<ReturnType<typeof downloadMonthlyReport>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params: DownloadMonthlyReportParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadMonthlyReport>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getDownloadMonthlyReportQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof downloadMonthlyReport>>> = ({ signal }) => downloadMonthlyReport(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof downloadMonthlyReport>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadMonthlyReport>>, TError> }
+}
+
+export type DownloadMonthlyReportQueryResult = NonNullable<Awaited<ReturnType<typeof downloadMonthlyReport>>>
+export type DownloadMonthlyReportQueryError = ErrorType<ErrorBody>
+
+
+export function useDownloadMonthlyReport<TData = Awaited<ReturnType<typeof downloadMonthlyReport>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: DownloadMonthlyReportParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadMonthlyReport>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof downloadMonthlyReport>>,
+          TError,
+          Awaited<ReturnType<typeof downloadMonthlyReport>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadMonthlyReport>>, TError> }
+export function useDownloadMonthlyReport<TData = Awaited<ReturnType<typeof downloadMonthlyReport>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: DownloadMonthlyReportParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadMonthlyReport>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof downloadMonthlyReport>>,
+          TError,
+          Awaited<ReturnType<typeof downloadMonthlyReport>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadMonthlyReport>>, TError> }
+export function useDownloadMonthlyReport<TData = Awaited<ReturnType<typeof downloadMonthlyReport>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: DownloadMonthlyReportParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadMonthlyReport>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadMonthlyReport>>, TError> }
+export function useDownloadMonthlyReport<TData = Awaited<ReturnType<typeof downloadMonthlyReport>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: DownloadMonthlyReportParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadMonthlyReport>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadMonthlyReport>>, TError> } {
+
+  const queryOptions = getDownloadMonthlyReportQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadMonthlyReport>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const listMonthlyReports = (
+    condoId: string,
+    params?: ListMonthlyReportsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<MonthlyReportLinePage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/monthly-reports`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListMonthlyReportsInfiniteQueryKey = (condoId: string,
+    params?: ListMonthlyReportsParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/monthly-reports`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listMonthlyReports>>, ListMonthlyReportsParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListMonthlyReportsQueryKey = (condoId: string,
+    params?: ListMonthlyReportsParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/monthly-reports`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listMonthlyReports>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListMonthlyReportsInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listMonthlyReports>>, ListMonthlyReportsParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListMonthlyReportsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listMonthlyReports>>, TError, TData, QueryKey, ListMonthlyReportsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListMonthlyReportsInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listMonthlyReports>>, QueryKey, ListMonthlyReportsParams['cursor']> = ({ signal, pageParam }) => listMonthlyReports(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listMonthlyReports>>, TError, TData, QueryKey, ListMonthlyReportsParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listMonthlyReports>>, ListMonthlyReportsParams['cursor']>, TError> }
+}
+
+export type ListMonthlyReportsInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listMonthlyReports>>>
+export type ListMonthlyReportsInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListMonthlyReportsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listMonthlyReports>>, ListMonthlyReportsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListMonthlyReportsParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listMonthlyReports>>, TError, TData, QueryKey, ListMonthlyReportsParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listMonthlyReports>>,
+          TError,
+          Awaited<ReturnType<typeof listMonthlyReports>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listMonthlyReports>>, ListMonthlyReportsParams['cursor']>, TError> }
+export function useListMonthlyReportsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listMonthlyReports>>, ListMonthlyReportsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListMonthlyReportsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listMonthlyReports>>, TError, TData, QueryKey, ListMonthlyReportsParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listMonthlyReports>>,
+          TError,
+          Awaited<ReturnType<typeof listMonthlyReports>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listMonthlyReports>>, ListMonthlyReportsParams['cursor']>, TError> }
+export function useListMonthlyReportsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listMonthlyReports>>, ListMonthlyReportsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListMonthlyReportsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listMonthlyReports>>, TError, TData, QueryKey, ListMonthlyReportsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listMonthlyReports>>, ListMonthlyReportsParams['cursor']>, TError> }
+export function useListMonthlyReportsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listMonthlyReports>>, ListMonthlyReportsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListMonthlyReportsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listMonthlyReports>>, TError, TData, QueryKey, ListMonthlyReportsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listMonthlyReports>>, ListMonthlyReportsParams['cursor']>, TError> } {
+
+  const queryOptions = getListMonthlyReportsInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listMonthlyReports>>, ListMonthlyReportsParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListMonthlyReportsQueryOptions = <TData = Awaited<ReturnType<typeof listMonthlyReports>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListMonthlyReportsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listMonthlyReports>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListMonthlyReportsQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listMonthlyReports>>> = ({ signal }) => listMonthlyReports(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listMonthlyReports>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMonthlyReports>>, TError> }
+}
+
+export type ListMonthlyReportsQueryResult = NonNullable<Awaited<ReturnType<typeof listMonthlyReports>>>
+export type ListMonthlyReportsQueryError = ErrorType<ErrorBody>
+
+
+export function useListMonthlyReports<TData = Awaited<ReturnType<typeof listMonthlyReports>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListMonthlyReportsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listMonthlyReports>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listMonthlyReports>>,
+          TError,
+          Awaited<ReturnType<typeof listMonthlyReports>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMonthlyReports>>, TError> }
+export function useListMonthlyReports<TData = Awaited<ReturnType<typeof listMonthlyReports>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListMonthlyReportsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listMonthlyReports>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listMonthlyReports>>,
+          TError,
+          Awaited<ReturnType<typeof listMonthlyReports>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMonthlyReports>>, TError> }
+export function useListMonthlyReports<TData = Awaited<ReturnType<typeof listMonthlyReports>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListMonthlyReportsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listMonthlyReports>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMonthlyReports>>, TError> }
+export function useListMonthlyReports<TData = Awaited<ReturnType<typeof listMonthlyReports>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListMonthlyReportsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listMonthlyReports>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMonthlyReports>>, TError> } {
+
+  const queryOptions = getListMonthlyReportsQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMonthlyReports>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const publishMonthlyReport = (
+    condoId: string,
+    monthlyReportInput: MonthlyReportInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<MonthlyReportDetail>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/monthly-reports`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: monthlyReportInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getPublishMonthlyReportMutationKey = () => ['publishMonthlyReport'] as const;
+
+export const getPublishMonthlyReportMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof publishMonthlyReport>>, TError,PublishMonthlyReportMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof publishMonthlyReport>>, TError,PublishMonthlyReportMutationVariables, TContext> => {
+
+const mutationKey = getPublishMonthlyReportMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof publishMonthlyReport>>, PublishMonthlyReportMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  publishMonthlyReport(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type PublishMonthlyReportMutationResult = NonNullable<Awaited<ReturnType<typeof publishMonthlyReport>>>
+    export type PublishMonthlyReportMutationBody = MonthlyReportInput
+    export type PublishMonthlyReportMutationError = ErrorType<ErrorBody>
+    export type PublishMonthlyReportMutationVariables = {condoId: string;data: MonthlyReportInput}
+
+    export const usePublishMonthlyReport = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof publishMonthlyReport>>, TError,PublishMonthlyReportMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof publishMonthlyReport>>,
+        TError,
+        PublishMonthlyReportMutationVariables,
+        TContext
+      > => {
+      return useMutation(getPublishMonthlyReportMutationOptions(options), queryClient);
+    }
+
 export const getChargeBalance = (
     condoId: string,
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
@@ -6133,6 +9158,93 @@ export function useListMyWaitingPackages<TData = Awaited<ReturnType<typeof listM
 
 
 
+export const getUnitShare = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<UnitShare>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/my-share`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetUnitShareQueryKey = (condoId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}/my-share`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getUnitShare>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetUnitShareQueryOptions = <TData = Awaited<ReturnType<typeof getUnitShare>>, TError = ErrorType<ErrorBody>>(condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getUnitShare>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetUnitShareQueryKey(condoId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getUnitShare>>> = ({ signal }) => getUnitShare(condoId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getUnitShare>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getUnitShare>>, TError> }
+}
+
+export type GetUnitShareQueryResult = NonNullable<Awaited<ReturnType<typeof getUnitShare>>>
+export type GetUnitShareQueryError = ErrorType<ErrorBody>
+
+
+export function useGetUnitShare<TData = Awaited<ReturnType<typeof getUnitShare>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getUnitShare>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getUnitShare>>,
+          TError,
+          Awaited<ReturnType<typeof getUnitShare>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getUnitShare>>, TError> }
+export function useGetUnitShare<TData = Awaited<ReturnType<typeof getUnitShare>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getUnitShare>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getUnitShare>>,
+          TError,
+          Awaited<ReturnType<typeof getUnitShare>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getUnitShare>>, TError> }
+export function useGetUnitShare<TData = Awaited<ReturnType<typeof getUnitShare>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getUnitShare>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getUnitShare>>, TError> }
+export function useGetUnitShare<TData = Awaited<ReturnType<typeof getUnitShare>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getUnitShare>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getUnitShare>>, TError> } {
+
+  const queryOptions = getGetUnitShareQueryOptions(condoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getUnitShare>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
 export const publishNotice = (
     condoId: string,
     noticeInput: NoticeInput,
@@ -6194,6 +9306,132 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
         TContext
       > => {
       return useMutation(getPublishNoticeMutationOptions(options), queryClient);
+    }
+
+export const setOpeningBalances = (
+    condoId: string,
+    openingBalances: OpeningBalances,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/opening-balances`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: openingBalances, signal
+    },
+      options);
+    }
+
+
+
+
+export const getSetOpeningBalancesMutationKey = () => ['setOpeningBalances'] as const;
+
+export const getSetOpeningBalancesMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setOpeningBalances>>, TError,SetOpeningBalancesMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof setOpeningBalances>>, TError,SetOpeningBalancesMutationVariables, TContext> => {
+
+const mutationKey = getSetOpeningBalancesMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof setOpeningBalances>>, SetOpeningBalancesMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  setOpeningBalances(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SetOpeningBalancesMutationResult = NonNullable<Awaited<ReturnType<typeof setOpeningBalances>>>
+    export type SetOpeningBalancesMutationBody = OpeningBalances
+    export type SetOpeningBalancesMutationError = ErrorType<ErrorBody>
+    export type SetOpeningBalancesMutationVariables = {condoId: string;data: OpeningBalances}
+
+    export const useSetOpeningBalances = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setOpeningBalances>>, TError,SetOpeningBalancesMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof setOpeningBalances>>,
+        TError,
+        SetOpeningBalancesMutationVariables,
+        TContext
+      > => {
+      return useMutation(getSetOpeningBalancesMutationOptions(options), queryClient);
+    }
+
+export const recordOtherIncome = (
+    condoId: string,
+    otherIncomeInput: OtherIncomeInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<OtherIncome>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/other-income`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: otherIncomeInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getRecordOtherIncomeMutationKey = () => ['recordOtherIncome'] as const;
+
+export const getRecordOtherIncomeMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof recordOtherIncome>>, TError,RecordOtherIncomeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof recordOtherIncome>>, TError,RecordOtherIncomeMutationVariables, TContext> => {
+
+const mutationKey = getRecordOtherIncomeMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof recordOtherIncome>>, RecordOtherIncomeMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  recordOtherIncome(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RecordOtherIncomeMutationResult = NonNullable<Awaited<ReturnType<typeof recordOtherIncome>>>
+    export type RecordOtherIncomeMutationBody = OtherIncomeInput
+    export type RecordOtherIncomeMutationError = ErrorType<ErrorBody>
+    export type RecordOtherIncomeMutationVariables = {condoId: string;data: OtherIncomeInput}
+
+    export const useRecordOtherIncome = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof recordOtherIncome>>, TError,RecordOtherIncomeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof recordOtherIncome>>,
+        TError,
+        RecordOtherIncomeMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRecordOtherIncomeMutationOptions(options), queryClient);
     }
 
 /**
@@ -7737,6 +10975,1188 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       return useMutation(getFileRequestMutationOptions(options), queryClient);
     }
 
+export const listSavingIdeas = (
+    condoId: string,
+    params?: ListSavingIdeasParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<IdeaLinePage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/saving-ideas`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListSavingIdeasInfiniteQueryKey = (condoId: string,
+    params?: ListSavingIdeasParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/saving-ideas`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listSavingIdeas>>, ListSavingIdeasParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListSavingIdeasQueryKey = (condoId: string,
+    params?: ListSavingIdeasParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/saving-ideas`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listSavingIdeas>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListSavingIdeasInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listSavingIdeas>>, ListSavingIdeasParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListSavingIdeasParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listSavingIdeas>>, TError, TData, QueryKey, ListSavingIdeasParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListSavingIdeasInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listSavingIdeas>>, QueryKey, ListSavingIdeasParams['cursor']> = ({ signal, pageParam }) => listSavingIdeas(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listSavingIdeas>>, TError, TData, QueryKey, ListSavingIdeasParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listSavingIdeas>>, ListSavingIdeasParams['cursor']>, TError> }
+}
+
+export type ListSavingIdeasInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listSavingIdeas>>>
+export type ListSavingIdeasInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListSavingIdeasInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listSavingIdeas>>, ListSavingIdeasParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListSavingIdeasParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listSavingIdeas>>, TError, TData, QueryKey, ListSavingIdeasParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listSavingIdeas>>,
+          TError,
+          Awaited<ReturnType<typeof listSavingIdeas>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listSavingIdeas>>, ListSavingIdeasParams['cursor']>, TError> }
+export function useListSavingIdeasInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listSavingIdeas>>, ListSavingIdeasParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListSavingIdeasParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listSavingIdeas>>, TError, TData, QueryKey, ListSavingIdeasParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listSavingIdeas>>,
+          TError,
+          Awaited<ReturnType<typeof listSavingIdeas>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listSavingIdeas>>, ListSavingIdeasParams['cursor']>, TError> }
+export function useListSavingIdeasInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listSavingIdeas>>, ListSavingIdeasParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListSavingIdeasParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listSavingIdeas>>, TError, TData, QueryKey, ListSavingIdeasParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listSavingIdeas>>, ListSavingIdeasParams['cursor']>, TError> }
+export function useListSavingIdeasInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listSavingIdeas>>, ListSavingIdeasParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListSavingIdeasParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listSavingIdeas>>, TError, TData, QueryKey, ListSavingIdeasParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listSavingIdeas>>, ListSavingIdeasParams['cursor']>, TError> } {
+
+  const queryOptions = getListSavingIdeasInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listSavingIdeas>>, ListSavingIdeasParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListSavingIdeasQueryOptions = <TData = Awaited<ReturnType<typeof listSavingIdeas>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListSavingIdeasParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listSavingIdeas>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListSavingIdeasQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listSavingIdeas>>> = ({ signal }) => listSavingIdeas(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listSavingIdeas>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listSavingIdeas>>, TError> }
+}
+
+export type ListSavingIdeasQueryResult = NonNullable<Awaited<ReturnType<typeof listSavingIdeas>>>
+export type ListSavingIdeasQueryError = ErrorType<ErrorBody>
+
+
+export function useListSavingIdeas<TData = Awaited<ReturnType<typeof listSavingIdeas>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListSavingIdeasParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listSavingIdeas>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listSavingIdeas>>,
+          TError,
+          Awaited<ReturnType<typeof listSavingIdeas>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listSavingIdeas>>, TError> }
+export function useListSavingIdeas<TData = Awaited<ReturnType<typeof listSavingIdeas>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListSavingIdeasParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listSavingIdeas>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listSavingIdeas>>,
+          TError,
+          Awaited<ReturnType<typeof listSavingIdeas>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listSavingIdeas>>, TError> }
+export function useListSavingIdeas<TData = Awaited<ReturnType<typeof listSavingIdeas>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListSavingIdeasParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listSavingIdeas>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listSavingIdeas>>, TError> }
+export function useListSavingIdeas<TData = Awaited<ReturnType<typeof listSavingIdeas>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListSavingIdeasParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listSavingIdeas>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listSavingIdeas>>, TError> } {
+
+  const queryOptions = getListSavingIdeasQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listSavingIdeas>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const proposeSavingIdea = (
+    condoId: string,
+    ideaInput: IdeaInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<IdeaLine>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/saving-ideas`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: ideaInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getProposeSavingIdeaMutationKey = () => ['proposeSavingIdea'] as const;
+
+export const getProposeSavingIdeaMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof proposeSavingIdea>>, TError,ProposeSavingIdeaMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof proposeSavingIdea>>, TError,ProposeSavingIdeaMutationVariables, TContext> => {
+
+const mutationKey = getProposeSavingIdeaMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof proposeSavingIdea>>, ProposeSavingIdeaMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  proposeSavingIdea(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ProposeSavingIdeaMutationResult = NonNullable<Awaited<ReturnType<typeof proposeSavingIdea>>>
+    export type ProposeSavingIdeaMutationBody = IdeaInput
+    export type ProposeSavingIdeaMutationError = ErrorType<ErrorBody>
+    export type ProposeSavingIdeaMutationVariables = {condoId: string;data: IdeaInput}
+
+    export const useProposeSavingIdea = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof proposeSavingIdea>>, TError,ProposeSavingIdeaMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof proposeSavingIdea>>,
+        TError,
+        ProposeSavingIdeaMutationVariables,
+        TContext
+      > => {
+      return useMutation(getProposeSavingIdeaMutationOptions(options), queryClient);
+    }
+
+export const getSavingsOverview = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<SavingsOverview>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/savings`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetSavingsOverviewQueryKey = (condoId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}/savings`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getSavingsOverview>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetSavingsOverviewQueryOptions = <TData = Awaited<ReturnType<typeof getSavingsOverview>>, TError = ErrorType<ErrorBody>>(condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getSavingsOverview>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetSavingsOverviewQueryKey(condoId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getSavingsOverview>>> = ({ signal }) => getSavingsOverview(condoId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getSavingsOverview>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSavingsOverview>>, TError> }
+}
+
+export type GetSavingsOverviewQueryResult = NonNullable<Awaited<ReturnType<typeof getSavingsOverview>>>
+export type GetSavingsOverviewQueryError = ErrorType<ErrorBody>
+
+
+export function useGetSavingsOverview<TData = Awaited<ReturnType<typeof getSavingsOverview>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getSavingsOverview>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getSavingsOverview>>,
+          TError,
+          Awaited<ReturnType<typeof getSavingsOverview>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSavingsOverview>>, TError> }
+export function useGetSavingsOverview<TData = Awaited<ReturnType<typeof getSavingsOverview>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getSavingsOverview>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getSavingsOverview>>,
+          TError,
+          Awaited<ReturnType<typeof getSavingsOverview>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSavingsOverview>>, TError> }
+export function useGetSavingsOverview<TData = Awaited<ReturnType<typeof getSavingsOverview>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getSavingsOverview>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSavingsOverview>>, TError> }
+export function useGetSavingsOverview<TData = Awaited<ReturnType<typeof getSavingsOverview>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getSavingsOverview>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSavingsOverview>>, TError> } {
+
+  const queryOptions = getGetSavingsOverviewQueryOptions(condoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSavingsOverview>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const listSpendingAlerts = (
+    condoId: string,
+    params?: ListSpendingAlertsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<AlertLinePage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/spending-alerts`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListSpendingAlertsInfiniteQueryKey = (condoId: string,
+    params?: ListSpendingAlertsParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/spending-alerts`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listSpendingAlerts>>, ListSpendingAlertsParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListSpendingAlertsQueryKey = (condoId: string,
+    params?: ListSpendingAlertsParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/spending-alerts`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listSpendingAlerts>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListSpendingAlertsInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listSpendingAlerts>>, ListSpendingAlertsParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListSpendingAlertsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listSpendingAlerts>>, TError, TData, QueryKey, ListSpendingAlertsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListSpendingAlertsInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listSpendingAlerts>>, QueryKey, ListSpendingAlertsParams['cursor']> = ({ signal, pageParam }) => listSpendingAlerts(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listSpendingAlerts>>, TError, TData, QueryKey, ListSpendingAlertsParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listSpendingAlerts>>, ListSpendingAlertsParams['cursor']>, TError> }
+}
+
+export type ListSpendingAlertsInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listSpendingAlerts>>>
+export type ListSpendingAlertsInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListSpendingAlertsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listSpendingAlerts>>, ListSpendingAlertsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListSpendingAlertsParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listSpendingAlerts>>, TError, TData, QueryKey, ListSpendingAlertsParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listSpendingAlerts>>,
+          TError,
+          Awaited<ReturnType<typeof listSpendingAlerts>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listSpendingAlerts>>, ListSpendingAlertsParams['cursor']>, TError> }
+export function useListSpendingAlertsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listSpendingAlerts>>, ListSpendingAlertsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListSpendingAlertsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listSpendingAlerts>>, TError, TData, QueryKey, ListSpendingAlertsParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listSpendingAlerts>>,
+          TError,
+          Awaited<ReturnType<typeof listSpendingAlerts>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listSpendingAlerts>>, ListSpendingAlertsParams['cursor']>, TError> }
+export function useListSpendingAlertsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listSpendingAlerts>>, ListSpendingAlertsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListSpendingAlertsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listSpendingAlerts>>, TError, TData, QueryKey, ListSpendingAlertsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listSpendingAlerts>>, ListSpendingAlertsParams['cursor']>, TError> }
+export function useListSpendingAlertsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listSpendingAlerts>>, ListSpendingAlertsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListSpendingAlertsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listSpendingAlerts>>, TError, TData, QueryKey, ListSpendingAlertsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listSpendingAlerts>>, ListSpendingAlertsParams['cursor']>, TError> } {
+
+  const queryOptions = getListSpendingAlertsInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listSpendingAlerts>>, ListSpendingAlertsParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListSpendingAlertsQueryOptions = <TData = Awaited<ReturnType<typeof listSpendingAlerts>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListSpendingAlertsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listSpendingAlerts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListSpendingAlertsQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listSpendingAlerts>>> = ({ signal }) => listSpendingAlerts(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listSpendingAlerts>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listSpendingAlerts>>, TError> }
+}
+
+export type ListSpendingAlertsQueryResult = NonNullable<Awaited<ReturnType<typeof listSpendingAlerts>>>
+export type ListSpendingAlertsQueryError = ErrorType<ErrorBody>
+
+
+export function useListSpendingAlerts<TData = Awaited<ReturnType<typeof listSpendingAlerts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListSpendingAlertsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listSpendingAlerts>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listSpendingAlerts>>,
+          TError,
+          Awaited<ReturnType<typeof listSpendingAlerts>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listSpendingAlerts>>, TError> }
+export function useListSpendingAlerts<TData = Awaited<ReturnType<typeof listSpendingAlerts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListSpendingAlertsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listSpendingAlerts>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listSpendingAlerts>>,
+          TError,
+          Awaited<ReturnType<typeof listSpendingAlerts>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listSpendingAlerts>>, TError> }
+export function useListSpendingAlerts<TData = Awaited<ReturnType<typeof listSpendingAlerts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListSpendingAlertsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listSpendingAlerts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listSpendingAlerts>>, TError> }
+export function useListSpendingAlerts<TData = Awaited<ReturnType<typeof listSpendingAlerts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListSpendingAlertsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listSpendingAlerts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listSpendingAlerts>>, TError> } {
+
+  const queryOptions = getListSpendingAlertsQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listSpendingAlerts>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const getSpendingBreakdown = (
+    condoId: string,
+    params: GetSpendingBreakdownParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<CategoryBreakdown>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/spending-breakdown`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetSpendingBreakdownQueryKey = (condoId: string,
+    params?: GetSpendingBreakdownParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/spending-breakdown`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getSpendingBreakdown>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetSpendingBreakdownQueryOptions = <TData = Awaited<ReturnType<typeof getSpendingBreakdown>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params: GetSpendingBreakdownParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getSpendingBreakdown>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetSpendingBreakdownQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getSpendingBreakdown>>> = ({ signal }) => getSpendingBreakdown(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getSpendingBreakdown>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSpendingBreakdown>>, TError> }
+}
+
+export type GetSpendingBreakdownQueryResult = NonNullable<Awaited<ReturnType<typeof getSpendingBreakdown>>>
+export type GetSpendingBreakdownQueryError = ErrorType<ErrorBody>
+
+
+export function useGetSpendingBreakdown<TData = Awaited<ReturnType<typeof getSpendingBreakdown>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: GetSpendingBreakdownParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getSpendingBreakdown>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getSpendingBreakdown>>,
+          TError,
+          Awaited<ReturnType<typeof getSpendingBreakdown>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSpendingBreakdown>>, TError> }
+export function useGetSpendingBreakdown<TData = Awaited<ReturnType<typeof getSpendingBreakdown>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: GetSpendingBreakdownParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getSpendingBreakdown>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getSpendingBreakdown>>,
+          TError,
+          Awaited<ReturnType<typeof getSpendingBreakdown>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSpendingBreakdown>>, TError> }
+export function useGetSpendingBreakdown<TData = Awaited<ReturnType<typeof getSpendingBreakdown>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: GetSpendingBreakdownParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getSpendingBreakdown>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSpendingBreakdown>>, TError> }
+export function useGetSpendingBreakdown<TData = Awaited<ReturnType<typeof getSpendingBreakdown>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: GetSpendingBreakdownParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getSpendingBreakdown>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSpendingBreakdown>>, TError> } {
+
+  const queryOptions = getGetSpendingBreakdownQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSpendingBreakdown>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const getSpendingSummary = (
+    condoId: string,
+    params?: GetSpendingSummaryParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<SpendingSummary>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/spending-summary`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetSpendingSummaryQueryKey = (condoId: string,
+    params?: GetSpendingSummaryParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/spending-summary`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getSpendingSummary>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetSpendingSummaryQueryOptions = <TData = Awaited<ReturnType<typeof getSpendingSummary>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: GetSpendingSummaryParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getSpendingSummary>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetSpendingSummaryQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getSpendingSummary>>> = ({ signal }) => getSpendingSummary(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getSpendingSummary>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSpendingSummary>>, TError> }
+}
+
+export type GetSpendingSummaryQueryResult = NonNullable<Awaited<ReturnType<typeof getSpendingSummary>>>
+export type GetSpendingSummaryQueryError = ErrorType<ErrorBody>
+
+
+export function useGetSpendingSummary<TData = Awaited<ReturnType<typeof getSpendingSummary>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  GetSpendingSummaryParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getSpendingSummary>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getSpendingSummary>>,
+          TError,
+          Awaited<ReturnType<typeof getSpendingSummary>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSpendingSummary>>, TError> }
+export function useGetSpendingSummary<TData = Awaited<ReturnType<typeof getSpendingSummary>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: GetSpendingSummaryParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getSpendingSummary>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getSpendingSummary>>,
+          TError,
+          Awaited<ReturnType<typeof getSpendingSummary>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSpendingSummary>>, TError> }
+export function useGetSpendingSummary<TData = Awaited<ReturnType<typeof getSpendingSummary>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: GetSpendingSummaryParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getSpendingSummary>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSpendingSummary>>, TError> }
+export function useGetSpendingSummary<TData = Awaited<ReturnType<typeof getSpendingSummary>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: GetSpendingSummaryParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getSpendingSummary>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSpendingSummary>>, TError> } {
+
+  const queryOptions = getGetSpendingSummaryQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSpendingSummary>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const suggestBaseline = (
+    condoId: string,
+    params: SuggestBaselineParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<SuggestedBaseline>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/suggested-baseline`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getSuggestBaselineQueryKey = (condoId: string,
+    params?: SuggestBaselineParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/suggested-baseline`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof suggestBaseline>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getSuggestBaselineQueryOptions = <TData = Awaited<ReturnType<typeof suggestBaseline>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params: SuggestBaselineParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof suggestBaseline>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getSuggestBaselineQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof suggestBaseline>>> = ({ signal }) => suggestBaseline(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof suggestBaseline>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof suggestBaseline>>, TError> }
+}
+
+export type SuggestBaselineQueryResult = NonNullable<Awaited<ReturnType<typeof suggestBaseline>>>
+export type SuggestBaselineQueryError = ErrorType<ErrorBody>
+
+
+export function useSuggestBaseline<TData = Awaited<ReturnType<typeof suggestBaseline>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: SuggestBaselineParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof suggestBaseline>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof suggestBaseline>>,
+          TError,
+          Awaited<ReturnType<typeof suggestBaseline>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof suggestBaseline>>, TError> }
+export function useSuggestBaseline<TData = Awaited<ReturnType<typeof suggestBaseline>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: SuggestBaselineParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof suggestBaseline>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof suggestBaseline>>,
+          TError,
+          Awaited<ReturnType<typeof suggestBaseline>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof suggestBaseline>>, TError> }
+export function useSuggestBaseline<TData = Awaited<ReturnType<typeof suggestBaseline>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: SuggestBaselineParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof suggestBaseline>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof suggestBaseline>>, TError> }
+export function useSuggestBaseline<TData = Awaited<ReturnType<typeof suggestBaseline>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: SuggestBaselineParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof suggestBaseline>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof suggestBaseline>>, TError> } {
+
+  const queryOptions = getSuggestBaselineQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof suggestBaseline>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const suggestSuppliers = (
+    condoId: string,
+    params?: SuggestSuppliersParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<SupplierSuggestionItems>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/supplier-suggestions`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getSuggestSuppliersInfiniteQueryKey = (condoId: string,
+    params?: SuggestSuppliersParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/supplier-suggestions`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof suggestSuppliers>>, SuggestSuppliersParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getSuggestSuppliersQueryKey = (condoId: string,
+    params?: SuggestSuppliersParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/supplier-suggestions`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof suggestSuppliers>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getSuggestSuppliersInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof suggestSuppliers>>, SuggestSuppliersParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: SuggestSuppliersParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof suggestSuppliers>>, TError, TData, QueryKey, SuggestSuppliersParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getSuggestSuppliersInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof suggestSuppliers>>, QueryKey, SuggestSuppliersParams['cursor']> = ({ signal, pageParam }) => suggestSuppliers(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof suggestSuppliers>>, TError, TData, QueryKey, SuggestSuppliersParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof suggestSuppliers>>, SuggestSuppliersParams['cursor']>, TError> }
+}
+
+export type SuggestSuppliersInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof suggestSuppliers>>>
+export type SuggestSuppliersInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useSuggestSuppliersInfinite<TData = InfiniteData<Awaited<ReturnType<typeof suggestSuppliers>>, SuggestSuppliersParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  SuggestSuppliersParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof suggestSuppliers>>, TError, TData, QueryKey, SuggestSuppliersParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof suggestSuppliers>>,
+          TError,
+          Awaited<ReturnType<typeof suggestSuppliers>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof suggestSuppliers>>, SuggestSuppliersParams['cursor']>, TError> }
+export function useSuggestSuppliersInfinite<TData = InfiniteData<Awaited<ReturnType<typeof suggestSuppliers>>, SuggestSuppliersParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: SuggestSuppliersParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof suggestSuppliers>>, TError, TData, QueryKey, SuggestSuppliersParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof suggestSuppliers>>,
+          TError,
+          Awaited<ReturnType<typeof suggestSuppliers>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof suggestSuppliers>>, SuggestSuppliersParams['cursor']>, TError> }
+export function useSuggestSuppliersInfinite<TData = InfiniteData<Awaited<ReturnType<typeof suggestSuppliers>>, SuggestSuppliersParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: SuggestSuppliersParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof suggestSuppliers>>, TError, TData, QueryKey, SuggestSuppliersParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof suggestSuppliers>>, SuggestSuppliersParams['cursor']>, TError> }
+export function useSuggestSuppliersInfinite<TData = InfiniteData<Awaited<ReturnType<typeof suggestSuppliers>>, SuggestSuppliersParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: SuggestSuppliersParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof suggestSuppliers>>, TError, TData, QueryKey, SuggestSuppliersParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof suggestSuppliers>>, SuggestSuppliersParams['cursor']>, TError> } {
+
+  const queryOptions = getSuggestSuppliersInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof suggestSuppliers>>, SuggestSuppliersParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getSuggestSuppliersQueryOptions = <TData = Awaited<ReturnType<typeof suggestSuppliers>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: SuggestSuppliersParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof suggestSuppliers>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getSuggestSuppliersQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof suggestSuppliers>>> = ({ signal }) => suggestSuppliers(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof suggestSuppliers>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof suggestSuppliers>>, TError> }
+}
+
+export type SuggestSuppliersQueryResult = NonNullable<Awaited<ReturnType<typeof suggestSuppliers>>>
+export type SuggestSuppliersQueryError = ErrorType<ErrorBody>
+
+
+export function useSuggestSuppliers<TData = Awaited<ReturnType<typeof suggestSuppliers>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  SuggestSuppliersParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof suggestSuppliers>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof suggestSuppliers>>,
+          TError,
+          Awaited<ReturnType<typeof suggestSuppliers>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof suggestSuppliers>>, TError> }
+export function useSuggestSuppliers<TData = Awaited<ReturnType<typeof suggestSuppliers>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: SuggestSuppliersParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof suggestSuppliers>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof suggestSuppliers>>,
+          TError,
+          Awaited<ReturnType<typeof suggestSuppliers>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof suggestSuppliers>>, TError> }
+export function useSuggestSuppliers<TData = Awaited<ReturnType<typeof suggestSuppliers>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: SuggestSuppliersParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof suggestSuppliers>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof suggestSuppliers>>, TError> }
+export function useSuggestSuppliers<TData = Awaited<ReturnType<typeof suggestSuppliers>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: SuggestSuppliersParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof suggestSuppliers>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof suggestSuppliers>>, TError> } {
+
+  const queryOptions = getSuggestSuppliersQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof suggestSuppliers>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const listTenders = (
+    condoId: string,
+    params?: ListTendersParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<TenderLinePage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/tenders`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListTendersInfiniteQueryKey = (condoId: string,
+    params?: ListTendersParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/tenders`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listTenders>>, ListTendersParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListTendersQueryKey = (condoId: string,
+    params?: ListTendersParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/tenders`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listTenders>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListTendersInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listTenders>>, ListTendersParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListTendersParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listTenders>>, TError, TData, QueryKey, ListTendersParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListTendersInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listTenders>>, QueryKey, ListTendersParams['cursor']> = ({ signal, pageParam }) => listTenders(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listTenders>>, TError, TData, QueryKey, ListTendersParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listTenders>>, ListTendersParams['cursor']>, TError> }
+}
+
+export type ListTendersInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listTenders>>>
+export type ListTendersInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListTendersInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listTenders>>, ListTendersParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListTendersParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listTenders>>, TError, TData, QueryKey, ListTendersParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listTenders>>,
+          TError,
+          Awaited<ReturnType<typeof listTenders>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listTenders>>, ListTendersParams['cursor']>, TError> }
+export function useListTendersInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listTenders>>, ListTendersParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListTendersParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listTenders>>, TError, TData, QueryKey, ListTendersParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listTenders>>,
+          TError,
+          Awaited<ReturnType<typeof listTenders>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listTenders>>, ListTendersParams['cursor']>, TError> }
+export function useListTendersInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listTenders>>, ListTendersParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListTendersParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listTenders>>, TError, TData, QueryKey, ListTendersParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listTenders>>, ListTendersParams['cursor']>, TError> }
+export function useListTendersInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listTenders>>, ListTendersParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListTendersParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listTenders>>, TError, TData, QueryKey, ListTendersParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listTenders>>, ListTendersParams['cursor']>, TError> } {
+
+  const queryOptions = getListTendersInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listTenders>>, ListTendersParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListTendersQueryOptions = <TData = Awaited<ReturnType<typeof listTenders>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListTendersParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listTenders>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListTendersQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listTenders>>> = ({ signal }) => listTenders(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listTenders>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listTenders>>, TError> }
+}
+
+export type ListTendersQueryResult = NonNullable<Awaited<ReturnType<typeof listTenders>>>
+export type ListTendersQueryError = ErrorType<ErrorBody>
+
+
+export function useListTenders<TData = Awaited<ReturnType<typeof listTenders>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListTendersParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listTenders>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listTenders>>,
+          TError,
+          Awaited<ReturnType<typeof listTenders>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listTenders>>, TError> }
+export function useListTenders<TData = Awaited<ReturnType<typeof listTenders>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListTendersParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listTenders>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listTenders>>,
+          TError,
+          Awaited<ReturnType<typeof listTenders>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listTenders>>, TError> }
+export function useListTenders<TData = Awaited<ReturnType<typeof listTenders>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListTendersParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listTenders>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listTenders>>, TError> }
+export function useListTenders<TData = Awaited<ReturnType<typeof listTenders>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListTendersParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listTenders>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listTenders>>, TError> } {
+
+  const queryOptions = getListTendersQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listTenders>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const openTender = (
+    condoId: string,
+    tenderInput: TenderInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<TenderDetail>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/tenders`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: tenderInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getOpenTenderMutationKey = () => ['openTender'] as const;
+
+export const getOpenTenderMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof openTender>>, TError,OpenTenderMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof openTender>>, TError,OpenTenderMutationVariables, TContext> => {
+
+const mutationKey = getOpenTenderMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof openTender>>, OpenTenderMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  openTender(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type OpenTenderMutationResult = NonNullable<Awaited<ReturnType<typeof openTender>>>
+    export type OpenTenderMutationBody = TenderInput
+    export type OpenTenderMutationError = ErrorType<ErrorBody>
+    export type OpenTenderMutationVariables = {condoId: string;data: TenderInput}
+
+    export const useOpenTender = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof openTender>>, TError,OpenTenderMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof openTender>>,
+        TError,
+        OpenTenderMutationVariables,
+        TContext
+      > => {
+      return useMutation(getOpenTenderMutationOptions(options), queryClient);
+    }
+
 export const listUnits = (
     condoId: string,
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
@@ -7980,6 +12400,681 @@ export function useListUrgentNotices<TData = Awaited<ReturnType<typeof listUrgen
 
 
 
+
+export const getContract = (
+    contractId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ContractLine>(
+      {url: `/contracts/${encodeURIComponent(String(contractId))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetContractQueryKey = (contractId: string,) => {
+    const queryKey = [
+    `/contracts/${contractId}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getContract>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetContractQueryOptions = <TData = Awaited<ReturnType<typeof getContract>>, TError = ErrorType<ErrorBody>>(contractId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getContract>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetContractQueryKey(contractId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getContract>>> = ({ signal }) => getContract(contractId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: contractId !== null && contractId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getContract>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getContract>>, TError> }
+}
+
+export type GetContractQueryResult = NonNullable<Awaited<ReturnType<typeof getContract>>>
+export type GetContractQueryError = ErrorType<ErrorBody>
+
+
+export function useGetContract<TData = Awaited<ReturnType<typeof getContract>>, TError = ErrorType<ErrorBody>>(
+ contractId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getContract>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getContract>>,
+          TError,
+          Awaited<ReturnType<typeof getContract>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getContract>>, TError> }
+export function useGetContract<TData = Awaited<ReturnType<typeof getContract>>, TError = ErrorType<ErrorBody>>(
+ contractId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getContract>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getContract>>,
+          TError,
+          Awaited<ReturnType<typeof getContract>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getContract>>, TError> }
+export function useGetContract<TData = Awaited<ReturnType<typeof getContract>>, TError = ErrorType<ErrorBody>>(
+ contractId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getContract>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getContract>>, TError> }
+export function useGetContract<TData = Awaited<ReturnType<typeof getContract>>, TError = ErrorType<ErrorBody>>(
+ contractId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getContract>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getContract>>, TError> } {
+
+  const queryOptions = getGetContractQueryOptions(contractId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getContract>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const updateContract = (
+    contractId: string,
+    contractInput: ContractInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/contracts/${encodeURIComponent(String(contractId))}`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: contractInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getUpdateContractMutationKey = () => ['updateContract'] as const;
+
+export const getUpdateContractMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof updateContract>>, TError,UpdateContractMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof updateContract>>, TError,UpdateContractMutationVariables, TContext> => {
+
+const mutationKey = getUpdateContractMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof updateContract>>, UpdateContractMutationVariables> = (props) => {
+          const {contractId,data} = props ?? {};
+
+          return  updateContract(contractId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type UpdateContractMutationResult = NonNullable<Awaited<ReturnType<typeof updateContract>>>
+    export type UpdateContractMutationBody = ContractInput
+    export type UpdateContractMutationError = ErrorType<ErrorBody>
+    export type UpdateContractMutationVariables = {contractId: string;data: ContractInput}
+
+    export const useUpdateContract = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof updateContract>>, TError,UpdateContractMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof updateContract>>,
+        TError,
+        UpdateContractMutationVariables,
+        TContext
+      > => {
+      return useMutation(getUpdateContractMutationOptions(options), queryClient);
+    }
+
+export const endContract = (
+    contractId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/contracts/${encodeURIComponent(String(contractId))}/end`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getEndContractMutationKey = () => ['endContract'] as const;
+
+export const getEndContractMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof endContract>>, TError,EndContractMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof endContract>>, TError,EndContractMutationVariables, TContext> => {
+
+const mutationKey = getEndContractMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof endContract>>, EndContractMutationVariables> = (props) => {
+          const {contractId} = props ?? {};
+
+          return  endContract(contractId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type EndContractMutationResult = NonNullable<Awaited<ReturnType<typeof endContract>>>
+
+    export type EndContractMutationError = ErrorType<ErrorBody>
+    export type EndContractMutationVariables = {contractId: string}
+
+    export const useEndContract = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof endContract>>, TError,EndContractMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof endContract>>,
+        TError,
+        EndContractMutationVariables,
+        TContext
+      > => {
+      return useMutation(getEndContractMutationOptions(options), queryClient);
+    }
+
+export const confirmExpenseDraft = (
+    expenseId: string,
+    expenseInput: ExpenseInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ExpenseDetail>(
+      {url: `/expense-drafts/${encodeURIComponent(String(expenseId))}/confirm`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: expenseInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getConfirmExpenseDraftMutationKey = () => ['confirmExpenseDraft'] as const;
+
+export const getConfirmExpenseDraftMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof confirmExpenseDraft>>, TError,ConfirmExpenseDraftMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof confirmExpenseDraft>>, TError,ConfirmExpenseDraftMutationVariables, TContext> => {
+
+const mutationKey = getConfirmExpenseDraftMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof confirmExpenseDraft>>, ConfirmExpenseDraftMutationVariables> = (props) => {
+          const {expenseId,data} = props ?? {};
+
+          return  confirmExpenseDraft(expenseId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ConfirmExpenseDraftMutationResult = NonNullable<Awaited<ReturnType<typeof confirmExpenseDraft>>>
+    export type ConfirmExpenseDraftMutationBody = ExpenseInput
+    export type ConfirmExpenseDraftMutationError = ErrorType<ErrorBody>
+    export type ConfirmExpenseDraftMutationVariables = {expenseId: string;data: ExpenseInput}
+
+    export const useConfirmExpenseDraft = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof confirmExpenseDraft>>, TError,ConfirmExpenseDraftMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof confirmExpenseDraft>>,
+        TError,
+        ConfirmExpenseDraftMutationVariables,
+        TContext
+      > => {
+      return useMutation(getConfirmExpenseDraftMutationOptions(options), queryClient);
+    }
+
+export const skipExpenseDraft = (
+    expenseId: string,
+    draftSkip: DraftSkip,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/expense-drafts/${encodeURIComponent(String(expenseId))}/skip`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: draftSkip, signal
+    },
+      options);
+    }
+
+
+
+
+export const getSkipExpenseDraftMutationKey = () => ['skipExpenseDraft'] as const;
+
+export const getSkipExpenseDraftMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof skipExpenseDraft>>, TError,SkipExpenseDraftMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof skipExpenseDraft>>, TError,SkipExpenseDraftMutationVariables, TContext> => {
+
+const mutationKey = getSkipExpenseDraftMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof skipExpenseDraft>>, SkipExpenseDraftMutationVariables> = (props) => {
+          const {expenseId,data} = props ?? {};
+
+          return  skipExpenseDraft(expenseId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SkipExpenseDraftMutationResult = NonNullable<Awaited<ReturnType<typeof skipExpenseDraft>>>
+    export type SkipExpenseDraftMutationBody = DraftSkip
+    export type SkipExpenseDraftMutationError = ErrorType<ErrorBody>
+    export type SkipExpenseDraftMutationVariables = {expenseId: string;data: DraftSkip}
+
+    export const useSkipExpenseDraft = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof skipExpenseDraft>>, TError,SkipExpenseDraftMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof skipExpenseDraft>>,
+        TError,
+        SkipExpenseDraftMutationVariables,
+        TContext
+      > => {
+      return useMutation(getSkipExpenseDraftMutationOptions(options), queryClient);
+    }
+
+export const answerExpenseQuestion = (
+    questionId: string,
+    financeNote: FinanceNote,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/expense-questions/${encodeURIComponent(String(questionId))}/answer`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: financeNote, signal
+    },
+      options);
+    }
+
+
+
+
+export const getAnswerExpenseQuestionMutationKey = () => ['answerExpenseQuestion'] as const;
+
+export const getAnswerExpenseQuestionMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof answerExpenseQuestion>>, TError,AnswerExpenseQuestionMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof answerExpenseQuestion>>, TError,AnswerExpenseQuestionMutationVariables, TContext> => {
+
+const mutationKey = getAnswerExpenseQuestionMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof answerExpenseQuestion>>, AnswerExpenseQuestionMutationVariables> = (props) => {
+          const {questionId,data} = props ?? {};
+
+          return  answerExpenseQuestion(questionId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type AnswerExpenseQuestionMutationResult = NonNullable<Awaited<ReturnType<typeof answerExpenseQuestion>>>
+    export type AnswerExpenseQuestionMutationBody = FinanceNote
+    export type AnswerExpenseQuestionMutationError = ErrorType<ErrorBody>
+    export type AnswerExpenseQuestionMutationVariables = {questionId: string;data: FinanceNote}
+
+    export const useAnswerExpenseQuestion = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof answerExpenseQuestion>>, TError,AnswerExpenseQuestionMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof answerExpenseQuestion>>,
+        TError,
+        AnswerExpenseQuestionMutationVariables,
+        TContext
+      > => {
+      return useMutation(getAnswerExpenseQuestionMutationOptions(options), queryClient);
+    }
+
+export const getExpense = (
+    expenseId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ExpenseDetail>(
+      {url: `/expenses/${encodeURIComponent(String(expenseId))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetExpenseQueryKey = (expenseId: string,) => {
+    const queryKey = [
+    `/expenses/${expenseId}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getExpense>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetExpenseQueryOptions = <TData = Awaited<ReturnType<typeof getExpense>>, TError = ErrorType<ErrorBody>>(expenseId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getExpense>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetExpenseQueryKey(expenseId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getExpense>>> = ({ signal }) => getExpense(expenseId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: expenseId !== null && expenseId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getExpense>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getExpense>>, TError> }
+}
+
+export type GetExpenseQueryResult = NonNullable<Awaited<ReturnType<typeof getExpense>>>
+export type GetExpenseQueryError = ErrorType<ErrorBody>
+
+
+export function useGetExpense<TData = Awaited<ReturnType<typeof getExpense>>, TError = ErrorType<ErrorBody>>(
+ expenseId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getExpense>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getExpense>>,
+          TError,
+          Awaited<ReturnType<typeof getExpense>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getExpense>>, TError> }
+export function useGetExpense<TData = Awaited<ReturnType<typeof getExpense>>, TError = ErrorType<ErrorBody>>(
+ expenseId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getExpense>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getExpense>>,
+          TError,
+          Awaited<ReturnType<typeof getExpense>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getExpense>>, TError> }
+export function useGetExpense<TData = Awaited<ReturnType<typeof getExpense>>, TError = ErrorType<ErrorBody>>(
+ expenseId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getExpense>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getExpense>>, TError> }
+export function useGetExpense<TData = Awaited<ReturnType<typeof getExpense>>, TError = ErrorType<ErrorBody>>(
+ expenseId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getExpense>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getExpense>>, TError> } {
+
+  const queryOptions = getGetExpenseQueryOptions(expenseId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getExpense>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const editExpense = (
+    expenseId: string,
+    expenseEdit: ExpenseEdit,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/expenses/${encodeURIComponent(String(expenseId))}`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: expenseEdit, signal
+    },
+      options);
+    }
+
+
+
+
+export const getEditExpenseMutationKey = () => ['editExpense'] as const;
+
+export const getEditExpenseMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof editExpense>>, TError,EditExpenseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof editExpense>>, TError,EditExpenseMutationVariables, TContext> => {
+
+const mutationKey = getEditExpenseMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof editExpense>>, EditExpenseMutationVariables> = (props) => {
+          const {expenseId,data} = props ?? {};
+
+          return  editExpense(expenseId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type EditExpenseMutationResult = NonNullable<Awaited<ReturnType<typeof editExpense>>>
+    export type EditExpenseMutationBody = ExpenseEdit
+    export type EditExpenseMutationError = ErrorType<ErrorBody>
+    export type EditExpenseMutationVariables = {expenseId: string;data: ExpenseEdit}
+
+    export const useEditExpense = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof editExpense>>, TError,EditExpenseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof editExpense>>,
+        TError,
+        EditExpenseMutationVariables,
+        TContext
+      > => {
+      return useMutation(getEditExpenseMutationOptions(options), queryClient);
+    }
+
+export const askExpenseQuestion = (
+    expenseId: string,
+    financeNote: FinanceNote,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ExpenseDetail>(
+      {url: `/expenses/${encodeURIComponent(String(expenseId))}/questions`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: financeNote, signal
+    },
+      options);
+    }
+
+
+
+
+export const getAskExpenseQuestionMutationKey = () => ['askExpenseQuestion'] as const;
+
+export const getAskExpenseQuestionMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof askExpenseQuestion>>, TError,AskExpenseQuestionMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof askExpenseQuestion>>, TError,AskExpenseQuestionMutationVariables, TContext> => {
+
+const mutationKey = getAskExpenseQuestionMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof askExpenseQuestion>>, AskExpenseQuestionMutationVariables> = (props) => {
+          const {expenseId,data} = props ?? {};
+
+          return  askExpenseQuestion(expenseId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type AskExpenseQuestionMutationResult = NonNullable<Awaited<ReturnType<typeof askExpenseQuestion>>>
+    export type AskExpenseQuestionMutationBody = FinanceNote
+    export type AskExpenseQuestionMutationError = ErrorType<ErrorBody>
+    export type AskExpenseQuestionMutationVariables = {expenseId: string;data: FinanceNote}
+
+    export const useAskExpenseQuestion = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof askExpenseQuestion>>, TError,AskExpenseQuestionMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof askExpenseQuestion>>,
+        TError,
+        AskExpenseQuestionMutationVariables,
+        TContext
+      > => {
+      return useMutation(getAskExpenseQuestionMutationOptions(options), queryClient);
+    }
+
+export const voidExpense = (
+    expenseId: string,
+    financeNote: FinanceNote,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/expenses/${encodeURIComponent(String(expenseId))}/void`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: financeNote, signal
+    },
+      options);
+    }
+
+
+
+
+export const getVoidExpenseMutationKey = () => ['voidExpense'] as const;
+
+export const getVoidExpenseMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof voidExpense>>, TError,VoidExpenseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof voidExpense>>, TError,VoidExpenseMutationVariables, TContext> => {
+
+const mutationKey = getVoidExpenseMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof voidExpense>>, VoidExpenseMutationVariables> = (props) => {
+          const {expenseId,data} = props ?? {};
+
+          return  voidExpense(expenseId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type VoidExpenseMutationResult = NonNullable<Awaited<ReturnType<typeof voidExpense>>>
+    export type VoidExpenseMutationBody = FinanceNote
+    export type VoidExpenseMutationError = ErrorType<ErrorBody>
+    export type VoidExpenseMutationVariables = {expenseId: string;data: FinanceNote}
+
+    export const useVoidExpense = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof voidExpense>>, TError,VoidExpenseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof voidExpense>>,
+        TError,
+        VoidExpenseMutationVariables,
+        TContext
+      > => {
+      return useMutation(getVoidExpenseMutationOptions(options), queryClient);
+    }
 
 export const getFeeRun = (
     feeRunId: string,
@@ -9743,6 +14838,153 @@ export function useCheckHealth<TData = Awaited<ReturnType<typeof checkHealth>>, 
 
 
 
+export const getInitiative = (
+    initiativeId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<InitiativeResult>(
+      {url: `/initiatives/${encodeURIComponent(String(initiativeId))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetInitiativeQueryKey = (initiativeId: string,) => {
+    const queryKey = [
+    `/initiatives/${initiativeId}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getInitiative>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetInitiativeQueryOptions = <TData = Awaited<ReturnType<typeof getInitiative>>, TError = ErrorType<ErrorBody>>(initiativeId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getInitiative>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetInitiativeQueryKey(initiativeId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getInitiative>>> = ({ signal }) => getInitiative(initiativeId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: initiativeId !== null && initiativeId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getInitiative>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getInitiative>>, TError> }
+}
+
+export type GetInitiativeQueryResult = NonNullable<Awaited<ReturnType<typeof getInitiative>>>
+export type GetInitiativeQueryError = ErrorType<ErrorBody>
+
+
+export function useGetInitiative<TData = Awaited<ReturnType<typeof getInitiative>>, TError = ErrorType<ErrorBody>>(
+ initiativeId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getInitiative>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getInitiative>>,
+          TError,
+          Awaited<ReturnType<typeof getInitiative>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getInitiative>>, TError> }
+export function useGetInitiative<TData = Awaited<ReturnType<typeof getInitiative>>, TError = ErrorType<ErrorBody>>(
+ initiativeId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getInitiative>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getInitiative>>,
+          TError,
+          Awaited<ReturnType<typeof getInitiative>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getInitiative>>, TError> }
+export function useGetInitiative<TData = Awaited<ReturnType<typeof getInitiative>>, TError = ErrorType<ErrorBody>>(
+ initiativeId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getInitiative>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getInitiative>>, TError> }
+export function useGetInitiative<TData = Awaited<ReturnType<typeof getInitiative>>, TError = ErrorType<ErrorBody>>(
+ initiativeId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getInitiative>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getInitiative>>, TError> } {
+
+  const queryOptions = getGetInitiativeQueryOptions(initiativeId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getInitiative>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const endInitiative = (
+    initiativeId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/initiatives/${encodeURIComponent(String(initiativeId))}/end`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getEndInitiativeMutationKey = () => ['endInitiative'] as const;
+
+export const getEndInitiativeMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof endInitiative>>, TError,EndInitiativeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof endInitiative>>, TError,EndInitiativeMutationVariables, TContext> => {
+
+const mutationKey = getEndInitiativeMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof endInitiative>>, EndInitiativeMutationVariables> = (props) => {
+          const {initiativeId} = props ?? {};
+
+          return  endInitiative(initiativeId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type EndInitiativeMutationResult = NonNullable<Awaited<ReturnType<typeof endInitiative>>>
+
+    export type EndInitiativeMutationError = ErrorType<ErrorBody>
+    export type EndInitiativeMutationVariables = {initiativeId: string}
+
+    export const useEndInitiative = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof endInitiative>>, TError,EndInitiativeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof endInitiative>>,
+        TError,
+        EndInitiativeMutationVariables,
+        TContext
+      > => {
+      return useMutation(getEndInitiativeMutationOptions(options), queryClient);
+    }
+
 export const getInvite = (
     code: string,
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
@@ -10553,6 +15795,69 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
         TContext
       > => {
       return useMutation(getChangeRoleMutationOptions(options), queryClient);
+    }
+
+export const reopenMonth = (
+    reportId: string,
+    financeNote: FinanceNote,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/monthly-reports/${encodeURIComponent(String(reportId))}/reopen`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: financeNote, signal
+    },
+      options);
+    }
+
+
+
+
+export const getReopenMonthMutationKey = () => ['reopenMonth'] as const;
+
+export const getReopenMonthMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof reopenMonth>>, TError,ReopenMonthMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof reopenMonth>>, TError,ReopenMonthMutationVariables, TContext> => {
+
+const mutationKey = getReopenMonthMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof reopenMonth>>, ReopenMonthMutationVariables> = (props) => {
+          const {reportId,data} = props ?? {};
+
+          return  reopenMonth(reportId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ReopenMonthMutationResult = NonNullable<Awaited<ReturnType<typeof reopenMonth>>>
+    export type ReopenMonthMutationBody = FinanceNote
+    export type ReopenMonthMutationError = ErrorType<ErrorBody>
+    export type ReopenMonthMutationVariables = {reportId: string;data: FinanceNote}
+
+    export const useReopenMonth = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof reopenMonth>>, TError,ReopenMonthMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof reopenMonth>>,
+        TError,
+        ReopenMonthMutationVariables,
+        TContext
+      > => {
+      return useMutation(getReopenMonthMutationOptions(options), queryClient);
     }
 
 /**
@@ -13406,6 +18711,682 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
         TContext
       > => {
       return useMutation(getAddRequestSupportMutationOptions(options), queryClient);
+    }
+
+export const declineSavingIdea = (
+    ideaId: string,
+    financeNote: FinanceNote,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/saving-ideas/${encodeURIComponent(String(ideaId))}/decline`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: financeNote, signal
+    },
+      options);
+    }
+
+
+
+
+export const getDeclineSavingIdeaMutationKey = () => ['declineSavingIdea'] as const;
+
+export const getDeclineSavingIdeaMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof declineSavingIdea>>, TError,DeclineSavingIdeaMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof declineSavingIdea>>, TError,DeclineSavingIdeaMutationVariables, TContext> => {
+
+const mutationKey = getDeclineSavingIdeaMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof declineSavingIdea>>, DeclineSavingIdeaMutationVariables> = (props) => {
+          const {ideaId,data} = props ?? {};
+
+          return  declineSavingIdea(ideaId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type DeclineSavingIdeaMutationResult = NonNullable<Awaited<ReturnType<typeof declineSavingIdea>>>
+    export type DeclineSavingIdeaMutationBody = FinanceNote
+    export type DeclineSavingIdeaMutationError = ErrorType<ErrorBody>
+    export type DeclineSavingIdeaMutationVariables = {ideaId: string;data: FinanceNote}
+
+    export const useDeclineSavingIdea = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof declineSavingIdea>>, TError,DeclineSavingIdeaMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof declineSavingIdea>>,
+        TError,
+        DeclineSavingIdeaMutationVariables,
+        TContext
+      > => {
+      return useMutation(getDeclineSavingIdeaMutationOptions(options), queryClient);
+    }
+
+export const supportSavingIdea = (
+    ideaId: string,
+    ideaSupportInput: IdeaSupportInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/saving-ideas/${encodeURIComponent(String(ideaId))}/support`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: ideaSupportInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getSupportSavingIdeaMutationKey = () => ['supportSavingIdea'] as const;
+
+export const getSupportSavingIdeaMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof supportSavingIdea>>, TError,SupportSavingIdeaMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof supportSavingIdea>>, TError,SupportSavingIdeaMutationVariables, TContext> => {
+
+const mutationKey = getSupportSavingIdeaMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof supportSavingIdea>>, SupportSavingIdeaMutationVariables> = (props) => {
+          const {ideaId,data} = props ?? {};
+
+          return  supportSavingIdea(ideaId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SupportSavingIdeaMutationResult = NonNullable<Awaited<ReturnType<typeof supportSavingIdea>>>
+    export type SupportSavingIdeaMutationBody = IdeaSupportInput
+    export type SupportSavingIdeaMutationError = ErrorType<ErrorBody>
+    export type SupportSavingIdeaMutationVariables = {ideaId: string;data: IdeaSupportInput}
+
+    export const useSupportSavingIdea = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof supportSavingIdea>>, TError,SupportSavingIdeaMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof supportSavingIdea>>,
+        TError,
+        SupportSavingIdeaMutationVariables,
+        TContext
+      > => {
+      return useMutation(getSupportSavingIdeaMutationOptions(options), queryClient);
+    }
+
+export const getSpendingAlert = (
+    alertId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<AlertDetail>(
+      {url: `/spending-alerts/${encodeURIComponent(String(alertId))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetSpendingAlertQueryKey = (alertId: string,) => {
+    const queryKey = [
+    `/spending-alerts/${alertId}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getSpendingAlert>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetSpendingAlertQueryOptions = <TData = Awaited<ReturnType<typeof getSpendingAlert>>, TError = ErrorType<ErrorBody>>(alertId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getSpendingAlert>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetSpendingAlertQueryKey(alertId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getSpendingAlert>>> = ({ signal }) => getSpendingAlert(alertId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: alertId !== null && alertId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getSpendingAlert>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSpendingAlert>>, TError> }
+}
+
+export type GetSpendingAlertQueryResult = NonNullable<Awaited<ReturnType<typeof getSpendingAlert>>>
+export type GetSpendingAlertQueryError = ErrorType<ErrorBody>
+
+
+export function useGetSpendingAlert<TData = Awaited<ReturnType<typeof getSpendingAlert>>, TError = ErrorType<ErrorBody>>(
+ alertId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getSpendingAlert>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getSpendingAlert>>,
+          TError,
+          Awaited<ReturnType<typeof getSpendingAlert>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSpendingAlert>>, TError> }
+export function useGetSpendingAlert<TData = Awaited<ReturnType<typeof getSpendingAlert>>, TError = ErrorType<ErrorBody>>(
+ alertId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getSpendingAlert>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getSpendingAlert>>,
+          TError,
+          Awaited<ReturnType<typeof getSpendingAlert>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSpendingAlert>>, TError> }
+export function useGetSpendingAlert<TData = Awaited<ReturnType<typeof getSpendingAlert>>, TError = ErrorType<ErrorBody>>(
+ alertId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getSpendingAlert>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSpendingAlert>>, TError> }
+export function useGetSpendingAlert<TData = Awaited<ReturnType<typeof getSpendingAlert>>, TError = ErrorType<ErrorBody>>(
+ alertId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getSpendingAlert>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSpendingAlert>>, TError> } {
+
+  const queryOptions = getGetSpendingAlertQueryOptions(alertId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getSpendingAlert>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const resolveSpendingAlert = (
+    alertId: string,
+    alertResolution: AlertResolution,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/spending-alerts/${encodeURIComponent(String(alertId))}/resolve`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: alertResolution, signal
+    },
+      options);
+    }
+
+
+
+
+export const getResolveSpendingAlertMutationKey = () => ['resolveSpendingAlert'] as const;
+
+export const getResolveSpendingAlertMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof resolveSpendingAlert>>, TError,ResolveSpendingAlertMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof resolveSpendingAlert>>, TError,ResolveSpendingAlertMutationVariables, TContext> => {
+
+const mutationKey = getResolveSpendingAlertMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof resolveSpendingAlert>>, ResolveSpendingAlertMutationVariables> = (props) => {
+          const {alertId,data} = props ?? {};
+
+          return  resolveSpendingAlert(alertId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ResolveSpendingAlertMutationResult = NonNullable<Awaited<ReturnType<typeof resolveSpendingAlert>>>
+    export type ResolveSpendingAlertMutationBody = AlertResolution
+    export type ResolveSpendingAlertMutationError = ErrorType<ErrorBody>
+    export type ResolveSpendingAlertMutationVariables = {alertId: string;data: AlertResolution}
+
+    export const useResolveSpendingAlert = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof resolveSpendingAlert>>, TError,ResolveSpendingAlertMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof resolveSpendingAlert>>,
+        TError,
+        ResolveSpendingAlertMutationVariables,
+        TContext
+      > => {
+      return useMutation(getResolveSpendingAlertMutationOptions(options), queryClient);
+    }
+
+export const getTender = (
+    tenderId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<TenderDetail>(
+      {url: `/tenders/${encodeURIComponent(String(tenderId))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetTenderQueryKey = (tenderId: string,) => {
+    const queryKey = [
+    `/tenders/${tenderId}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getTender>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetTenderQueryOptions = <TData = Awaited<ReturnType<typeof getTender>>, TError = ErrorType<ErrorBody>>(tenderId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getTender>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetTenderQueryKey(tenderId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getTender>>> = ({ signal }) => getTender(tenderId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: tenderId !== null && tenderId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getTender>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getTender>>, TError> }
+}
+
+export type GetTenderQueryResult = NonNullable<Awaited<ReturnType<typeof getTender>>>
+export type GetTenderQueryError = ErrorType<ErrorBody>
+
+
+export function useGetTender<TData = Awaited<ReturnType<typeof getTender>>, TError = ErrorType<ErrorBody>>(
+ tenderId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getTender>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getTender>>,
+          TError,
+          Awaited<ReturnType<typeof getTender>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getTender>>, TError> }
+export function useGetTender<TData = Awaited<ReturnType<typeof getTender>>, TError = ErrorType<ErrorBody>>(
+ tenderId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getTender>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getTender>>,
+          TError,
+          Awaited<ReturnType<typeof getTender>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getTender>>, TError> }
+export function useGetTender<TData = Awaited<ReturnType<typeof getTender>>, TError = ErrorType<ErrorBody>>(
+ tenderId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getTender>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getTender>>, TError> }
+export function useGetTender<TData = Awaited<ReturnType<typeof getTender>>, TError = ErrorType<ErrorBody>>(
+ tenderId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getTender>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getTender>>, TError> } {
+
+  const queryOptions = getGetTenderQueryOptions(tenderId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getTender>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const awardTender = (
+    tenderId: string,
+    tenderAward: TenderAward,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/tenders/${encodeURIComponent(String(tenderId))}/award`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: tenderAward, signal
+    },
+      options);
+    }
+
+
+
+
+export const getAwardTenderMutationKey = () => ['awardTender'] as const;
+
+export const getAwardTenderMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof awardTender>>, TError,AwardTenderMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof awardTender>>, TError,AwardTenderMutationVariables, TContext> => {
+
+const mutationKey = getAwardTenderMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof awardTender>>, AwardTenderMutationVariables> = (props) => {
+          const {tenderId,data} = props ?? {};
+
+          return  awardTender(tenderId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type AwardTenderMutationResult = NonNullable<Awaited<ReturnType<typeof awardTender>>>
+    export type AwardTenderMutationBody = TenderAward
+    export type AwardTenderMutationError = ErrorType<ErrorBody>
+    export type AwardTenderMutationVariables = {tenderId: string;data: TenderAward}
+
+    export const useAwardTender = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof awardTender>>, TError,AwardTenderMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof awardTender>>,
+        TError,
+        AwardTenderMutationVariables,
+        TContext
+      > => {
+      return useMutation(getAwardTenderMutationOptions(options), queryClient);
+    }
+
+export const addBid = (
+    tenderId: string,
+    bidInput: BidInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<TenderDetail>(
+      {url: `/tenders/${encodeURIComponent(String(tenderId))}/bids`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: bidInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getAddBidMutationKey = () => ['addBid'] as const;
+
+export const getAddBidMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof addBid>>, TError,AddBidMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof addBid>>, TError,AddBidMutationVariables, TContext> => {
+
+const mutationKey = getAddBidMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof addBid>>, AddBidMutationVariables> = (props) => {
+          const {tenderId,data} = props ?? {};
+
+          return  addBid(tenderId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type AddBidMutationResult = NonNullable<Awaited<ReturnType<typeof addBid>>>
+    export type AddBidMutationBody = BidInput
+    export type AddBidMutationError = ErrorType<ErrorBody>
+    export type AddBidMutationVariables = {tenderId: string;data: BidInput}
+
+    export const useAddBid = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof addBid>>, TError,AddBidMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof addBid>>,
+        TError,
+        AddBidMutationVariables,
+        TContext
+      > => {
+      return useMutation(getAddBidMutationOptions(options), queryClient);
+    }
+
+export const removeBid = (
+    tenderId: string,
+    bidId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/tenders/${encodeURIComponent(String(tenderId))}/bids/${encodeURIComponent(String(bidId))}`, method: 'DELETE', signal
+    },
+      options);
+    }
+
+
+
+
+export const getRemoveBidMutationKey = () => ['removeBid'] as const;
+
+export const getRemoveBidMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof removeBid>>, TError,RemoveBidMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof removeBid>>, TError,RemoveBidMutationVariables, TContext> => {
+
+const mutationKey = getRemoveBidMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof removeBid>>, RemoveBidMutationVariables> = (props) => {
+          const {tenderId,bidId} = props ?? {};
+
+          return  removeBid(tenderId,bidId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RemoveBidMutationResult = NonNullable<Awaited<ReturnType<typeof removeBid>>>
+
+    export type RemoveBidMutationError = ErrorType<ErrorBody>
+    export type RemoveBidMutationVariables = {tenderId: string;bidId: string}
+
+    export const useRemoveBid = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof removeBid>>, TError,RemoveBidMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof removeBid>>,
+        TError,
+        RemoveBidMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRemoveBidMutationOptions(options), queryClient);
+    }
+
+export const cancelTender = (
+    tenderId: string,
+    financeNote: FinanceNote,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/tenders/${encodeURIComponent(String(tenderId))}/cancel`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: financeNote, signal
+    },
+      options);
+    }
+
+
+
+
+export const getCancelTenderMutationKey = () => ['cancelTender'] as const;
+
+export const getCancelTenderMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof cancelTender>>, TError,CancelTenderMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof cancelTender>>, TError,CancelTenderMutationVariables, TContext> => {
+
+const mutationKey = getCancelTenderMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof cancelTender>>, CancelTenderMutationVariables> = (props) => {
+          const {tenderId,data} = props ?? {};
+
+          return  cancelTender(tenderId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CancelTenderMutationResult = NonNullable<Awaited<ReturnType<typeof cancelTender>>>
+    export type CancelTenderMutationBody = FinanceNote
+    export type CancelTenderMutationError = ErrorType<ErrorBody>
+    export type CancelTenderMutationVariables = {tenderId: string;data: FinanceNote}
+
+    export const useCancelTender = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof cancelTender>>, TError,CancelTenderMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof cancelTender>>,
+        TError,
+        CancelTenderMutationVariables,
+        TContext
+      > => {
+      return useMutation(getCancelTenderMutationOptions(options), queryClient);
+    }
+
+export const voteOnTender = (
+    tenderId: string,
+    bidChoice: BidChoice,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/tenders/${encodeURIComponent(String(tenderId))}/vote`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: bidChoice, signal
+    },
+      options);
+    }
+
+
+
+
+export const getVoteOnTenderMutationKey = () => ['voteOnTender'] as const;
+
+export const getVoteOnTenderMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof voteOnTender>>, TError,VoteOnTenderMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof voteOnTender>>, TError,VoteOnTenderMutationVariables, TContext> => {
+
+const mutationKey = getVoteOnTenderMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof voteOnTender>>, VoteOnTenderMutationVariables> = (props) => {
+          const {tenderId,data} = props ?? {};
+
+          return  voteOnTender(tenderId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type VoteOnTenderMutationResult = NonNullable<Awaited<ReturnType<typeof voteOnTender>>>
+    export type VoteOnTenderMutationBody = BidChoice
+    export type VoteOnTenderMutationError = ErrorType<ErrorBody>
+    export type VoteOnTenderMutationVariables = {tenderId: string;data: BidChoice}
+
+    export const useVoteOnTender = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof voteOnTender>>, TError,VoteOnTenderMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof voteOnTender>>,
+        TError,
+        VoteOnTenderMutationVariables,
+        TContext
+      > => {
+      return useMutation(getVoteOnTenderMutationOptions(options), queryClient);
     }
 
 export const previewUnitList = (

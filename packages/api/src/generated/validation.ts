@@ -241,6 +241,107 @@ export const CreateAmenityBody = zod.object({
 })
 
 
+export const saveBudgetBodyYearMin = 1990;
+export const saveBudgetBodyYearMax = 2100;
+
+export const saveBudgetBodyEntriesItemAmountCentsMin = 0;
+export const saveBudgetBodyEntriesItemAmountCentsMax = 99999999999;
+
+export const saveBudgetBodyEntriesMax = 14;
+
+
+
+export const SaveBudgetBody = zod.object({
+  "year": zod.int().min(saveBudgetBodyYearMin).max(saveBudgetBodyYearMax),
+  "entries": zod.array(zod.object({
+  "category": zod.enum(['staff', 'water', 'energy', 'gas', 'elevators', 'maintenance', 'cleaning', 'security', 'garden', 'insurance', 'administration', 'taxes', 'works', 'other']),
+  "amountCents": zod.int().min(saveBudgetBodyEntriesItemAmountCentsMin).max(saveBudgetBodyEntriesItemAmountCentsMax)
+})).max(saveBudgetBodyEntriesMax)
+})
+
+
+export const createContractBodyTitleMin = 1;
+export const createContractBodyTitleMax = 120;
+
+export const createContractBodySupplierMin = 1;
+export const createContractBodySupplierMax = 120;
+
+export const createContractBodyMonthlyCentsMin = 1;
+export const createContractBodyMonthlyCentsMax = 99999999999;
+
+
+
+export const CreateContractBody = zod.object({
+  "title": zod.string().min(createContractBodyTitleMin).max(createContractBodyTitleMax),
+  "supplier": zod.string().min(createContractBodySupplierMin).max(createContractBodySupplierMax),
+  "category": zod.enum(['staff', 'water', 'energy', 'gas', 'elevators', 'maintenance', 'cleaning', 'security', 'garden', 'insurance', 'administration', 'taxes', 'works', 'other']),
+  "monthlyCents": zod.int().min(createContractBodyMonthlyCentsMin).max(createContractBodyMonthlyCentsMax),
+  "renewsOn": zod.iso.date()
+})
+
+
+export const SetComparisonConsentBody = zod.object({
+  "isOptedIn": zod.boolean()
+})
+
+
+export const applyExpenseImportBodyCorrectionsMax = 20000;
+
+export const applyExpenseImportBodySkippedIndexesMax = 20000;
+
+
+
+export const ApplyExpenseImportBody = zod.object({
+  "importId": zod.uuid(),
+  "corrections": zod.array(zod.object({
+  "index": zod.int(),
+  "category": zod.enum(['staff', 'water', 'energy', 'gas', 'elevators', 'maintenance', 'cleaning', 'security', 'garden', 'insurance', 'administration', 'taxes', 'works', 'other'])
+})).max(applyExpenseImportBodyCorrectionsMax).optional(),
+  "skippedIndexes": zod.array(zod.int()).max(applyExpenseImportBodySkippedIndexesMax).optional()
+})
+
+
+export const PreviewExpenseImportBody = zod.object({
+  "file": zod.instanceof(Blob)
+})
+
+
+export const recordExpenseBodyDescriptionMin = 1;
+export const recordExpenseBodyDescriptionMax = 200;
+
+export const recordExpenseBodyAmountCentsMin = 1;
+export const recordExpenseBodyAmountCentsMax = 99999999999;
+
+export const recordExpenseBodySupplierDefault = ``;
+export const recordExpenseBodySupplierMax = 120;
+
+export const recordExpenseBodyFundDefault = `ordinary`;
+export const recordExpenseBodyConsumptionOneMin = 1;
+export const recordExpenseBodyConsumptionOneMax = 999999999;
+
+export const recordExpenseBodyConsumptionDefault = null;
+export const recordExpenseBodyReceiptRestrictionOneMin = 1;
+export const recordExpenseBodyReceiptRestrictionOneMax = 120;
+
+export const recordExpenseBodyReceiptRestrictionDefault = null;
+export const recordExpenseBodyReceiptFileIdsMax = 4;
+
+export const recordExpenseBodyIsRecurringDefault = false;
+
+export const RecordExpenseBody = zod.object({
+  "category": zod.enum(['staff', 'water', 'energy', 'gas', 'elevators', 'maintenance', 'cleaning', 'security', 'garden', 'insurance', 'administration', 'taxes', 'works', 'other']),
+  "description": zod.string().min(recordExpenseBodyDescriptionMin).max(recordExpenseBodyDescriptionMax),
+  "amountCents": zod.int().min(recordExpenseBodyAmountCentsMin).max(recordExpenseBodyAmountCentsMax),
+  "date": zod.iso.date(),
+  "supplier": zod.string().max(recordExpenseBodySupplierMax).default(recordExpenseBodySupplierDefault),
+  "fund": zod.enum(['ordinary', 'reserve']).default(recordExpenseBodyFundDefault),
+  "consumption": zod.union([zod.int().min(recordExpenseBodyConsumptionOneMin).max(recordExpenseBodyConsumptionOneMax),zod.null()]).default(recordExpenseBodyConsumptionDefault),
+  "receiptRestriction": zod.union([zod.string().min(recordExpenseBodyReceiptRestrictionOneMin).max(recordExpenseBodyReceiptRestrictionOneMax),zod.null()]).default(recordExpenseBodyReceiptRestrictionDefault),
+  "receiptFileIds": zod.array(zod.uuid()).max(recordExpenseBodyReceiptFileIdsMax).optional(),
+  "isRecurring": zod.boolean().default(recordExpenseBodyIsRecurringDefault)
+}).describe('`consumption` is in m³ or kWh. `receiptRestriction` hides the receipts from residents.')
+
+
 export const issueFeeRunBodyReferenceMonthRegExp = new RegExp('^\\d{4}-(0[1-9]|1[0-2])$');
 export const issueFeeRunBodyTotalCentsMin = 1;
 export const issueFeeRunBodyTotalCentsMax = 99999999999;
@@ -347,6 +448,38 @@ export const OpenGroupPurchaseBody = zod.object({
 })
 
 
+export const startInitiativeBodyTitleMin = 1;
+export const startInitiativeBodyTitleMax = 120;
+
+export const startInitiativeBodyBaselineCentsMin = 1;
+export const startInitiativeBodyBaselineCentsMax = 99999999999;
+
+export const startInitiativeBodyFirstMonthRegExp = new RegExp('^\\d{4}-(0[1-9]|1[0-2])$');
+export const startInitiativeBodyIdeaIdDefault = null;
+export const startInitiativeBodyAlertIdDefault = null;
+
+export const StartInitiativeBody = zod.object({
+  "title": zod.string().min(startInitiativeBodyTitleMin).max(startInitiativeBodyTitleMax),
+  "category": zod.enum(['staff', 'water', 'energy', 'gas', 'elevators', 'maintenance', 'cleaning', 'security', 'garden', 'insurance', 'administration', 'taxes', 'works', 'other']),
+  "baselineCents": zod.int().min(startInitiativeBodyBaselineCentsMin).max(startInitiativeBodyBaselineCentsMax),
+  "firstMonth": zod.string().regex(startInitiativeBodyFirstMonthRegExp),
+  "ideaId": zod.union([zod.uuid(),zod.null()]).default(startInitiativeBodyIdeaIdDefault),
+  "alertId": zod.union([zod.uuid(),zod.null()]).default(startInitiativeBodyAlertIdDefault)
+}).describe('`ideaId` adopts that idea. `alertId` marks that alert as acted on.')
+
+
+export const publishMonthlyReportBodyMonthRegExp = new RegExp('^\\d{4}-(0[1-9]|1[0-2])$');
+export const publishMonthlyReportBodyNoteDefault = ``;
+export const publishMonthlyReportBodyNoteMax = 1000;
+
+
+
+export const PublishMonthlyReportBody = zod.object({
+  "month": zod.string().regex(publishMonthlyReportBodyMonthRegExp),
+  "note": zod.string().max(publishMonthlyReportBodyNoteMax).default(publishMonthlyReportBodyNoteDefault)
+})
+
+
 export const publishNoticeBodyTitleMin = 1;
 export const publishNoticeBodyTitleMax = 120;
 
@@ -365,6 +498,38 @@ export const PublishNoticeBody = zod.object({
   "pinned": zod.boolean().default(publishNoticeBodyPinnedDefault),
   "urgent": zod.boolean().default(publishNoticeBodyUrgentDefault)
 })
+
+
+export const setOpeningBalancesBodyOrdinaryCentsMin = -99999999999;
+export const setOpeningBalancesBodyOrdinaryCentsMax = 99999999999;
+
+export const setOpeningBalancesBodyReserveCentsMin = -99999999999;
+export const setOpeningBalancesBodyReserveCentsMax = 99999999999;
+
+
+
+export const SetOpeningBalancesBody = zod.object({
+  "ordinaryCents": zod.int().min(setOpeningBalancesBodyOrdinaryCentsMin).max(setOpeningBalancesBodyOrdinaryCentsMax),
+  "reserveCents": zod.int().min(setOpeningBalancesBodyReserveCentsMin).max(setOpeningBalancesBodyReserveCentsMax)
+})
+
+
+export const recordOtherIncomeBodyDescriptionMin = 1;
+export const recordOtherIncomeBodyDescriptionMax = 120;
+
+export const recordOtherIncomeBodyAmountCentsMin = 1;
+export const recordOtherIncomeBodyAmountCentsMax = 99999999999;
+
+export const recordOtherIncomeBodyFundDefault = `ordinary`;
+export const recordOtherIncomeBodyIsReversalDefault = false;
+
+export const RecordOtherIncomeBody = zod.object({
+  "description": zod.string().min(recordOtherIncomeBodyDescriptionMin).max(recordOtherIncomeBodyDescriptionMax),
+  "amountCents": zod.int().min(recordOtherIncomeBodyAmountCentsMin).max(recordOtherIncomeBodyAmountCentsMax),
+  "receivedOn": zod.iso.date(),
+  "fund": zod.enum(['ordinary', 'reserve']).default(recordOtherIncomeBodyFundDefault),
+  "isReversal": zod.boolean().default(recordOtherIncomeBodyIsReversalDefault)
+}).describe('`isReversal` books the amount as negative, to correct an earlier entry.')
 
 
 /**
@@ -464,6 +629,44 @@ export const FileRequestBody = zod.object({
 })
 
 
+export const proposeSavingIdeaBodyTitleMin = 1;
+export const proposeSavingIdeaBodyTitleMax = 120;
+
+export const proposeSavingIdeaBodyTextDefault = ``;
+export const proposeSavingIdeaBodyTextMax = 1000;
+
+
+
+export const ProposeSavingIdeaBody = zod.object({
+  "title": zod.string().min(proposeSavingIdeaBodyTitleMin).max(proposeSavingIdeaBodyTitleMax),
+  "text": zod.string().max(proposeSavingIdeaBodyTextMax).default(proposeSavingIdeaBodyTextDefault),
+  "category": zod.enum(['staff', 'water', 'energy', 'gas', 'elevators', 'maintenance', 'cleaning', 'security', 'garden', 'insurance', 'administration', 'taxes', 'works', 'other'])
+})
+
+
+export const openTenderBodyTitleMin = 1;
+export const openTenderBodyTitleMax = 120;
+
+export const openTenderBodyScopeDefault = ``;
+export const openTenderBodyScopeMax = 1000;
+
+export const openTenderBodyCurrentMonthlyCentsOneMin = 1;
+export const openTenderBodyCurrentMonthlyCentsOneMax = 99999999999;
+
+export const openTenderBodyCurrentMonthlyCentsDefault = null;
+export const openTenderBodyContractIdDefault = null;
+export const openTenderBodyAlertIdDefault = null;
+
+export const OpenTenderBody = zod.object({
+  "title": zod.string().min(openTenderBodyTitleMin).max(openTenderBodyTitleMax),
+  "category": zod.enum(['staff', 'water', 'energy', 'gas', 'elevators', 'maintenance', 'cleaning', 'security', 'garden', 'insurance', 'administration', 'taxes', 'works', 'other']),
+  "scope": zod.string().max(openTenderBodyScopeMax).default(openTenderBodyScopeDefault),
+  "currentMonthlyCents": zod.union([zod.int().min(openTenderBodyCurrentMonthlyCentsOneMin).max(openTenderBodyCurrentMonthlyCentsOneMax),zod.null()]).default(openTenderBodyCurrentMonthlyCentsDefault),
+  "contractId": zod.union([zod.uuid(),zod.null()]).default(openTenderBodyContractIdDefault),
+  "alertId": zod.union([zod.uuid(),zod.null()]).default(openTenderBodyAlertIdDefault)
+}).describe('`alertId` marks that alert as acted on, with a link to the comparison.')
+
+
 export const replaceUnitsBodyUnitsItemIdDefault = null;
 export const replaceUnitsBodyUnitsItemBlockDefault = ``;
 export const replaceUnitsBodyUnitsItemBlockMax = 40;
@@ -486,6 +689,141 @@ export const ReplaceUnitsBody = zod.object({
   "number": zod.string().min(replaceUnitsBodyUnitsItemNumberMin).max(replaceUnitsBodyUnitsItemNumberMax),
   "fraction": zod.union([zod.string().max(replaceUnitsBodyUnitsItemFractionOneMax),zod.null()]).default(replaceUnitsBodyUnitsItemFractionDefault)
 }).describe('`fraction` is a decimal, a percentage or a ratio. Omit it everywhere for equal shares.')).min(replaceUnitsBodyUnitsMin).max(replaceUnitsBodyUnitsMax)
+})
+
+
+export const updateContractBodyTitleMin = 1;
+export const updateContractBodyTitleMax = 120;
+
+export const updateContractBodySupplierMin = 1;
+export const updateContractBodySupplierMax = 120;
+
+export const updateContractBodyMonthlyCentsMin = 1;
+export const updateContractBodyMonthlyCentsMax = 99999999999;
+
+
+
+export const UpdateContractBody = zod.object({
+  "title": zod.string().min(updateContractBodyTitleMin).max(updateContractBodyTitleMax),
+  "supplier": zod.string().min(updateContractBodySupplierMin).max(updateContractBodySupplierMax),
+  "category": zod.enum(['staff', 'water', 'energy', 'gas', 'elevators', 'maintenance', 'cleaning', 'security', 'garden', 'insurance', 'administration', 'taxes', 'works', 'other']),
+  "monthlyCents": zod.int().min(updateContractBodyMonthlyCentsMin).max(updateContractBodyMonthlyCentsMax),
+  "renewsOn": zod.iso.date()
+})
+
+
+export const confirmExpenseDraftBodyDescriptionMin = 1;
+export const confirmExpenseDraftBodyDescriptionMax = 200;
+
+export const confirmExpenseDraftBodyAmountCentsMin = 1;
+export const confirmExpenseDraftBodyAmountCentsMax = 99999999999;
+
+export const confirmExpenseDraftBodySupplierDefault = ``;
+export const confirmExpenseDraftBodySupplierMax = 120;
+
+export const confirmExpenseDraftBodyFundDefault = `ordinary`;
+export const confirmExpenseDraftBodyConsumptionOneMin = 1;
+export const confirmExpenseDraftBodyConsumptionOneMax = 999999999;
+
+export const confirmExpenseDraftBodyConsumptionDefault = null;
+export const confirmExpenseDraftBodyReceiptRestrictionOneMin = 1;
+export const confirmExpenseDraftBodyReceiptRestrictionOneMax = 120;
+
+export const confirmExpenseDraftBodyReceiptRestrictionDefault = null;
+export const confirmExpenseDraftBodyReceiptFileIdsMax = 4;
+
+export const confirmExpenseDraftBodyIsRecurringDefault = false;
+
+export const ConfirmExpenseDraftBody = zod.object({
+  "category": zod.enum(['staff', 'water', 'energy', 'gas', 'elevators', 'maintenance', 'cleaning', 'security', 'garden', 'insurance', 'administration', 'taxes', 'works', 'other']),
+  "description": zod.string().min(confirmExpenseDraftBodyDescriptionMin).max(confirmExpenseDraftBodyDescriptionMax),
+  "amountCents": zod.int().min(confirmExpenseDraftBodyAmountCentsMin).max(confirmExpenseDraftBodyAmountCentsMax),
+  "date": zod.iso.date(),
+  "supplier": zod.string().max(confirmExpenseDraftBodySupplierMax).default(confirmExpenseDraftBodySupplierDefault),
+  "fund": zod.enum(['ordinary', 'reserve']).default(confirmExpenseDraftBodyFundDefault),
+  "consumption": zod.union([zod.int().min(confirmExpenseDraftBodyConsumptionOneMin).max(confirmExpenseDraftBodyConsumptionOneMax),zod.null()]).default(confirmExpenseDraftBodyConsumptionDefault),
+  "receiptRestriction": zod.union([zod.string().min(confirmExpenseDraftBodyReceiptRestrictionOneMin).max(confirmExpenseDraftBodyReceiptRestrictionOneMax),zod.null()]).default(confirmExpenseDraftBodyReceiptRestrictionDefault),
+  "receiptFileIds": zod.array(zod.uuid()).max(confirmExpenseDraftBodyReceiptFileIdsMax).optional(),
+  "isRecurring": zod.boolean().default(confirmExpenseDraftBodyIsRecurringDefault)
+}).describe('`consumption` is in m³ or kWh. `receiptRestriction` hides the receipts from residents.')
+
+
+export const skipExpenseDraftBodyEndsSeriesDefault = false;
+
+export const SkipExpenseDraftBody = zod.object({
+  "date": zod.iso.date(),
+  "endsSeries": zod.boolean().default(skipExpenseDraftBodyEndsSeriesDefault)
+})
+
+
+export const answerExpenseQuestionBodyNoteMin = 1;
+export const answerExpenseQuestionBodyNoteMax = 1000;
+
+
+
+export const AnswerExpenseQuestionBody = zod.object({
+  "note": zod.string().min(answerExpenseQuestionBodyNoteMin).max(answerExpenseQuestionBodyNoteMax)
+})
+
+
+export const editExpenseBodyDescriptionMin = 1;
+export const editExpenseBodyDescriptionMax = 200;
+
+export const editExpenseBodyAmountCentsMin = 1;
+export const editExpenseBodyAmountCentsMax = 99999999999;
+
+export const editExpenseBodySupplierDefault = ``;
+export const editExpenseBodySupplierMax = 120;
+
+export const editExpenseBodyFundDefault = `ordinary`;
+export const editExpenseBodyConsumptionOneMin = 1;
+export const editExpenseBodyConsumptionOneMax = 999999999;
+
+export const editExpenseBodyConsumptionDefault = null;
+export const editExpenseBodyReceiptRestrictionOneMin = 1;
+export const editExpenseBodyReceiptRestrictionOneMax = 120;
+
+export const editExpenseBodyReceiptRestrictionDefault = null;
+export const editExpenseBodyReceiptFileIdsMax = 4;
+
+export const editExpenseBodyIsRecurringDefault = false;
+export const editExpenseBodyReasonMin = 1;
+export const editExpenseBodyReasonMax = 1000;
+
+
+
+export const EditExpenseBody = zod.object({
+  "category": zod.enum(['staff', 'water', 'energy', 'gas', 'elevators', 'maintenance', 'cleaning', 'security', 'garden', 'insurance', 'administration', 'taxes', 'works', 'other']),
+  "description": zod.string().min(editExpenseBodyDescriptionMin).max(editExpenseBodyDescriptionMax),
+  "amountCents": zod.int().min(editExpenseBodyAmountCentsMin).max(editExpenseBodyAmountCentsMax),
+  "date": zod.iso.date(),
+  "supplier": zod.string().max(editExpenseBodySupplierMax).default(editExpenseBodySupplierDefault),
+  "fund": zod.enum(['ordinary', 'reserve']).default(editExpenseBodyFundDefault),
+  "consumption": zod.union([zod.int().min(editExpenseBodyConsumptionOneMin).max(editExpenseBodyConsumptionOneMax),zod.null()]).default(editExpenseBodyConsumptionDefault),
+  "receiptRestriction": zod.union([zod.string().min(editExpenseBodyReceiptRestrictionOneMin).max(editExpenseBodyReceiptRestrictionOneMax),zod.null()]).default(editExpenseBodyReceiptRestrictionDefault),
+  "receiptFileIds": zod.array(zod.uuid()).max(editExpenseBodyReceiptFileIdsMax).optional(),
+  "isRecurring": zod.boolean().default(editExpenseBodyIsRecurringDefault),
+  "reason": zod.string().min(editExpenseBodyReasonMin).max(editExpenseBodyReasonMax)
+})
+
+
+export const askExpenseQuestionBodyNoteMin = 1;
+export const askExpenseQuestionBodyNoteMax = 1000;
+
+
+
+export const AskExpenseQuestionBody = zod.object({
+  "note": zod.string().min(askExpenseQuestionBodyNoteMin).max(askExpenseQuestionBodyNoteMax)
+})
+
+
+export const voidExpenseBodyNoteMin = 1;
+export const voidExpenseBodyNoteMax = 1000;
+
+
+
+export const VoidExpenseBody = zod.object({
+  "note": zod.string().min(voidExpenseBodyNoteMin).max(voidExpenseBodyNoteMax)
 })
 
 
@@ -687,6 +1025,16 @@ export const ChangeRoleBody = zod.object({
 })
 
 
+export const reopenMonthBodyNoteMin = 1;
+export const reopenMonthBodyNoteMax = 1000;
+
+
+
+export const ReopenMonthBody = zod.object({
+  "note": zod.string().min(reopenMonthBodyNoteMin).max(reopenMonthBodyNoteMax)
+})
+
+
 /**
  * Publish one notice in several condos, each of which the caller manages.
  */
@@ -794,6 +1142,87 @@ export const ChangeRequestStatusBody = zod.object({
   "status": zod.enum(['open', 'in_progress', 'resolved', 'closed']),
   "note": zod.union([zod.string().min(changeRequestStatusBodyNoteOneMin).max(changeRequestStatusBodyNoteOneMax),zod.null()]).default(changeRequestStatusBodyNoteDefault)
 })
+
+
+export const declineSavingIdeaBodyNoteMin = 1;
+export const declineSavingIdeaBodyNoteMax = 1000;
+
+
+
+export const DeclineSavingIdeaBody = zod.object({
+  "note": zod.string().min(declineSavingIdeaBodyNoteMin).max(declineSavingIdeaBodyNoteMax)
+})
+
+
+export const SupportSavingIdeaBody = zod.object({
+  "isSupported": zod.boolean()
+})
+
+
+export const resolveSpendingAlertBodyNoteMin = 1;
+export const resolveSpendingAlertBodyNoteMax = 1000;
+
+
+
+export const ResolveSpendingAlertBody = zod.object({
+  "status": zod.enum(['acted', 'dismissed']),
+  "note": zod.string().min(resolveSpendingAlertBodyNoteMin).max(resolveSpendingAlertBodyNoteMax)
+})
+
+
+export const awardTenderBodyNoteMin = 1;
+export const awardTenderBodyNoteMax = 1000;
+
+export const awardTenderBodyFirstMonthRegExp = new RegExp('^\\d{4}-(0[1-9]|1[0-2])$');
+
+
+export const AwardTenderBody = zod.object({
+  "bidId": zod.uuid(),
+  "note": zod.string().min(awardTenderBodyNoteMin).max(awardTenderBodyNoteMax),
+  "firstMonth": zod.string().regex(awardTenderBodyFirstMonthRegExp)
+})
+
+
+export const addBidBodySupplierMin = 1;
+export const addBidBodySupplierMax = 120;
+
+export const addBidBodyMonthlyCentsDefault = 0;
+export const addBidBodyMonthlyCentsMin = 0;
+export const addBidBodyMonthlyCentsMax = 99999999999;
+
+export const addBidBodyUpfrontCentsDefault = 0;
+export const addBidBodyUpfrontCentsMin = 0;
+export const addBidBodyUpfrontCentsMax = 99999999999;
+
+export const addBidBodyNotesDefault = ``;
+export const addBidBodyNotesMax = 1000;
+
+export const addBidBodyAttachmentFileIdsMax = 4;
+
+
+
+export const AddBidBody = zod.object({
+  "supplier": zod.string().min(addBidBodySupplierMin).max(addBidBodySupplierMax),
+  "monthlyCents": zod.int().min(addBidBodyMonthlyCentsMin).max(addBidBodyMonthlyCentsMax).default(addBidBodyMonthlyCentsDefault),
+  "upfrontCents": zod.int().min(addBidBodyUpfrontCentsMin).max(addBidBodyUpfrontCentsMax).default(addBidBodyUpfrontCentsDefault),
+  "notes": zod.string().max(addBidBodyNotesMax).default(addBidBodyNotesDefault),
+  "attachmentFileIds": zod.array(zod.uuid()).max(addBidBodyAttachmentFileIdsMax).optional()
+})
+
+
+export const cancelTenderBodyNoteMin = 1;
+export const cancelTenderBodyNoteMax = 1000;
+
+
+
+export const CancelTenderBody = zod.object({
+  "note": zod.string().min(cancelTenderBodyNoteMin).max(cancelTenderBodyNoteMax)
+})
+
+
+export const VoteOnTenderBody = zod.object({
+  "bidId": zod.union([zod.uuid(),zod.null()])
+}).describe('A null `bidId` withdraws the vote.')
 
 
 export const previewUnitListBodyUnitsItemIdDefault = null;

@@ -13,12 +13,13 @@ import {
   FormText,
   useField,
 } from '@/components/form/fields';
-import { FormDate, FormSelect } from '@/components/form/pickers';
+import { FormDate } from '@/components/form/pickers';
 import { useAppForm } from '@/components/form/useAppForm';
 import type { MutationState } from '@/components/SubmitButton';
 import { formatApiDate } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
-import { CATEGORY_OPTIONS, CONSUMPTION_UNITS, FUND_OPTIONS } from './categories';
+import { CONSUMPTION_UNITS, FUND_OPTIONS } from './categories';
+import { FormCategory } from './FormCategory';
 import { tForm } from './formMessages';
 import { SupplierField } from './SupplierField';
 
@@ -81,12 +82,7 @@ export function ExpenseForm({
       />
       <SupplierField {...supplier} value={String(supplier.value ?? '')} onMatch={fillEmptyFields} />
       <FormText control={control} name="description" label={tForm('description')} />
-      <FormSelect
-        control={control}
-        name="category"
-        label={tForm('category')}
-        options={CATEGORY_OPTIONS}
-      />
+      <FormCategory control={control} name="category" />
       {consumptionUnit && (
         <FormInteger
           control={control}

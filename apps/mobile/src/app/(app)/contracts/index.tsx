@@ -1,0 +1,4 @@
+import { ContractsScreen } from '@/features/savings/ContractsScreen';
+import { requireCondo } from '@/session/requireCondo';
+
+export default requireCondo(ContractsScreen);

@@ -1,0 +1,4 @@
+import { ReportsScreen } from '@/features/reports/ReportsScreen';
+import { requireCondo } from '@/session/requireCondo';
+
+export default requireCondo(ReportsScreen);

@@ -1,0 +1,4 @@
+import { AlertScreen } from '@/features/savings/AlertScreen';
+import { requireCondo } from '@/session/requireCondo';
+
+export default requireCondo(AlertScreen);

@@ -1,0 +1,4 @@
+import { IdeasScreen } from '@/features/savings/IdeasScreen';
+import { requireCondo } from '@/session/requireCondo';
+
+export default requireCondo(IdeasScreen);

@@ -1,0 +1,132 @@
+import { defineMessages } from '@/i18n/messages';
+
+export const t = defineMessages({
+  savedOver_one: ['Saved in the last month', 'Economizado no último mês'],
+  savedOver_other: [
+    'Saved in the last {{count}} months',
+    'Economizado nos últimos {{count}} meses',
+  ],
+  ownEffect: [
+    'That is {{amount}} a month for your unit, checked against the bills we paid.',
+    'São {{amount}} por mês para a sua unidade, conferidos nas contas que pagamos.',
+  ],
+  averageEffect: [
+    'That is {{amount}} a month per unit, checked against the bills we paid.',
+    'São {{amount}} por mês por unidade, conferidos nas contas que pagamos.',
+  ],
+  negativeEffect: [
+    'The bills came in above their baselines, by {{amount}} a month for a unit.',
+    'As contas vieram acima da referência, em {{amount}} por mês para uma unidade.',
+  ],
+  nothingMeasured: ['No saving measured yet', 'Nenhuma economia medida ainda'],
+  nothingMeasuredText: [
+    'Compare bids or adopt an idea. The bills that follow will show what it saved.',
+    'Faça uma cotação ou adote uma ideia. As próximas contas mostram quanto rendeu.',
+  ],
+  worthALook: ['Worth a look', 'Vale conferir'],
+  openCount_one: ['{{count}} open', '{{count}} aberto'],
+  openCount_other: ['{{count}} open', '{{count}} abertos'],
+  pastAlerts: ['Past alerts', 'Alertas anteriores'],
+  noAlerts: ['Nothing unusual in the recent expenses.', 'Nada fora do comum nas últimas despesas.'],
+  alreadySaving: ['Already saving', 'Já economizando'],
+  cutCosts: ['Cut costs together', 'Cortar custos juntos'],
+  aMonth: ['a month', 'por mês'],
+  once: ['once', 'uma vez'],
+  since: ['Since {{month}}', 'Desde {{month}}'],
+  billCount_one: ['{{count}} bill', '{{count}} conta'],
+  billCount_other: ['{{count}} bills', '{{count}} contas'],
+  buildingCount_one: ['{{count}} building', '{{count}} prédio'],
+  buildingCount_other: ['{{count}} buildings', '{{count}} prédios'],
+  awaitingBills: ['Awaiting bills', 'Aguardando contas'],
+
+  initiative: ['Measured saving', 'Economia medida'],
+  savedSoFar: ['Saved so far', 'Economizado até agora'],
+  baseline: ['Baseline', 'Referência'],
+  paid: ['Paid {{amount}}', 'Pago {{amount}}'],
+  method: [
+    'Each month, the saving is the baseline of {{amount}} minus the bills recorded.',
+    'A cada mês, a economia é a referência de {{amount}} menos as contas lançadas.',
+  ],
+  purchaseMethod: [
+    'The saving is the baseline of {{amount}} minus the expense recorded.',
+    'A economia é a referência de {{amount}} menos a despesa lançada.',
+  ],
+  noBillsYet: [
+    'Nothing is counted until bills from {{month}} on are recorded. A whole category is measured when its month ends.',
+    'Nada é contado até que as contas a partir de {{month}} sejam lançadas. Uma categoria inteira é medida no fim do mês.',
+  ],
+  endedIn: ['Measured until {{month}}', 'Medida até {{month}}'],
+  endInitiative: ['Stop measuring', 'Encerrar medição'],
+  endInitiativeText: [
+    'This month is the last one measured. What was saved still counts.',
+    'Este é o último mês medido. O que já foi economizado continua valendo.',
+  ],
+  startInitiative: ['Measure a saving', 'Medir uma economia'],
+  startMeasuring: ['Start measuring', 'Começar a medir'],
+  title: ['Title', 'Título'],
+  monthlyBaseline: ['Monthly baseline', 'Referência mensal'],
+  baselineHint_one: ['The month before cost {{amount}}.', 'O mês anterior custou {{amount}}.'],
+  baselineHint_other: [
+    'The {{count}} months before averaged {{amount}}.',
+    'A média dos {{count}} meses anteriores foi {{amount}}.',
+  ],
+  firstMonth: ['First month measured', 'Primeiro mês medido'],
+  overlapText: [
+    'It replaces any saving already measured in this category, so no bill counts twice.',
+    'Substitui outra economia já medida nesta categoria, para nenhuma conta valer duas vezes.',
+  ],
+
+  ideas: ['Saving ideas', 'Ideias de economia'],
+  ideasText: ['Propose one or back a neighbor’s', 'Proponha ou apoie a de um vizinho'],
+  proposeIdea: ['Propose an idea', 'Propor uma ideia'],
+  sendIdea: ['Send idea', 'Enviar ideia'],
+  details: ['Details', 'Detalhes'],
+  noIdeas: ['No ideas yet', 'Nenhuma ideia ainda'],
+  noIdeasText: [
+    'Seen something that wastes money? Tell your neighbors.',
+    'Viu algum desperdício? Conte aos vizinhos.',
+  ],
+  support: ['Support · {{count}}', 'Apoiar · {{count}}'],
+  supported: ['Supported · {{count}}', 'Apoiada · {{count}}'],
+  adopt: ['Adopt and measure', 'Adotar e medir'],
+  decline: ['Decline idea', 'Recusar ideia'],
+  adopted: ['Adopted', 'Adotada'],
+  declined: ['Not adopted', 'Não adotada'],
+  seeResult: ['See the result', 'Ver o resultado'],
+  publicNote: ['Note that residents will see', 'Nota que os moradores verão'],
+
+  comparison: ['Similar buildings', 'Prédios parecidos'],
+  allCosts: ['All costs', 'Todos os custos'],
+  benchmark: [
+    'We pay {{own}} per unit. Similar buildings pay {{median}}.',
+    'Pagamos {{own}} por unidade. Prédios parecidos pagam {{median}}.',
+  ],
+  peerCount: ['{{count}} similar buildings', '{{count}} prédios parecidos'],
+  median: ['Median', 'Mediana'],
+  us: ['Us', 'Nós'],
+  couldSave: ['Could save {{amount}}/month', 'Pode economizar {{amount}}/mês'],
+  comparisonMethod: [
+    'Monthly averages of the last 12 months. The green band holds the middle half of the buildings. Possible savings are estimates.',
+    'Médias mensais dos últimos 12 meses. A faixa verde reúne a metade central dos prédios. Economias possíveis são estimativas.',
+  ],
+  optIn: ['Take part in comparisons', 'Participar das comparações'],
+  optInText: [
+    'Others see only medians and quartiles, never this building.',
+    'Os outros veem só medianas e quartis, nunca este prédio.',
+  ],
+  opted_out: ['This building doesn’t take part', 'Este prédio não participa'],
+  opted_outText: [
+    'When the manager opts in, you see how your costs compare. No building is ever identified.',
+    'Quando o síndico aderir, você vê como os custos se comparam. Nenhum prédio é identificado.',
+  ],
+  too_little_history: ['Too early to compare', 'Ainda é cedo para comparar'],
+  too_little_historyText: [
+    'It takes three complete months of expenses.',
+    'São necessários três meses completos de despesas.',
+  ],
+  too_few_peers: ['Too few similar buildings', 'Poucos prédios parecidos'],
+  too_few_peersText: [
+    'To keep every building anonymous, it takes five others of similar size, run by three different managers.',
+    'Para manter o anonimato, são necessários outros cinco de porte parecido, com três administrações diferentes.',
+  ],
+});
