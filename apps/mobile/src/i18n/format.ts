@@ -15,7 +15,7 @@ const numberFormats = new Map<string, Intl.NumberFormat>();
 const DATE_PATTERNS = {
   day: ['d MMM', "d 'de' MMM"],
   date: ['d MMM yyyy', "d 'de' MMM 'de' yyyy"],
-  weekday: ['EEE', 'EEEEEE'],
+  weekday: ['EEEE', 'EEEE'],
   weekdayDay: ['EEEE, d MMMM', "EEEE, d 'de' MMMM"],
   month: ['MMMM', 'MMMM'],
   shortMonth: ['MMM', 'MMM'],
@@ -73,7 +73,12 @@ export function formatDate(
 ): string {
   const date = typeof value === 'string' ? parseISO(value) : value;
   const pattern = DATE_PATTERNS[style][isPortuguese ? 1 : 0];
-  return format(date, pattern, { locale: dateLocale, in: timeZone ? tz(timeZone) : undefined });
+  // date-fns abbreviates sábado without its accent, so a weekday is cut from the full name.
+  const text = format(date, pattern, {
+    locale: dateLocale,
+    in: timeZone ? tz(timeZone) : undefined,
+  });
+  return style === 'weekday' ? text.slice(0, 3) : text;
 }
 
 export function formatAge(timestamp: string): string {

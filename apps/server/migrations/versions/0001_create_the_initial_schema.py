@@ -239,6 +239,19 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "billing_settings",
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("fine_rate", sa.Integer(), nullable=False),
+        sa.Column("monthly_interest_rate", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "fine_rate BETWEEN 0 AND 200", name=op.f("ck_billing_settings_legal_fine")
+        ),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_billing_settings_condo_id")
+        ),
+        sa.PrimaryKeyConstraint("condo_id", name=op.f("pk_billing_settings")),
+    )
+    op.create_table(
         "budget_amounts",
         sa.Column("condo_id", sa.Uuid(), nullable=False),
         sa.Column("year", sa.Integer(), nullable=False),
@@ -436,6 +449,7 @@ def upgrade() -> None:
         sa.Column("reserve_cents", sa.BigInteger(), nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_successor_reminded", sa.Boolean(), server_default="false", nullable=False),
         sa.CheckConstraint(
             "reserve_cents BETWEEN 0 AND total_cents", name=op.f("ck_fee_runs_reserve_within_total")
         ),
@@ -810,6 +824,10 @@ def upgrade() -> None:
         ),
         sa.Column("cancel_note", sa.Text(), nullable=True),
         sa.Column("proof_id", sa.Uuid(), nullable=True),
+        sa.Column("late_fee_cents", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("waiver_note", sa.Text(), nullable=True),
+        sa.Column("reminded_on", sa.Date(), nullable=True),
+        sa.Column("import_key", sa.Text(), nullable=True),
         sa.CheckConstraint(
             "status != 'paid' OR paid_at IS NOT NULL", name=op.f("ck_charges_paid_has_time")
         ),
@@ -851,6 +869,13 @@ def upgrade() -> None:
         "charges",
         ["unit_id", "due_date", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_charges_unit_id_import_key"),
+        "charges",
+        ["unit_id", "import_key"],
+        unique=True,
+        postgresql_where=sa.text("import_key IS NOT NULL"),
     )
     op.create_table(
         "expense_questions",
@@ -1492,6 +1517,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("late_fee_cents", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column(
             "status",
             sa.Enum(

@@ -100,3 +100,10 @@ def test_role_change_is_audited(building, manager, resident):
     [entry] = manager.get(f"{building.path}/audit-entries")["items"]
     assert entry["summary"] == "Changed a role from resident to manager"
     assert entry["subject"]["id"] == str(resident.user_id)
+
+
+def test_handover_leaves_the_successor_as_the_only_manager(manager, resident):
+    manager.post(f"/memberships/{resident.membership_id}/handover")
+
+    assert resident.get("/me")["memberships"][0]["role"] == "manager"
+    assert manager.get("/me")["memberships"] == []

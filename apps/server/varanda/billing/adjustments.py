@@ -73,6 +73,13 @@ def settle_charge(manager: Member, charge_id: UUID, settlement: Settlement) -> N
     charge.cancel_reason = CancelReason.SETTLED_OUTSIDE
     charge.cancel_note = settlement.note
     charge.proof_id = settlement.proof_id
-    book_income(charge, charge.amount_cents, charge.reserve_cents)
+    charge.late_fee_cents = settlement.late_fee_cents
+    book_income(charge, charge.amount_cents + charge.late_fee_cents, charge.reserve_cents)
     notify_payers([charge], texts.SETTLED_TITLE)
     record_charge_audit(manager, charge, texts.AUDIT_CHARGE_SETTLED)
+
+
+def waive_late_fee(manager: Member, charge_id: UUID, note: str) -> None:
+    charge = lock_unpaid_charge(charge_id)
+    charge.waiver_note = note
+    record_charge_audit(manager, charge, texts.AUDIT_LATE_FEE_WAIVED, note)

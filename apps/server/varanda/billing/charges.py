@@ -5,7 +5,15 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, or_, select, true
 
 from varanda.adapters.registry import get_adapters
-from varanda.billing.models import UNPAID_STATUSES, Charge, ChargeStatus, Payment, PaymentStatus
+from varanda.billing.late_fees import get_late_fee
+from varanda.billing.models import (
+    UNPAID_STATUSES,
+    Charge,
+    ChargeKind,
+    ChargeStatus,
+    Payment,
+    PaymentStatus,
+)
 from varanda.billing.schemas import (
     ChargeBalance,
     ChargeDetail,
@@ -23,6 +31,8 @@ from varanda.identity.callers import Member
 from varanda.identity.models import Unit
 
 IS_UNPAID = Charge.status.in_(UNPAID_STATUSES)
+# Purchase money is owed to a supplier, not to the condo.
+IS_CONDO_DEBT = (Charge.status == ChargeStatus.OVERDUE) & (Charge.kind != ChargeKind.PURCHASE)
 
 
 def match_own_charges(member: Member) -> ColumnElement[bool]:
@@ -99,6 +109,8 @@ def get_charge(member: Member, charge_id: UUID) -> ChargeDetail:
     charge = fetch_one(statement, ChargeDetail)
     charge.payment = find_relevant_payment(member, charge_id)
     charge.is_online_payment_available = get_adapters().gateway is not None
-    if charge.cancel_reason and (proof_id := get_row(Charge, charge_id).proof_id):
-        [charge.proof] = list_attachments([proof_id])
+    row = get_row(Charge, charge_id)
+    charge.late_fee = get_late_fee(row, member.today)
+    if row.proof_id:
+        [charge.proof] = list_attachments([row.proof_id])
     return charge

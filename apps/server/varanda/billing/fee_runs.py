@@ -124,7 +124,9 @@ def preview_fee_run(condo_id: UUID, details: FeeRunInput) -> list[FeeShare]:
     return compute_shares(condo_id, details.total_cents)
 
 
-def issue_charges(manager: Member, run: FeeRun, shares: Sequence[FeeShare]) -> None:
+def issue_charges(
+    manager: Member, run: FeeRun, shares: Sequence[FeeShare], *, is_announced: bool = True
+) -> None:
     """Insert the charges of `run` and notify their units. A share of zero gets no charge."""
     is_owner_only = run.kind == FeeRunKind.EXTRA
     billed = {uuid7(): share for share in shares if share.amount_cents}
@@ -165,6 +167,7 @@ def issue_charges(manager: Member, run: FeeRun, shares: Sequence[FeeShare]) -> N
         (user_id, build_notification(charge_id, share))
         for charge_id, share in billed.items()
         for user_id in user_ids_by_unit[share.unit_id]
+        if is_announced
     )
     summary = texts.AUDIT_RUN_ISSUED.format(
         title=title, amount=format_money(run.total_cents), count=len(billed)

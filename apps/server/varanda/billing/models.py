@@ -6,7 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, tex
 from sqlalchemy.orm import Mapped, mapped_column
 
 from varanda.adapters.payments import DeclineReason, PaymentMethod
-from varanda.core.database import Cents, CondoEntity, Entity
+from varanda.core.database import Base, Cents, CondoEntity, Entity
 
 
 class FeeRunKind(StrEnum):
@@ -50,6 +50,17 @@ class Fund(StrEnum):
     RESERVE = "reserve"
 
 
+class BillingSettings(Base):
+    """A condo without a row has no late fine and no interest. Rates are in basis points."""
+
+    __tablename__ = "billing_settings"
+    __table_args__ = (CheckConstraint("fine_rate BETWEEN 0 AND 200", name="legal_fine"),)
+
+    condo_id: Mapped[UUID] = mapped_column(ForeignKey("condos.id"), primary_key=True)
+    fine_rate: Mapped[int]
+    monthly_interest_rate: Mapped[int]
+
+
 class FeeRun(CondoEntity):
     __tablename__ = "fee_runs"
     __table_args__ = (
@@ -72,6 +83,8 @@ class FeeRun(CondoEntity):
     reserve_cents: Mapped[Cents]
     created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     cancelled_at: Mapped[datetime | None]
+    # Whether the managers were reminded to issue the following month's run.
+    is_successor_reminded: Mapped[bool] = mapped_column(server_default="false")
 
 
 class Charge(CondoEntity):
@@ -82,6 +95,13 @@ class Charge(CondoEntity):
         Index(None, "condo_id", "due_date", "id"),
         Index(None, "payer_id", postgresql_where=text("payer_id IS NOT NULL")),
         Index(None, "condo_id", "status", postgresql_where=text("status IN ('open', 'overdue')")),
+        Index(
+            None,
+            "unit_id",
+            "import_key",
+            unique=True,
+            postgresql_where=text("import_key IS NOT NULL"),
+        ),
         CheckConstraint("amount_cents > 0", name="positive_amount"),
         CheckConstraint("status != 'paid' OR paid_at IS NOT NULL", name="paid_has_time"),
     )
@@ -106,6 +126,13 @@ class Charge(CondoEntity):
     cancel_reason: Mapped[CancelReason | None]
     cancel_note: Mapped[str | None]
     proof_id: Mapped[UUID | None] = mapped_column(ForeignKey("stored_files.id"))
+    # The fine and interest that were received with the charge.
+    late_fee_cents: Mapped[Cents] = mapped_column(server_default="0")
+    # The reason for waiving the fine and interest; NULL while they apply.
+    waiver_note: Mapped[str | None]
+    reminded_on: Mapped[date | None]
+    # Identifies the row of an imported debt, so that importing the file again adds nothing.
+    import_key: Mapped[str | None]
 
 
 class Payment(Entity):
@@ -125,6 +152,8 @@ class Payment(Entity):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     method: Mapped[PaymentMethod]
     amount_cents: Mapped[Cents]
+    # The part of `amount_cents` that is fine and interest.
+    late_fee_cents: Mapped[Cents] = mapped_column(server_default="0")
     status: Mapped[PaymentStatus] = mapped_column(default=PaymentStatus.PENDING)
     expires_at: Mapped[datetime]
     reference: Mapped[str | None]

@@ -19,6 +19,7 @@ from varanda.adapters.registry import get_adapters
 from varanda.billing import texts
 from varanda.billing.adjustments import lock_unpaid_charge
 from varanda.billing.charges import match_own_charges
+from varanda.billing.late_fees import get_late_fee
 from varanda.billing.ledger import book_income, refund_charge
 from varanda.billing.models import (
     UNPAID_STATUSES,
@@ -52,12 +53,15 @@ def start_payment(member: Member, charge_id: UUID, method: PaymentMethod) -> Pay
     if not session.scalar(select(match_own_charges(member)).where(Charge.id == charge_id)):
         raise NotFoundError(f"Charge {charge_id} is not addressed to the caller")
     gateway = get_gateway()
+    charge = lock_unpaid_charge(charge_id)
+    late_fee_cents = get_late_fee(charge, member.today).total_cents
     payment = insert_row(
         Payment(
             charge_id=charge_id,
             user_id=member.user_id,
             method=method,
-            amount_cents=lock_unpaid_charge(charge_id).amount_cents,
+            amount_cents=charge.amount_cents + late_fee_cents,
+            late_fee_cents=late_fee_cents,
             expires_at=get_now() + ATTEMPT_LIFETIME,
         )
     )
@@ -91,8 +95,9 @@ def mark_charge_paid(charge: Charge, payment: Payment) -> None:
     charge.paid_at = get_now()
     charge.payment_ref = payment.reference
     book_income(charge, payment.amount_cents, charge.reserve_cents)
-    # The charge may have been reduced after the attempt started.
-    if excess_cents := payment.amount_cents - charge.amount_cents:
+    # The charge may have been reduced, or its late fee waived, after the attempt started.
+    charge.late_fee_cents = 0 if charge.waiver_note else payment.late_fee_cents
+    if excess_cents := payment.amount_cents - charge.amount_cents - charge.late_fee_cents:
         refund_charge(charge, excess_cents)
     notify_payers([charge], texts.PAID_TITLE)
 

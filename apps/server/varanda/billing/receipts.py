@@ -27,6 +27,10 @@ def build_receipt(member: Member, charge_id: UUID) -> bytes:
         (Text("Transaction", "Transação"), charge.payment_ref or ""),
         (Text("Amount paid", "Valor pago"), format_money(charge.payment.amount_cents)),
     ]
+    if charge.late_fee_cents:
+        rows.insert(
+            -1, (Text("Fine and interest", "Multa e juros"), format_money(charge.late_fee_cents))
+        )
     if charge.refunded_cents:
         rows.append((Text("Refunded", "Estornado"), format_money(charge.refunded_cents)))
     commit()

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from flask import Response, request
 
-from varanda.billing import adjustments, charges, fee_runs, payments, receipts
+from varanda.billing import adjustments, charges, fee_runs, late_fees, payments, receipts
 from varanda.billing.models import Charge, FeeRun
 from varanda.billing.schemas import (
     Cancellation,
@@ -14,6 +14,7 @@ from varanda.billing.schemas import (
     FeeRunInput,
     FeeRunPreview,
     FeeRunSummary,
+    LateFeeRates,
     PaymentAttempt,
     PaymentInput,
     Settlement,
@@ -77,6 +78,21 @@ def download_receipt(member: Member, charge_id: UUID) -> Response:
 @route("POST", "/charges/<uuid:charge_id>/cancel", MANAGERS.of(Charge))
 def cancel_charge(member: Member, charge_id: UUID, body: Cancellation) -> None:
     adjustments.cancel_charge(member, charge_id, body.note)
+
+
+@route("POST", "/charges/<uuid:charge_id>/waiver", MANAGERS.of(Charge))
+def waive_late_fee(member: Member, charge_id: UUID, body: Cancellation) -> None:
+    adjustments.waive_late_fee(member, charge_id, body.note)
+
+
+@route("GET", "/condos/<uuid:condo_id>/late-fee-rates", MEMBERS)
+def get_late_fee_rates(member: Member) -> LateFeeRates:
+    return late_fees.get_rates(member.condo_id)
+
+
+@route("PUT", "/condos/<uuid:condo_id>/late-fee-rates", MANAGERS)
+def set_late_fee_rates(member: Member, body: LateFeeRates) -> None:
+    late_fees.set_rates(member, body)
 
 
 @route("POST", "/charges/<uuid:charge_id>/settle", MANAGERS.of(Charge))

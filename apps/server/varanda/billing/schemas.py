@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Self
 from uuid import UUID
 
-from pydantic import model_validator
+from pydantic import Field, model_validator
 
 from varanda.adapters.payments import DeclineReason, PaymentMethod
 from varanda.billing.models import CancelReason, ChargeKind, ChargeStatus, FeeRunKind, PaymentStatus
@@ -79,6 +79,9 @@ class Cancellation(Schema):
 
 
 class Settlement(Schema):
+    """`lateFeeCents` is the fine and interest that were received on top of the charge."""
+
+    late_fee_cents: NonNegativeCents = 0
     proof_id: UUID
     note: Note | None = None
 
@@ -116,6 +119,23 @@ class ChargeBalance(Schema):
     next_charge: ChargeLine | None
 
 
+class LateFeeRates(Schema):
+    """In basis points: 200 is 2%, the legal cap of the fine."""
+
+    fine_rate: int = Field(0, ge=0, le=200)
+    monthly_interest_rate: int = Field(0, ge=0, le=1000)
+
+
+class LateFee(Schema):
+    day_count: int = 0
+    fine_cents: int = 0
+    interest_cents: int = 0
+
+    @property
+    def total_cents(self) -> int:
+        return self.fine_cents + self.interest_cents
+
+
 class PaymentInput(Schema):
     method: PaymentMethod
 
@@ -132,14 +152,20 @@ class PaymentAttempt(Schema):
 
 
 class ChargeDetail(ChargeLine):
-    """`payment` is the attempt that paid the charge, or else the caller's latest live one."""
+    """`payment` is the attempt that paid the charge, or else the caller's latest live one.
+
+    `lateFee` is what paying today adds; `lateFeeCents` is what was paid.
+    """
 
     condo_id: UUID
     reserve_cents: int
     refunded_cents: int
     payment_ref: str | None
     cancel_note: str | None
+    late_fee_cents: int
+    waiver_note: str | None
     is_own: bool
+    late_fee: LateFee = Field(default_factory=LateFee)
     proof: Attachment | None = None
     payment: PaymentAttempt | None = None
     is_online_payment_available: bool = False

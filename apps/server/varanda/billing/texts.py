@@ -18,6 +18,14 @@ AUDIT_CHARGE_CANCELLED = Text(
     "Cancelled {title} of unit {unit} ({amount}): {note}",
     "Cancelou {title} da unidade {unit} ({amount}): {note}",
 )
+AUDIT_LATE_FEE_WAIVED = Text(
+    "Waived the fine and interest on {title} of unit {unit} ({amount}): {note}",
+    "Dispensou multa e juros de {title} da unidade {unit} ({amount}): {note}",
+)
+AUDIT_RATES_CHANGED = Text(
+    "Set the late fine to {fine} and interest to {interest} a month",
+    "Definiu multa de {fine} e juros de {interest} ao mês",
+)
 AUDIT_CHARGE_SETTLED = Text(
     "Recorded {title} of unit {unit} ({amount}) as settled outside the app",
     "Registrou {title} da unidade {unit} ({amount}) como quitada fora do app",

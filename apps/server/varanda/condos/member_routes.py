@@ -42,3 +42,8 @@ def change_role(member: Member, membership_id: UUID, body: RoleChange) -> Member
 @route("POST", "/memberships/<uuid:membership_id>/leave", SIGNED_IN)
 def leave_membership(caller: Caller, membership_id: UUID) -> MembershipState:
     return MembershipState.model_validate(members.leave_membership(caller, membership_id))
+
+
+@route("POST", "/memberships/<uuid:membership_id>/handover", MANAGERS.of(Membership))
+def hand_over_management(member: Member, membership_id: UUID) -> MembershipState:
+    return MembershipState.model_validate(members.hand_over(member, membership_id))

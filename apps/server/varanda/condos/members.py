@@ -191,3 +191,24 @@ def leave_membership(caller: Caller, membership_id: UUID) -> Membership:
         record_audit(member, AuditArea.MEMBERS, texts.AUDIT_LEFT)
     end_membership(membership)
     return membership
+
+
+def hand_over(manager: Member, membership_id: UUID) -> Membership:
+    """Make a member the manager. The caller becomes a resident, or leaves if without a unit."""
+    successor = change_role(manager, membership_id, Role.MANAGER)
+    if successor.user_id == manager.user_id:
+        raise ConflictError("membership_changed", f"Membership {membership_id} is the caller's own")
+    own_memberships = select(Membership).where(
+        Membership.condo_id == manager.condo_id,
+        Membership.user_id == manager.user_id,
+        Membership.role == Role.MANAGER,
+        IS_ACTIVE,
+    )
+    for membership in session.scalars(own_memberships).all():
+        if membership.unit_id:
+            membership.role = Role.RESIDENT
+            announce_change(membership)
+        else:
+            end_membership(membership)
+    record_audit(manager, AuditArea.MEMBERS, texts.AUDIT_HANDED_OVER, subject_id=successor.user_id)
+    return successor

@@ -28,3 +28,4 @@ AUDIT_LEFT = Text("Left the condo", "Saiu do condomínio")
 AUDIT_ROLE_CHANGED = Text(
     "Changed a role from {old} to {new}", "Mudou a função de {old} para {new}"
 )
+AUDIT_HANDED_OVER = Text("Handed over to a new manager", "Passou o cargo de síndico")

@@ -48,6 +48,11 @@ def format_money(cents: int) -> Text:
     )
 
 
+def format_rate(basis_points: int) -> Text:
+    percent = f"{basis_points / 100:g}%"
+    return Text(percent, percent.replace(".", ","))
+
+
 def format_day(day: date) -> Text:
     return Text(format_date(day, "d MMM y", "en"), format_date(day, "dd/MM/y", "pt_BR"))
 

@@ -14,3 +14,9 @@ def split_amount(total_cents: int, fractions: Sequence[Decimal]) -> list[int]:
     parts = [round_cents(total_cents * fraction) for fraction in fractions]
     parts[0] += total_cents - sum(parts)
     return parts
+
+
+def split_evenly(total_cents: int, part_count: int) -> list[int]:
+    """Split `total_cents` into equal installments, the first taking the remainder."""
+    part, remainder = divmod(total_cents, part_count)
+    return [part + remainder] + [part] * (part_count - 1)

@@ -34,6 +34,15 @@ export const AccountRole = {
   provider: 'provider',
 } as const;
 
+/**
+ * Debt that is `minDays` to `maxDays` late; the last band has no `maxDays`.
+ */
+export interface AgeBand {
+  minDays: number;
+  maxDays: number | null;
+  amountCents: number;
+}
+
 export interface AgendaQuery {
   cursor?: string | null;
   /**
@@ -42,6 +51,28 @@ export interface AgendaQuery {
      */
   limit?: number;
   date: string;
+}
+
+/**
+ * Replaces the overdue `chargeIds` of one unit.
+ */
+export interface AgreementInput {
+  /**
+     * @minimum 1
+     * @maximum 99999999999
+     */
+  totalCents: number;
+  /**
+     * @minimum 1
+     * @maximum 36
+     */
+  installmentCount: number;
+  firstDueDate: string;
+  /**
+     * @minItems 1
+     * @maxItems 500
+     */
+  chargeIds: string[];
 }
 
 /**
@@ -723,6 +754,12 @@ export interface ChargeBalance {
   nextCharge: ChargeLine | null;
 }
 
+export interface LateFee {
+  dayCount: number;
+  fineCents: number;
+  interestCents: number;
+}
+
 export type PaymentMethod = typeof PaymentMethod[keyof typeof PaymentMethod];
 
 
@@ -764,6 +801,8 @@ export interface PaymentAttempt {
 
 /**
  * `payment` is the attempt that paid the charge, or else the caller's latest live one.
+ *
+ * `lateFee` is what paying today adds; `lateFeeCents` is what was paid.
  */
 export interface ChargeDetail {
   id: string;
@@ -782,7 +821,10 @@ export interface ChargeDetail {
   refundedCents: number;
   paymentRef: string | null;
   cancelNote: string | null;
+  lateFeeCents: number;
+  waiverNote: string | null;
   isOwn: boolean;
+  lateFee: LateFee;
   proof: Attachment | null;
   payment: PaymentAttempt | null;
   isOnlinePaymentAvailable: boolean;
@@ -1040,6 +1082,89 @@ export interface DeadlineInput {
   deadline: string;
 }
 
+export interface DebtRow {
+  unitId: string;
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  description: string;
+  /**
+     * @minimum 1
+     * @maximum 99999999999
+     */
+  amountCents: number;
+  dueDate: string;
+}
+
+/**
+ * Every row of the preview, including those already imported, which are skipped.
+ */
+export interface DebtImport {
+  /**
+     * @minItems 1
+     * @maxItems 20000
+     */
+  debts: DebtRow[];
+}
+
+export interface DebtImportResult {
+  importedCount: number;
+}
+
+export interface DebtPreviewRow {
+  unitId: string;
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  description: string;
+  /**
+     * @minimum 1
+     * @maximum 99999999999
+     */
+  amountCents: number;
+  dueDate: string;
+  unitLabel: string;
+  isImported: boolean;
+}
+
+export type ProblemCode = typeof ProblemCode[keyof typeof ProblemCode];
+
+
+export const ProblemCode = {
+  missing_columns: 'missing_columns',
+  duplicate_column: 'duplicate_column',
+  no_rows: 'no_rows',
+  missing_value: 'missing_value',
+  extra_cells: 'extra_cells',
+  too_long: 'too_long',
+  invalid_number: 'invalid_number',
+  ambiguous_number: 'ambiguous_number',
+  not_positive: 'not_positive',
+  invalid_date: 'invalid_date',
+  duplicate_unit: 'duplicate_unit',
+  unknown_unit: 'unknown_unit',
+  too_many_units: 'too_many_units',
+  fraction_sum: 'fraction_sum',
+} as const;
+
+/**
+ * `row` is the 1-based row in the file; it is null for a problem of the whole file.
+ */
+export interface ImportProblem {
+  code: ProblemCode;
+  message: string;
+  row: number | null;
+  column: string | null;
+  value: string | null;
+}
+
+export interface DebtPreview {
+  debts: DebtPreviewRow[];
+  errors: ImportProblem[];
+}
+
 export type DevicePlatform = typeof DevicePlatform[keyof typeof DevicePlatform];
 
 
@@ -1055,6 +1180,20 @@ export interface DeviceInput {
      */
   pushToken: string;
   platform: DevicePlatform;
+}
+
+export interface DirectoryUnit {
+  id: string;
+  label: string;
+  fraction: string;
+  ownerNames: string[];
+  tenantNames: string[];
+  overdueCents: number;
+}
+
+export interface DirectoryUnitPage {
+  items: DirectoryUnit[];
+  nextCursor: string | null;
 }
 
 export interface DraftSkip {
@@ -1224,37 +1363,6 @@ export interface ImportedExpense {
   isDuplicate: boolean;
   isSimilar: boolean;
   isLocked: boolean;
-}
-
-export type ProblemCode = typeof ProblemCode[keyof typeof ProblemCode];
-
-
-export const ProblemCode = {
-  missing_columns: 'missing_columns',
-  duplicate_column: 'duplicate_column',
-  no_rows: 'no_rows',
-  missing_value: 'missing_value',
-  extra_cells: 'extra_cells',
-  too_long: 'too_long',
-  invalid_number: 'invalid_number',
-  ambiguous_number: 'ambiguous_number',
-  not_positive: 'not_positive',
-  invalid_date: 'invalid_date',
-  duplicate_unit: 'duplicate_unit',
-  unknown_unit: 'unknown_unit',
-  too_many_units: 'too_many_units',
-  fraction_sum: 'fraction_sum',
-} as const;
-
-/**
- * `row` is the 1-based row in the file; it is null for a problem of the whole file.
- */
-export interface ImportProblem {
-  code: ProblemCode;
-  message: string;
-  row: number | null;
-  column: string | null;
-  value: string | null;
 }
 
 export interface ExpenseImportPreview {
@@ -1804,6 +1912,11 @@ export interface InitiativeResult {
   readonly savedCents: number;
 }
 
+export interface Installment {
+  dueDate: string;
+  amountCents: number;
+}
+
 export interface UnitOption {
   id: string;
   block: string;
@@ -1816,6 +1929,14 @@ export interface Invite {
   city: string;
   state: State;
   units: UnitOption[];
+}
+
+export interface IssuedCharges {
+  chargeIds: string[];
+}
+
+export interface IssuedLevy {
+  feeRunIds: string[];
 }
 
 export type Occupancy = typeof Occupancy[keyof typeof Occupancy];
@@ -1834,6 +1955,65 @@ export interface JoinRequest {
   inviteCode: string;
   unitId?: string | null;
   occupancy?: Occupancy | null;
+}
+
+/**
+ * In basis points: 200 is 2%, the legal cap of the fine.
+ */
+export interface LateFeeRatesInput {
+  /**
+     * @minimum 0
+     * @maximum 200
+     */
+  fineRate?: number;
+  /**
+     * @minimum 0
+     * @maximum 1000
+     */
+  monthlyInterestRate?: number;
+}
+
+/**
+ * In basis points: 200 is 2%, the legal cap of the fine.
+ */
+export interface LateFeeRatesOutput {
+  /**
+     * @minimum 0
+     * @maximum 200
+     */
+  fineRate: number;
+  /**
+     * @minimum 0
+     * @maximum 1000
+     */
+  monthlyInterestRate: number;
+}
+
+export interface LevyInput {
+  /**
+     * @minimum 1
+     * @maximum 99999999999
+     */
+  totalCents: number;
+  /**
+     * @minimum 1
+     * @maximum 36
+     */
+  installmentCount: number;
+  firstDueDate: string;
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  title: string;
+}
+
+/**
+ * `shares` splits the first installment.
+ */
+export interface LevyPreview {
+  installments: Installment[];
+  shares: FeeShare[];
 }
 
 export interface LikeInput {
@@ -1993,6 +2173,10 @@ export interface MonthlyReportLinePage {
   nextCursor: string | null;
 }
 
+export interface MoveOut {
+  occupancy: Occupancy;
+}
+
 export interface NoticeBroadcast {
   /**
      * @minLength 1
@@ -2054,6 +2238,14 @@ export interface NotificationSettings {
   mutedTopics: Topic[];
 }
 
+export interface Occupant {
+  membershipId: string;
+  person: Person;
+  email: string;
+  role: Role;
+  occupancy: Occupancy | null;
+}
+
 export interface OrderQuery {
   cursor?: string | null;
   /**
@@ -2083,6 +2275,26 @@ export interface OtherIncomeInput {
   receivedOn: string;
   fund?: Fund;
   isReversal?: boolean;
+}
+
+export interface OverdueSummary {
+  totalCents: number;
+  unitCount: number;
+  bands: AgeBand[];
+}
+
+export interface OverdueUnit {
+  id: string;
+  label: string;
+  overdueCents: number;
+  chargeCount: number;
+  dayCount: number;
+  remindedOn: string | null;
+}
+
+export interface OverdueUnitPage {
+  items: OverdueUnit[];
+  nextCursor: string | null;
 }
 
 export interface OwnMembership {
@@ -2601,7 +2813,15 @@ export interface SessionToken {
   token: string;
 }
 
+/**
+ * `lateFeeCents` is the fine and interest that were received on top of the charge.
+ */
 export interface Settlement {
+  /**
+     * @minimum 0
+     * @maximum 99999999999
+     */
+  lateFeeCents?: number;
   proofId: string;
   note?: string | null;
 }
@@ -2707,6 +2927,41 @@ export interface TenderLine {
 export interface TenderLinePage {
   items: TenderLine[];
   nextCursor: string | null;
+}
+
+/**
+ * Covers the charges that the caller may see. `occupants` is empty except for managers.
+ *
+ * `negotiableChargeIds` are the overdue charges that an agreement can replace, and
+ * `negotiableCents` is their sum with fine and interest.
+ */
+export interface UnitAccount {
+  id: string;
+  label: string;
+  fraction: string;
+  openCents: number;
+  overdueCents: number;
+  lateFeeCents: number;
+  negotiableChargeIds: string[];
+  negotiableCents: number;
+  isCertificateAvailable: boolean;
+  occupants: Occupant[];
+}
+
+export interface UnitChargeInput {
+  unitId: string;
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  description: string;
+  /**
+     * @minimum 1
+     * @maximum 99999999999
+     */
+  amountCents: number;
+  dueDate: string;
+  isOwnerOnly?: boolean;
 }
 
 export interface UnitDetail {
@@ -2850,6 +3105,10 @@ export type ListContractsParams = {
   limit?: number;
 };
 
+export type PreviewDebtFileBody = {
+  file: Blob | File;
+};
+
 export type PreviewExpenseImportBody = {
   file: Blob | File;
 };
@@ -2987,6 +3246,18 @@ export type ListMonthlyReportsParams = {
   limit?: number;
 };
 
+export type ListOverdueUnitsParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+  /** @maxLength 120 */
+  search?: string;
+};
+
 export type ListPackagesParams = {
   /** @maxLength 1000 */
   cursor?: string;
@@ -3116,6 +3387,18 @@ export type ListTendersParams = {
    * @maximum 200
    */
   limit?: number;
+};
+
+export type ListUnitDirectoryParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+  /** @maxLength 120 */
+  search?: string;
 };
 
 export type UploadFileBody = {
@@ -4927,6 +5210,69 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       return useMutation(getSettleChargeMutationOptions(options), queryClient);
     }
 
+export const waiveLateFee = (
+    chargeId: string,
+    cancellation: Cancellation,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/charges/${encodeURIComponent(String(chargeId))}/waiver`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: cancellation, signal
+    },
+      options);
+    }
+
+
+
+
+export const getWaiveLateFeeMutationKey = () => ['waiveLateFee'] as const;
+
+export const getWaiveLateFeeMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof waiveLateFee>>, TError,WaiveLateFeeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof waiveLateFee>>, TError,WaiveLateFeeMutationVariables, TContext> => {
+
+const mutationKey = getWaiveLateFeeMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof waiveLateFee>>, WaiveLateFeeMutationVariables> = (props) => {
+          const {chargeId,data} = props ?? {};
+
+          return  waiveLateFee(chargeId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type WaiveLateFeeMutationResult = NonNullable<Awaited<ReturnType<typeof waiveLateFee>>>
+    export type WaiveLateFeeMutationBody = Cancellation
+    export type WaiveLateFeeMutationError = ErrorType<ErrorBody>
+    export type WaiveLateFeeMutationVariables = {chargeId: string;data: Cancellation}
+
+    export const useWaiveLateFee = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof waiveLateFee>>, TError,WaiveLateFeeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof waiveLateFee>>,
+        TError,
+        WaiveLateFeeMutationVariables,
+        TContext
+      > => {
+      return useMutation(getWaiveLateFeeMutationOptions(options), queryClient);
+    }
+
 export const deletePostComment = (
     commentId: string,
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
@@ -6202,6 +6548,69 @@ export function useListCharges<TData = Awaited<ReturnType<typeof listCharges>>, 
 
 
 
+export const chargeUnit = (
+    condoId: string,
+    unitChargeInput: UnitChargeInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<IssuedCharges>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/charges`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: unitChargeInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getChargeUnitMutationKey = () => ['chargeUnit'] as const;
+
+export const getChargeUnitMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof chargeUnit>>, TError,ChargeUnitMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof chargeUnit>>, TError,ChargeUnitMutationVariables, TContext> => {
+
+const mutationKey = getChargeUnitMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof chargeUnit>>, ChargeUnitMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  chargeUnit(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ChargeUnitMutationResult = NonNullable<Awaited<ReturnType<typeof chargeUnit>>>
+    export type ChargeUnitMutationBody = UnitChargeInput
+    export type ChargeUnitMutationError = ErrorType<ErrorBody>
+    export type ChargeUnitMutationVariables = {condoId: string;data: UnitChargeInput}
+
+    export const useChargeUnit = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof chargeUnit>>, TError,ChargeUnitMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof chargeUnit>>,
+        TError,
+        ChargeUnitMutationVariables,
+        TContext
+      > => {
+      return useMutation(getChargeUnitMutationOptions(options), queryClient);
+    }
+
 export const listContracts = (
     condoId: string,
     params?: ListContractsParams,
@@ -6584,6 +6993,134 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
         TContext
       > => {
       return useMutation(getSetComparisonConsentMutationOptions(options), queryClient);
+    }
+
+export const importDebts = (
+    condoId: string,
+    debtImport: DebtImport,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<DebtImportResult>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/debt-imports`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: debtImport, signal
+    },
+      options);
+    }
+
+
+
+
+export const getImportDebtsMutationKey = () => ['importDebts'] as const;
+
+export const getImportDebtsMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof importDebts>>, TError,ImportDebtsMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof importDebts>>, TError,ImportDebtsMutationVariables, TContext> => {
+
+const mutationKey = getImportDebtsMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof importDebts>>, ImportDebtsMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  importDebts(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ImportDebtsMutationResult = NonNullable<Awaited<ReturnType<typeof importDebts>>>
+    export type ImportDebtsMutationBody = DebtImport
+    export type ImportDebtsMutationError = ErrorType<ErrorBody>
+    export type ImportDebtsMutationVariables = {condoId: string;data: DebtImport}
+
+    export const useImportDebts = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof importDebts>>, TError,ImportDebtsMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof importDebts>>,
+        TError,
+        ImportDebtsMutationVariables,
+        TContext
+      > => {
+      return useMutation(getImportDebtsMutationOptions(options), queryClient);
+    }
+
+export const previewDebtFile = (
+    condoId: string,
+    previewDebtFileBody: PreviewDebtFileBody,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+      const formData = new FormData();
+formData.append(`file`, previewDebtFileBody.file);
+
+      return sendRequest<DebtPreview>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/debt-imports/preview`, method: 'POST',
+      headers: {'Content-Type': 'multipart/form-data', },
+       data: formData, signal
+    },
+      options);
+    }
+
+
+
+
+export const getPreviewDebtFileMutationKey = () => ['previewDebtFile'] as const;
+
+export const getPreviewDebtFileMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof previewDebtFile>>, TError,PreviewDebtFileMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof previewDebtFile>>, TError,PreviewDebtFileMutationVariables, TContext> => {
+
+const mutationKey = getPreviewDebtFileMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof previewDebtFile>>, PreviewDebtFileMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  previewDebtFile(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type PreviewDebtFileMutationResult = NonNullable<Awaited<ReturnType<typeof previewDebtFile>>>
+    export type PreviewDebtFileMutationBody = PreviewDebtFileBody
+    export type PreviewDebtFileMutationError = ErrorType<ErrorBody>
+    export type PreviewDebtFileMutationVariables = {condoId: string;data: PreviewDebtFileBody}
+
+    export const usePreviewDebtFile = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof previewDebtFile>>, TError,PreviewDebtFileMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof previewDebtFile>>,
+        TError,
+        PreviewDebtFileMutationVariables,
+        TContext
+      > => {
+      return useMutation(getPreviewDebtFileMutationOptions(options), queryClient);
     }
 
 export const listExpenseDrafts = (
@@ -8388,6 +8925,282 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       return useMutation(getRegenerateInviteCodeMutationOptions(options), queryClient);
     }
 
+export const getLateFeeRates = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<LateFeeRatesOutput>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/late-fee-rates`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetLateFeeRatesQueryKey = (condoId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}/late-fee-rates`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getLateFeeRates>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetLateFeeRatesQueryOptions = <TData = Awaited<ReturnType<typeof getLateFeeRates>>, TError = ErrorType<ErrorBody>>(condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getLateFeeRates>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetLateFeeRatesQueryKey(condoId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getLateFeeRates>>> = ({ signal }) => getLateFeeRates(condoId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getLateFeeRates>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getLateFeeRates>>, TError> }
+}
+
+export type GetLateFeeRatesQueryResult = NonNullable<Awaited<ReturnType<typeof getLateFeeRates>>>
+export type GetLateFeeRatesQueryError = ErrorType<ErrorBody>
+
+
+export function useGetLateFeeRates<TData = Awaited<ReturnType<typeof getLateFeeRates>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getLateFeeRates>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getLateFeeRates>>,
+          TError,
+          Awaited<ReturnType<typeof getLateFeeRates>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getLateFeeRates>>, TError> }
+export function useGetLateFeeRates<TData = Awaited<ReturnType<typeof getLateFeeRates>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getLateFeeRates>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getLateFeeRates>>,
+          TError,
+          Awaited<ReturnType<typeof getLateFeeRates>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getLateFeeRates>>, TError> }
+export function useGetLateFeeRates<TData = Awaited<ReturnType<typeof getLateFeeRates>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getLateFeeRates>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getLateFeeRates>>, TError> }
+export function useGetLateFeeRates<TData = Awaited<ReturnType<typeof getLateFeeRates>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getLateFeeRates>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getLateFeeRates>>, TError> } {
+
+  const queryOptions = getGetLateFeeRatesQueryOptions(condoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getLateFeeRates>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const setLateFeeRates = (
+    condoId: string,
+    lateFeeRatesInput: LateFeeRatesInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/late-fee-rates`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: lateFeeRatesInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getSetLateFeeRatesMutationKey = () => ['setLateFeeRates'] as const;
+
+export const getSetLateFeeRatesMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setLateFeeRates>>, TError,SetLateFeeRatesMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof setLateFeeRates>>, TError,SetLateFeeRatesMutationVariables, TContext> => {
+
+const mutationKey = getSetLateFeeRatesMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof setLateFeeRates>>, SetLateFeeRatesMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  setLateFeeRates(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SetLateFeeRatesMutationResult = NonNullable<Awaited<ReturnType<typeof setLateFeeRates>>>
+    export type SetLateFeeRatesMutationBody = LateFeeRatesInput
+    export type SetLateFeeRatesMutationError = ErrorType<ErrorBody>
+    export type SetLateFeeRatesMutationVariables = {condoId: string;data: LateFeeRatesInput}
+
+    export const useSetLateFeeRates = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setLateFeeRates>>, TError,SetLateFeeRatesMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof setLateFeeRates>>,
+        TError,
+        SetLateFeeRatesMutationVariables,
+        TContext
+      > => {
+      return useMutation(getSetLateFeeRatesMutationOptions(options), queryClient);
+    }
+
+export const issueLevy = (
+    condoId: string,
+    levyInput: LevyInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<IssuedLevy>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/levies`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: levyInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getIssueLevyMutationKey = () => ['issueLevy'] as const;
+
+export const getIssueLevyMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof issueLevy>>, TError,IssueLevyMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof issueLevy>>, TError,IssueLevyMutationVariables, TContext> => {
+
+const mutationKey = getIssueLevyMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof issueLevy>>, IssueLevyMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  issueLevy(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type IssueLevyMutationResult = NonNullable<Awaited<ReturnType<typeof issueLevy>>>
+    export type IssueLevyMutationBody = LevyInput
+    export type IssueLevyMutationError = ErrorType<ErrorBody>
+    export type IssueLevyMutationVariables = {condoId: string;data: LevyInput}
+
+    export const useIssueLevy = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof issueLevy>>, TError,IssueLevyMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof issueLevy>>,
+        TError,
+        IssueLevyMutationVariables,
+        TContext
+      > => {
+      return useMutation(getIssueLevyMutationOptions(options), queryClient);
+    }
+
+export const previewLevy = (
+    condoId: string,
+    levyInput: LevyInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<LevyPreview>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/levies/preview`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: levyInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getPreviewLevyMutationKey = () => ['previewLevy'] as const;
+
+export const getPreviewLevyMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof previewLevy>>, TError,PreviewLevyMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof previewLevy>>, TError,PreviewLevyMutationVariables, TContext> => {
+
+const mutationKey = getPreviewLevyMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof previewLevy>>, PreviewLevyMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  previewLevy(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type PreviewLevyMutationResult = NonNullable<Awaited<ReturnType<typeof previewLevy>>>
+    export type PreviewLevyMutationBody = LevyInput
+    export type PreviewLevyMutationError = ErrorType<ErrorBody>
+    export type PreviewLevyMutationVariables = {condoId: string;data: LevyInput}
+
+    export const usePreviewLevy = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof previewLevy>>, TError,PreviewLevyMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof previewLevy>>,
+        TError,
+        PreviewLevyMutationVariables,
+        TContext
+      > => {
+      return useMutation(getPreviewLevyMutationOptions(options), queryClient);
+    }
+
 export const listMembers = (
     condoId: string,
     params?: ListMembersParams,
@@ -9433,6 +10246,264 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       > => {
       return useMutation(getRecordOtherIncomeMutationOptions(options), queryClient);
     }
+
+export const getOverdueSummary = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<OverdueSummary>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/overdue-summary`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetOverdueSummaryQueryKey = (condoId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}/overdue-summary`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getOverdueSummary>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetOverdueSummaryQueryOptions = <TData = Awaited<ReturnType<typeof getOverdueSummary>>, TError = ErrorType<ErrorBody>>(condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getOverdueSummary>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetOverdueSummaryQueryKey(condoId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getOverdueSummary>>> = ({ signal }) => getOverdueSummary(condoId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getOverdueSummary>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOverdueSummary>>, TError> }
+}
+
+export type GetOverdueSummaryQueryResult = NonNullable<Awaited<ReturnType<typeof getOverdueSummary>>>
+export type GetOverdueSummaryQueryError = ErrorType<ErrorBody>
+
+
+export function useGetOverdueSummary<TData = Awaited<ReturnType<typeof getOverdueSummary>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getOverdueSummary>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getOverdueSummary>>,
+          TError,
+          Awaited<ReturnType<typeof getOverdueSummary>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOverdueSummary>>, TError> }
+export function useGetOverdueSummary<TData = Awaited<ReturnType<typeof getOverdueSummary>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getOverdueSummary>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getOverdueSummary>>,
+          TError,
+          Awaited<ReturnType<typeof getOverdueSummary>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOverdueSummary>>, TError> }
+export function useGetOverdueSummary<TData = Awaited<ReturnType<typeof getOverdueSummary>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getOverdueSummary>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOverdueSummary>>, TError> }
+export function useGetOverdueSummary<TData = Awaited<ReturnType<typeof getOverdueSummary>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getOverdueSummary>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOverdueSummary>>, TError> } {
+
+  const queryOptions = getGetOverdueSummaryQueryOptions(condoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOverdueSummary>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const listOverdueUnits = (
+    condoId: string,
+    params?: ListOverdueUnitsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<OverdueUnitPage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/overdue-units`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListOverdueUnitsInfiniteQueryKey = (condoId: string,
+    params?: ListOverdueUnitsParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/overdue-units`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listOverdueUnits>>, ListOverdueUnitsParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListOverdueUnitsQueryKey = (condoId: string,
+    params?: ListOverdueUnitsParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/overdue-units`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listOverdueUnits>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListOverdueUnitsInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listOverdueUnits>>, ListOverdueUnitsParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListOverdueUnitsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listOverdueUnits>>, TError, TData, QueryKey, ListOverdueUnitsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListOverdueUnitsInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listOverdueUnits>>, QueryKey, ListOverdueUnitsParams['cursor']> = ({ signal, pageParam }) => listOverdueUnits(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listOverdueUnits>>, TError, TData, QueryKey, ListOverdueUnitsParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listOverdueUnits>>, ListOverdueUnitsParams['cursor']>, TError> }
+}
+
+export type ListOverdueUnitsInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listOverdueUnits>>>
+export type ListOverdueUnitsInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListOverdueUnitsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listOverdueUnits>>, ListOverdueUnitsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListOverdueUnitsParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listOverdueUnits>>, TError, TData, QueryKey, ListOverdueUnitsParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listOverdueUnits>>,
+          TError,
+          Awaited<ReturnType<typeof listOverdueUnits>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listOverdueUnits>>, ListOverdueUnitsParams['cursor']>, TError> }
+export function useListOverdueUnitsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listOverdueUnits>>, ListOverdueUnitsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListOverdueUnitsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listOverdueUnits>>, TError, TData, QueryKey, ListOverdueUnitsParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listOverdueUnits>>,
+          TError,
+          Awaited<ReturnType<typeof listOverdueUnits>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listOverdueUnits>>, ListOverdueUnitsParams['cursor']>, TError> }
+export function useListOverdueUnitsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listOverdueUnits>>, ListOverdueUnitsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListOverdueUnitsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listOverdueUnits>>, TError, TData, QueryKey, ListOverdueUnitsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listOverdueUnits>>, ListOverdueUnitsParams['cursor']>, TError> }
+export function useListOverdueUnitsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listOverdueUnits>>, ListOverdueUnitsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListOverdueUnitsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listOverdueUnits>>, TError, TData, QueryKey, ListOverdueUnitsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listOverdueUnits>>, ListOverdueUnitsParams['cursor']>, TError> } {
+
+  const queryOptions = getListOverdueUnitsInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listOverdueUnits>>, ListOverdueUnitsParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListOverdueUnitsQueryOptions = <TData = Awaited<ReturnType<typeof listOverdueUnits>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListOverdueUnitsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listOverdueUnits>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListOverdueUnitsQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listOverdueUnits>>> = ({ signal }) => listOverdueUnits(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listOverdueUnits>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listOverdueUnits>>, TError> }
+}
+
+export type ListOverdueUnitsQueryResult = NonNullable<Awaited<ReturnType<typeof listOverdueUnits>>>
+export type ListOverdueUnitsQueryError = ErrorType<ErrorBody>
+
+
+export function useListOverdueUnits<TData = Awaited<ReturnType<typeof listOverdueUnits>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListOverdueUnitsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listOverdueUnits>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listOverdueUnits>>,
+          TError,
+          Awaited<ReturnType<typeof listOverdueUnits>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listOverdueUnits>>, TError> }
+export function useListOverdueUnits<TData = Awaited<ReturnType<typeof listOverdueUnits>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListOverdueUnitsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listOverdueUnits>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listOverdueUnits>>,
+          TError,
+          Awaited<ReturnType<typeof listOverdueUnits>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listOverdueUnits>>, TError> }
+export function useListOverdueUnits<TData = Awaited<ReturnType<typeof listOverdueUnits>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListOverdueUnitsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listOverdueUnits>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listOverdueUnits>>, TError> }
+export function useListOverdueUnits<TData = Awaited<ReturnType<typeof listOverdueUnits>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListOverdueUnitsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listOverdueUnits>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listOverdueUnits>>, TError> } {
+
+  const queryOptions = getListOverdueUnitsQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listOverdueUnits>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
 
 /**
  * Mark the package with this code collected. A repeat is a conflict.
@@ -12156,6 +13227,177 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       > => {
       return useMutation(getOpenTenderMutationOptions(options), queryClient);
     }
+
+export const listUnitDirectory = (
+    condoId: string,
+    params?: ListUnitDirectoryParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<DirectoryUnitPage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/unit-directory`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListUnitDirectoryInfiniteQueryKey = (condoId: string,
+    params?: ListUnitDirectoryParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/unit-directory`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listUnitDirectory>>, ListUnitDirectoryParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListUnitDirectoryQueryKey = (condoId: string,
+    params?: ListUnitDirectoryParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/unit-directory`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listUnitDirectory>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListUnitDirectoryInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listUnitDirectory>>, ListUnitDirectoryParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListUnitDirectoryParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listUnitDirectory>>, TError, TData, QueryKey, ListUnitDirectoryParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListUnitDirectoryInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listUnitDirectory>>, QueryKey, ListUnitDirectoryParams['cursor']> = ({ signal, pageParam }) => listUnitDirectory(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listUnitDirectory>>, TError, TData, QueryKey, ListUnitDirectoryParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listUnitDirectory>>, ListUnitDirectoryParams['cursor']>, TError> }
+}
+
+export type ListUnitDirectoryInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listUnitDirectory>>>
+export type ListUnitDirectoryInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListUnitDirectoryInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listUnitDirectory>>, ListUnitDirectoryParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListUnitDirectoryParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listUnitDirectory>>, TError, TData, QueryKey, ListUnitDirectoryParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listUnitDirectory>>,
+          TError,
+          Awaited<ReturnType<typeof listUnitDirectory>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listUnitDirectory>>, ListUnitDirectoryParams['cursor']>, TError> }
+export function useListUnitDirectoryInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listUnitDirectory>>, ListUnitDirectoryParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListUnitDirectoryParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listUnitDirectory>>, TError, TData, QueryKey, ListUnitDirectoryParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listUnitDirectory>>,
+          TError,
+          Awaited<ReturnType<typeof listUnitDirectory>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listUnitDirectory>>, ListUnitDirectoryParams['cursor']>, TError> }
+export function useListUnitDirectoryInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listUnitDirectory>>, ListUnitDirectoryParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListUnitDirectoryParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listUnitDirectory>>, TError, TData, QueryKey, ListUnitDirectoryParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listUnitDirectory>>, ListUnitDirectoryParams['cursor']>, TError> }
+export function useListUnitDirectoryInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listUnitDirectory>>, ListUnitDirectoryParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListUnitDirectoryParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listUnitDirectory>>, TError, TData, QueryKey, ListUnitDirectoryParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listUnitDirectory>>, ListUnitDirectoryParams['cursor']>, TError> } {
+
+  const queryOptions = getListUnitDirectoryInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listUnitDirectory>>, ListUnitDirectoryParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListUnitDirectoryQueryOptions = <TData = Awaited<ReturnType<typeof listUnitDirectory>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListUnitDirectoryParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listUnitDirectory>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListUnitDirectoryQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listUnitDirectory>>> = ({ signal }) => listUnitDirectory(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listUnitDirectory>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listUnitDirectory>>, TError> }
+}
+
+export type ListUnitDirectoryQueryResult = NonNullable<Awaited<ReturnType<typeof listUnitDirectory>>>
+export type ListUnitDirectoryQueryError = ErrorType<ErrorBody>
+
+
+export function useListUnitDirectory<TData = Awaited<ReturnType<typeof listUnitDirectory>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListUnitDirectoryParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listUnitDirectory>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listUnitDirectory>>,
+          TError,
+          Awaited<ReturnType<typeof listUnitDirectory>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listUnitDirectory>>, TError> }
+export function useListUnitDirectory<TData = Awaited<ReturnType<typeof listUnitDirectory>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListUnitDirectoryParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listUnitDirectory>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listUnitDirectory>>,
+          TError,
+          Awaited<ReturnType<typeof listUnitDirectory>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listUnitDirectory>>, TError> }
+export function useListUnitDirectory<TData = Awaited<ReturnType<typeof listUnitDirectory>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListUnitDirectoryParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listUnitDirectory>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listUnitDirectory>>, TError> }
+export function useListUnitDirectory<TData = Awaited<ReturnType<typeof listUnitDirectory>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListUnitDirectoryParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listUnitDirectory>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listUnitDirectory>>, TError> } {
+
+  const queryOptions = getListUnitDirectoryQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listUnitDirectory>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
 
 export const listUnits = (
     condoId: string,
@@ -15552,6 +16794,66 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
         TContext
       > => {
       return useMutation(getApproveMembershipMutationOptions(options), queryClient);
+    }
+
+export const handOverManagement = (
+    membershipId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<MembershipState>(
+      {url: `/memberships/${encodeURIComponent(String(membershipId))}/handover`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getHandOverManagementMutationKey = () => ['handOverManagement'] as const;
+
+export const getHandOverManagementMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof handOverManagement>>, TError,HandOverManagementMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof handOverManagement>>, TError,HandOverManagementMutationVariables, TContext> => {
+
+const mutationKey = getHandOverManagementMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof handOverManagement>>, HandOverManagementMutationVariables> = (props) => {
+          const {membershipId} = props ?? {};
+
+          return  handOverManagement(membershipId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type HandOverManagementMutationResult = NonNullable<Awaited<ReturnType<typeof handOverManagement>>>
+
+    export type HandOverManagementMutationError = ErrorType<ErrorBody>
+    export type HandOverManagementMutationVariables = {membershipId: string}
+
+    export const useHandOverManagement = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof handOverManagement>>, TError,HandOverManagementMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof handOverManagement>>,
+        TError,
+        HandOverManagementMutationVariables,
+        TContext
+      > => {
+      return useMutation(getHandOverManagementMutationOptions(options), queryClient);
     }
 
 export const leaveMembership = (
@@ -19580,3 +20882,534 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       > => {
       return useMutation(getPreviewPastedUnitsMutationOptions(options), queryClient);
     }
+
+export const getUnitAccount = (
+    unitId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<UnitAccount>(
+      {url: `/units/${encodeURIComponent(String(unitId))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetUnitAccountQueryKey = (unitId: string,) => {
+    const queryKey = [
+    `/units/${unitId}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getUnitAccount>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetUnitAccountQueryOptions = <TData = Awaited<ReturnType<typeof getUnitAccount>>, TError = ErrorType<ErrorBody>>(unitId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getUnitAccount>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetUnitAccountQueryKey(unitId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getUnitAccount>>> = ({ signal }) => getUnitAccount(unitId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: unitId !== null && unitId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getUnitAccount>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getUnitAccount>>, TError> }
+}
+
+export type GetUnitAccountQueryResult = NonNullable<Awaited<ReturnType<typeof getUnitAccount>>>
+export type GetUnitAccountQueryError = ErrorType<ErrorBody>
+
+
+export function useGetUnitAccount<TData = Awaited<ReturnType<typeof getUnitAccount>>, TError = ErrorType<ErrorBody>>(
+ unitId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getUnitAccount>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getUnitAccount>>,
+          TError,
+          Awaited<ReturnType<typeof getUnitAccount>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getUnitAccount>>, TError> }
+export function useGetUnitAccount<TData = Awaited<ReturnType<typeof getUnitAccount>>, TError = ErrorType<ErrorBody>>(
+ unitId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getUnitAccount>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getUnitAccount>>,
+          TError,
+          Awaited<ReturnType<typeof getUnitAccount>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getUnitAccount>>, TError> }
+export function useGetUnitAccount<TData = Awaited<ReturnType<typeof getUnitAccount>>, TError = ErrorType<ErrorBody>>(
+ unitId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getUnitAccount>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getUnitAccount>>, TError> }
+export function useGetUnitAccount<TData = Awaited<ReturnType<typeof getUnitAccount>>, TError = ErrorType<ErrorBody>>(
+ unitId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getUnitAccount>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getUnitAccount>>, TError> } {
+
+  const queryOptions = getGetUnitAccountQueryOptions(unitId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getUnitAccount>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const makeAgreement = (
+    unitId: string,
+    agreementInput: AgreementInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<IssuedCharges>(
+      {url: `/units/${encodeURIComponent(String(unitId))}/agreements`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: agreementInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getMakeAgreementMutationKey = () => ['makeAgreement'] as const;
+
+export const getMakeAgreementMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof makeAgreement>>, TError,MakeAgreementMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof makeAgreement>>, TError,MakeAgreementMutationVariables, TContext> => {
+
+const mutationKey = getMakeAgreementMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof makeAgreement>>, MakeAgreementMutationVariables> = (props) => {
+          const {unitId,data} = props ?? {};
+
+          return  makeAgreement(unitId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type MakeAgreementMutationResult = NonNullable<Awaited<ReturnType<typeof makeAgreement>>>
+    export type MakeAgreementMutationBody = AgreementInput
+    export type MakeAgreementMutationError = ErrorType<ErrorBody>
+    export type MakeAgreementMutationVariables = {unitId: string;data: AgreementInput}
+
+    export const useMakeAgreement = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof makeAgreement>>, TError,MakeAgreementMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof makeAgreement>>,
+        TError,
+        MakeAgreementMutationVariables,
+        TContext
+      > => {
+      return useMutation(getMakeAgreementMutationOptions(options), queryClient);
+    }
+
+export const downloadCertificate = (
+    unitId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<Blob>(
+      {url: `/units/${encodeURIComponent(String(unitId))}/certificate.pdf`, method: 'GET',
+        responseType: 'blob', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDownloadCertificateQueryKey = (unitId: string,) => {
+    const queryKey = [
+    `/units/${unitId}/certificate.pdf`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof downloadCertificate>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getDownloadCertificateQueryOptions = <TData = Awaited<ReturnType<typeof downloadCertificate>>, TError = ErrorType<ErrorBody>>(unitId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadCertificate>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getDownloadCertificateQueryKey(unitId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof downloadCertificate>>> = ({ signal }) => downloadCertificate(unitId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: unitId !== null && unitId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof downloadCertificate>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadCertificate>>, TError> }
+}
+
+export type DownloadCertificateQueryResult = NonNullable<Awaited<ReturnType<typeof downloadCertificate>>>
+export type DownloadCertificateQueryError = ErrorType<ErrorBody>
+
+
+export function useDownloadCertificate<TData = Awaited<ReturnType<typeof downloadCertificate>>, TError = ErrorType<ErrorBody>>(
+ unitId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadCertificate>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof downloadCertificate>>,
+          TError,
+          Awaited<ReturnType<typeof downloadCertificate>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadCertificate>>, TError> }
+export function useDownloadCertificate<TData = Awaited<ReturnType<typeof downloadCertificate>>, TError = ErrorType<ErrorBody>>(
+ unitId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadCertificate>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof downloadCertificate>>,
+          TError,
+          Awaited<ReturnType<typeof downloadCertificate>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadCertificate>>, TError> }
+export function useDownloadCertificate<TData = Awaited<ReturnType<typeof downloadCertificate>>, TError = ErrorType<ErrorBody>>(
+ unitId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadCertificate>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadCertificate>>, TError> }
+export function useDownloadCertificate<TData = Awaited<ReturnType<typeof downloadCertificate>>, TError = ErrorType<ErrorBody>>(
+ unitId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadCertificate>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadCertificate>>, TError> } {
+
+  const queryOptions = getDownloadCertificateQueryOptions(unitId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadCertificate>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const moveOut = (
+    unitId: string,
+    moveOutBody: MoveOut,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/units/${encodeURIComponent(String(unitId))}/move-out`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: moveOutBody, signal
+    },
+      options);
+    }
+
+
+
+
+export const getMoveOutMutationKey = () => ['moveOut'] as const;
+
+export const getMoveOutMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof moveOut>>, TError,MoveOutMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof moveOut>>, TError,MoveOutMutationVariables, TContext> => {
+
+const mutationKey = getMoveOutMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof moveOut>>, MoveOutMutationVariables> = (props) => {
+          const {unitId,data} = props ?? {};
+
+          return  moveOut(unitId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type MoveOutMutationResult = NonNullable<Awaited<ReturnType<typeof moveOut>>>
+    export type MoveOutMutationBody = MoveOut
+    export type MoveOutMutationError = ErrorType<ErrorBody>
+    export type MoveOutMutationVariables = {unitId: string;data: MoveOut}
+
+    export const useMoveOut = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof moveOut>>, TError,MoveOutMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof moveOut>>,
+        TError,
+        MoveOutMutationVariables,
+        TContext
+      > => {
+      return useMutation(getMoveOutMutationOptions(options), queryClient);
+    }
+
+export const remindUnit = (
+    unitId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/units/${encodeURIComponent(String(unitId))}/reminders`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getRemindUnitMutationKey = () => ['remindUnit'] as const;
+
+export const getRemindUnitMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof remindUnit>>, TError,RemindUnitMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof remindUnit>>, TError,RemindUnitMutationVariables, TContext> => {
+
+const mutationKey = getRemindUnitMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof remindUnit>>, RemindUnitMutationVariables> = (props) => {
+          const {unitId} = props ?? {};
+
+          return  remindUnit(unitId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RemindUnitMutationResult = NonNullable<Awaited<ReturnType<typeof remindUnit>>>
+
+    export type RemindUnitMutationError = ErrorType<ErrorBody>
+    export type RemindUnitMutationVariables = {unitId: string}
+
+    export const useRemindUnit = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof remindUnit>>, TError,RemindUnitMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof remindUnit>>,
+        TError,
+        RemindUnitMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRemindUnitMutationOptions(options), queryClient);
+    }
+
+export const downloadStatementCsv = (
+    unitId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<Blob>(
+      {url: `/units/${encodeURIComponent(String(unitId))}/statement.csv`, method: 'GET',
+        responseType: 'blob', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDownloadStatementCsvQueryKey = (unitId: string,) => {
+    const queryKey = [
+    `/units/${unitId}/statement.csv`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof downloadStatementCsv>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getDownloadStatementCsvQueryOptions = <TData = Awaited<ReturnType<typeof downloadStatementCsv>>, TError = ErrorType<ErrorBody>>(unitId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadStatementCsv>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getDownloadStatementCsvQueryKey(unitId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof downloadStatementCsv>>> = ({ signal }) => downloadStatementCsv(unitId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: unitId !== null && unitId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof downloadStatementCsv>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadStatementCsv>>, TError> }
+}
+
+export type DownloadStatementCsvQueryResult = NonNullable<Awaited<ReturnType<typeof downloadStatementCsv>>>
+export type DownloadStatementCsvQueryError = ErrorType<ErrorBody>
+
+
+export function useDownloadStatementCsv<TData = Awaited<ReturnType<typeof downloadStatementCsv>>, TError = ErrorType<ErrorBody>>(
+ unitId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadStatementCsv>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof downloadStatementCsv>>,
+          TError,
+          Awaited<ReturnType<typeof downloadStatementCsv>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadStatementCsv>>, TError> }
+export function useDownloadStatementCsv<TData = Awaited<ReturnType<typeof downloadStatementCsv>>, TError = ErrorType<ErrorBody>>(
+ unitId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadStatementCsv>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof downloadStatementCsv>>,
+          TError,
+          Awaited<ReturnType<typeof downloadStatementCsv>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadStatementCsv>>, TError> }
+export function useDownloadStatementCsv<TData = Awaited<ReturnType<typeof downloadStatementCsv>>, TError = ErrorType<ErrorBody>>(
+ unitId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadStatementCsv>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadStatementCsv>>, TError> }
+export function useDownloadStatementCsv<TData = Awaited<ReturnType<typeof downloadStatementCsv>>, TError = ErrorType<ErrorBody>>(
+ unitId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadStatementCsv>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadStatementCsv>>, TError> } {
+
+  const queryOptions = getDownloadStatementCsvQueryOptions(unitId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadStatementCsv>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const downloadStatementPdf = (
+    unitId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<Blob>(
+      {url: `/units/${encodeURIComponent(String(unitId))}/statement.pdf`, method: 'GET',
+        responseType: 'blob', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDownloadStatementPdfQueryKey = (unitId: string,) => {
+    const queryKey = [
+    `/units/${unitId}/statement.pdf`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof downloadStatementPdf>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getDownloadStatementPdfQueryOptions = <TData = Awaited<ReturnType<typeof downloadStatementPdf>>, TError = ErrorType<ErrorBody>>(unitId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadStatementPdf>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getDownloadStatementPdfQueryKey(unitId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof downloadStatementPdf>>> = ({ signal }) => downloadStatementPdf(unitId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: unitId !== null && unitId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof downloadStatementPdf>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadStatementPdf>>, TError> }
+}
+
+export type DownloadStatementPdfQueryResult = NonNullable<Awaited<ReturnType<typeof downloadStatementPdf>>>
+export type DownloadStatementPdfQueryError = ErrorType<ErrorBody>
+
+
+export function useDownloadStatementPdf<TData = Awaited<ReturnType<typeof downloadStatementPdf>>, TError = ErrorType<ErrorBody>>(
+ unitId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadStatementPdf>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof downloadStatementPdf>>,
+          TError,
+          Awaited<ReturnType<typeof downloadStatementPdf>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadStatementPdf>>, TError> }
+export function useDownloadStatementPdf<TData = Awaited<ReturnType<typeof downloadStatementPdf>>, TError = ErrorType<ErrorBody>>(
+ unitId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadStatementPdf>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof downloadStatementPdf>>,
+          TError,
+          Awaited<ReturnType<typeof downloadStatementPdf>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadStatementPdf>>, TError> }
+export function useDownloadStatementPdf<TData = Awaited<ReturnType<typeof downloadStatementPdf>>, TError = ErrorType<ErrorBody>>(
+ unitId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadStatementPdf>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadStatementPdf>>, TError> }
+export function useDownloadStatementPdf<TData = Awaited<ReturnType<typeof downloadStatementPdf>>, TError = ErrorType<ErrorBody>>(
+ unitId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof downloadStatementPdf>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadStatementPdf>>, TError> } {
+
+  const queryOptions = getDownloadStatementPdfQueryOptions(unitId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof downloadStatementPdf>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}

@@ -132,14 +132,29 @@ export const PayChargeBody = zod.object({
 })
 
 
+export const settleChargeBodyLateFeeCentsDefault = 0;
+export const settleChargeBodyLateFeeCentsMin = 0;
+export const settleChargeBodyLateFeeCentsMax = 99999999999;
+
 export const settleChargeBodyNoteOneMin = 1;
 export const settleChargeBodyNoteOneMax = 1000;
 
 export const settleChargeBodyNoteDefault = null;
 
 export const SettleChargeBody = zod.object({
+  "lateFeeCents": zod.int().min(settleChargeBodyLateFeeCentsMin).max(settleChargeBodyLateFeeCentsMax).default(settleChargeBodyLateFeeCentsDefault),
   "proofId": zod.uuid(),
   "note": zod.union([zod.string().min(settleChargeBodyNoteOneMin).max(settleChargeBodyNoteOneMax),zod.null()]).default(settleChargeBodyNoteDefault)
+}).describe('`lateFeeCents` is the fine and interest that were received on top of the charge.')
+
+
+export const waiveLateFeeBodyNoteMin = 1;
+export const waiveLateFeeBodyNoteMax = 1000;
+
+
+
+export const WaiveLateFeeBody = zod.object({
+  "note": zod.string().min(waiveLateFeeBodyNoteMin).max(waiveLateFeeBodyNoteMax)
 })
 
 
@@ -260,6 +275,23 @@ export const SaveBudgetBody = zod.object({
 })
 
 
+export const chargeUnitBodyDescriptionMin = 1;
+export const chargeUnitBodyDescriptionMax = 120;
+
+export const chargeUnitBodyAmountCentsMin = 1;
+export const chargeUnitBodyAmountCentsMax = 99999999999;
+
+export const chargeUnitBodyIsOwnerOnlyDefault = false;
+
+export const ChargeUnitBody = zod.object({
+  "unitId": zod.uuid(),
+  "description": zod.string().min(chargeUnitBodyDescriptionMin).max(chargeUnitBodyDescriptionMax),
+  "amountCents": zod.int().min(chargeUnitBodyAmountCentsMin).max(chargeUnitBodyAmountCentsMax),
+  "dueDate": zod.iso.date(),
+  "isOwnerOnly": zod.boolean().default(chargeUnitBodyIsOwnerOnlyDefault)
+})
+
+
 export const createContractBodyTitleMin = 1;
 export const createContractBodyTitleMax = 120;
 
@@ -282,6 +314,32 @@ export const CreateContractBody = zod.object({
 
 export const SetComparisonConsentBody = zod.object({
   "isOptedIn": zod.boolean()
+})
+
+
+export const importDebtsBodyDebtsItemDescriptionMin = 1;
+export const importDebtsBodyDebtsItemDescriptionMax = 120;
+
+export const importDebtsBodyDebtsItemAmountCentsMin = 1;
+export const importDebtsBodyDebtsItemAmountCentsMax = 99999999999;
+
+export const importDebtsBodyDebtsMin = 1;
+export const importDebtsBodyDebtsMax = 20000;
+
+
+
+export const ImportDebtsBody = zod.object({
+  "debts": zod.array(zod.object({
+  "unitId": zod.uuid(),
+  "description": zod.string().min(importDebtsBodyDebtsItemDescriptionMin).max(importDebtsBodyDebtsItemDescriptionMax),
+  "amountCents": zod.int().min(importDebtsBodyDebtsItemAmountCentsMin).max(importDebtsBodyDebtsItemAmountCentsMax),
+  "dueDate": zod.iso.date()
+})).min(importDebtsBodyDebtsMin).max(importDebtsBodyDebtsMax)
+}).describe('Every row of the preview, including those already imported, which are skipped.')
+
+
+export const PreviewDebtFileBody = zod.object({
+  "file": zod.instanceof(Blob)
 })
 
 
@@ -466,6 +524,60 @@ export const StartInitiativeBody = zod.object({
   "ideaId": zod.union([zod.uuid(),zod.null()]).default(startInitiativeBodyIdeaIdDefault),
   "alertId": zod.union([zod.uuid(),zod.null()]).default(startInitiativeBodyAlertIdDefault)
 }).describe('`ideaId` adopts that idea. `alertId` marks that alert as acted on.')
+
+
+export const setLateFeeRatesBodyFineRateDefault = 0;
+export const setLateFeeRatesBodyFineRateMin = 0;
+export const setLateFeeRatesBodyFineRateMax = 200;
+
+export const setLateFeeRatesBodyMonthlyInterestRateDefault = 0;
+export const setLateFeeRatesBodyMonthlyInterestRateMin = 0;
+export const setLateFeeRatesBodyMonthlyInterestRateMax = 1000;
+
+
+
+export const SetLateFeeRatesBody = zod.object({
+  "fineRate": zod.int().min(setLateFeeRatesBodyFineRateMin).max(setLateFeeRatesBodyFineRateMax).default(setLateFeeRatesBodyFineRateDefault),
+  "monthlyInterestRate": zod.int().min(setLateFeeRatesBodyMonthlyInterestRateMin).max(setLateFeeRatesBodyMonthlyInterestRateMax).default(setLateFeeRatesBodyMonthlyInterestRateDefault)
+}).describe('In basis points: 200 is 2%, the legal cap of the fine.')
+
+
+export const issueLevyBodyTotalCentsMin = 1;
+export const issueLevyBodyTotalCentsMax = 99999999999;
+
+export const issueLevyBodyInstallmentCountMin = 1;
+export const issueLevyBodyInstallmentCountMax = 36;
+
+export const issueLevyBodyTitleMin = 1;
+export const issueLevyBodyTitleMax = 120;
+
+
+
+export const IssueLevyBody = zod.object({
+  "totalCents": zod.int().min(issueLevyBodyTotalCentsMin).max(issueLevyBodyTotalCentsMax),
+  "installmentCount": zod.int().min(issueLevyBodyInstallmentCountMin).max(issueLevyBodyInstallmentCountMax),
+  "firstDueDate": zod.iso.date(),
+  "title": zod.string().min(issueLevyBodyTitleMin).max(issueLevyBodyTitleMax)
+})
+
+
+export const previewLevyBodyTotalCentsMin = 1;
+export const previewLevyBodyTotalCentsMax = 99999999999;
+
+export const previewLevyBodyInstallmentCountMin = 1;
+export const previewLevyBodyInstallmentCountMax = 36;
+
+export const previewLevyBodyTitleMin = 1;
+export const previewLevyBodyTitleMax = 120;
+
+
+
+export const PreviewLevyBody = zod.object({
+  "totalCents": zod.int().min(previewLevyBodyTotalCentsMin).max(previewLevyBodyTotalCentsMax),
+  "installmentCount": zod.int().min(previewLevyBodyInstallmentCountMin).max(previewLevyBodyInstallmentCountMax),
+  "firstDueDate": zod.iso.date(),
+  "title": zod.string().min(previewLevyBodyTitleMin).max(previewLevyBodyTitleMax)
+})
 
 
 export const publishMonthlyReportBodyMonthRegExp = new RegExp('^\\d{4}-(0[1-9]|1[0-2])$');
@@ -1264,4 +1376,28 @@ export const previewPastedUnitsBodyTextMin = 1;
 
 export const PreviewPastedUnitsBody = zod.object({
   "text": zod.string().min(previewPastedUnitsBodyTextMin)
+})
+
+
+export const makeAgreementBodyTotalCentsMin = 1;
+export const makeAgreementBodyTotalCentsMax = 99999999999;
+
+export const makeAgreementBodyInstallmentCountMin = 1;
+export const makeAgreementBodyInstallmentCountMax = 36;
+
+export const makeAgreementBodyChargeIdsMin = 1;
+export const makeAgreementBodyChargeIdsMax = 500;
+
+
+
+export const MakeAgreementBody = zod.object({
+  "totalCents": zod.int().min(makeAgreementBodyTotalCentsMin).max(makeAgreementBodyTotalCentsMax),
+  "installmentCount": zod.int().min(makeAgreementBodyInstallmentCountMin).max(makeAgreementBodyInstallmentCountMax),
+  "firstDueDate": zod.iso.date(),
+  "chargeIds": zod.array(zod.uuid()).min(makeAgreementBodyChargeIdsMin).max(makeAgreementBodyChargeIdsMax)
+}).describe('Replaces the overdue `chargeIds` of one unit.')
+
+
+export const MoveOutBody = zod.object({
+  "occupancy": zod.enum(['owner', 'tenant'])
 })

@@ -1,7 +1,7 @@
-import { type ChargeDetail, useCancelCharge, useSettleCharge } from '@varanda/api';
+import { type ChargeDetail, useCancelCharge, useSettleCharge, useWaiveLateFee } from '@varanda/api';
 import { SettleChargeBody } from '@varanda/api/validation';
 import { FormAttachments } from '@/components/files/AttachmentField';
-import { FormText } from '@/components/form/fields';
+import { FormMoney, FormText } from '@/components/form/fields';
 import { useAppForm } from '@/components/form/useAppForm';
 import { NoteSheet } from '@/components/NoteSheet';
 import { ActionMenu, ConfirmSheet, useSheet } from '@/components/sheets';
@@ -15,6 +15,9 @@ export function ChargeActions({ charge }: { charge: ChargeDetail }) {
   const settleSheet = useSheet();
   const cancel = useCancelCharge({ mutation: { onSuccess: cancelSheet.onClose } });
   const settle = useSettleCharge({ mutation: { onSuccess: settleSheet.onClose } });
+  const waiveSheet = useSheet();
+  const waive = useWaiveLateFee({ mutation: { onSuccess: waiveSheet.onClose } });
+  const lateFeeCents = charge.lateFee.fineCents + charge.lateFee.interestCents;
   const { control, handleSubmit } = useAppForm(SettleChargeBody, {});
   const amount = formatMoney(charge.amountCents);
   return (
@@ -23,6 +26,7 @@ export function ChargeActions({ charge }: { charge: ChargeDetail }) {
         title={t('charge')}
         actions={[
           { label: t('settle'), icon: 'cash', onPress: settleSheet.open },
+          lateFeeCents > 0 && { label: t('waive'), icon: 'heart', onPress: waiveSheet.open },
           {
             label: t('cancelCharge'),
             icon: 'close-circle',
@@ -41,6 +45,15 @@ export function ChargeActions({ charge }: { charge: ChargeDetail }) {
         mutation={cancel}
         onConfirm={(note) => cancel.mutate({ chargeId: charge.id, data: { note } })}
       />
+      <NoteSheet
+        {...waiveSheet}
+        title={t('waive')}
+        text={t('waiveText', { amount: formatMoney(lateFeeCents) })}
+        noteLabel={t('reason')}
+        confirmLabel={t('waive')}
+        mutation={waive}
+        onConfirm={(note) => waive.mutate({ chargeId: charge.id, data: { note } })}
+      />
       <ConfirmSheet
         {...settleSheet}
         title={t('settle')}
@@ -49,6 +62,14 @@ export function ChargeActions({ charge }: { charge: ChargeDetail }) {
         mutation={settle}
         onConfirm={handleSubmit((data) => settle.mutate({ chargeId: charge.id, data }))}
       >
+        {lateFeeCents > 0 && (
+          <FormMoney
+            control={control}
+            name="lateFeeCents"
+            label={t('lateFeeReceived')}
+            hint={tCommon('optional')}
+          />
+        )}
         <FormAttachments
           control={control}
           name="proofId"

@@ -15,6 +15,7 @@ const OPEN_CHARGE = {
   isOwn: true,
   isOnlinePaymentAvailable: true,
   payment: null,
+  lateFee: { dayCount: 0, fineCents: 0, interestCents: 0 },
 };
 
 function renderCharge(changes = {}) {
@@ -49,4 +50,13 @@ test('a gateway outage offers Retry', async () => {
   fireEvent.press(await screen.findByText('Pay with Pix'));
 
   expect(await screen.findByText('Retry')).toBeOnTheScreen();
+});
+
+test('a late charge shows what paying today costs', async () => {
+  renderCharge({
+    status: 'overdue',
+    lateFee: { dayCount: 15, fineCents: 500, interestCents: 125 },
+  });
+
+  expect(await screen.findByText('R$256.25')).toBeOnTheScreen();
 });

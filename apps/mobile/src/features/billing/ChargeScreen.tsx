@@ -27,7 +27,16 @@ import { PaymentButtons, PaymentProgress } from './PaymentPanel';
 const PAYMENT_POLL_INTERVAL_MS = 2000;
 
 function ChargeSummary({ charge }: { charge: ChargeDetail }) {
-  const { amountCents, reserveCents, refundedCents, cancelNote } = charge;
+  const {
+    amountCents,
+    reserveCents,
+    refundedCents,
+    cancelNote,
+    lateFee,
+    lateFeeCents,
+    waiverNote,
+  } = charge;
+  const owedLateFeeCents = lateFee.fineCents + lateFee.interestCents;
   return (
     <Card>
       <Column gap="sm" align="center">
@@ -47,6 +56,23 @@ function ChargeSummary({ charge }: { charge: ChargeDetail }) {
           <DetailRow label={t('reservePart')} value={formatMoney(reserveCents)} />
         </>
       )}
+      {owedLateFeeCents > 0 && (
+        <>
+          <DetailRow label={t('fine')} value={formatMoney(lateFee.fineCents)} />
+          <DetailRow
+            label={t('interest', { count: lateFee.dayCount })}
+            value={formatMoney(lateFee.interestCents)}
+          />
+          <Divider />
+          <DetailRow
+            label={t('totalToday')}
+            value={formatMoney(amountCents + owedLateFeeCents)}
+            color="danger"
+          />
+        </>
+      )}
+      {lateFeeCents > 0 && <DetailRow label={t('lateFeePaid')} value={formatMoney(lateFeeCents)} />}
+      {waiverNote && <DetailRow label={t('waived')} value={waiverNote} />}
       {refundedCents > 0 && (
         <DetailRow label={t('refunded')} value={formatMoney(refundedCents)} color="success" />
       )}

@@ -27,7 +27,7 @@ import {
 } from '@/i18n/format';
 import { t } from './messages';
 
-function ShareRow({ share }: { share: FeeShare }) {
+export function ShareRow({ share }: { share: FeeShare }) {
   const change = share.amountCents - (share.previousCents ?? share.amountCents);
   return (
     <ListRow

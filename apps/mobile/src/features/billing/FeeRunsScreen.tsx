@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { PagedList } from '@/components/PagedList';
 import { ScreenFrame } from '@/components/Screen';
 import { PAGED } from '@/data/queryClient';
+import { BillingMenu } from '@/features/collections/BillingMenu';
 import { formatDate, formatRoundMoney } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
 import { getFeeTitle } from './chargeDisplay';
@@ -49,6 +50,7 @@ export function FeeRunsScreen() {
     <ScreenFrame
       title={t('fees')}
       isWide
+      actions={<BillingMenu />}
       footer={<Button label={t('issueFee')} icon="add" onPress={() => router.push('/fees/new')} />}
     >
       <PagedList

@@ -48,7 +48,11 @@ function BalanceCard({
         </Text>
       </Column>
       <Button
-        label={t('payNext', { amount: formatMoney(nextCharge.amountCents) })}
+        label={
+          overdueCents > 0
+            ? t('payOverdue')
+            : t('payNext', { amount: formatMoney(nextCharge.amountCents) })
+        }
         onPress={() => router.push(`/charges/${nextCharge.id}`)}
       />
     </Card>
@@ -67,17 +71,26 @@ export function MyCharges({ header }: { header: ReactNode }) {
       header={
         <>
           {header}
-          {condo.isManager && (
-            <ListGroup>
+          {balance && condo.units.length > 0 && <BalanceCard balance={balance} />}
+          <ListGroup>
+            {condo.isManager && (
               <ListRow
                 icon="receipt"
                 title={t('fees')}
                 subtitle={t('feesText')}
                 onPress={() => router.push('/fees')}
               />
-            </ListGroup>
-          )}
-          {balance && condo.units.length > 0 && <BalanceCard balance={balance} />}
+            )}
+            {condo.units.map(({ id, label }) => (
+              <ListRow
+                key={id}
+                icon="document-text"
+                tone="info"
+                title={t('unitStatement', { unit: label })}
+                onPress={() => router.push(`/units/${id}`)}
+              />
+            ))}
+          </ListGroup>
           <ChipGroup options={STATUS_FILTERS} value={status} onChange={setStatus} />
         </>
       }

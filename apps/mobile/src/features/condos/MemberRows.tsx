@@ -3,16 +3,19 @@ import {
   type RoleChange,
   useApproveMembership,
   useChangeRole,
+  useHandOverManagement,
   useRejectMembership,
   useRemoveMembership,
 } from '@varanda/api';
 import { Card, ListRow, Row } from '@varanda/ui';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { PersonAvatar } from '@/components/PersonAvatar';
 import { SubmitButton } from '@/components/SubmitButton';
 import { ActionMenu, ConfirmSheet, useSheet } from '@/components/sheets';
 import { showSuccessToast } from '@/components/toast';
 import { formatAge, joinParts } from '@/i18n/format';
+import { useAccount } from '@/session/AccountProvider';
 import { describeMembership } from './describeMembership';
 import { t } from './messages';
 
@@ -58,6 +61,12 @@ export function ActiveMemberRow({ member }: { member: MemberLine }) {
   const { name } = member.person;
   const [newRole, setNewRole] = useState<RoleChange['role'] | null>(null);
   const removeSheet = useSheet();
+  const handoverSheet = useSheet();
+  const handOver = useHandOverManagement({
+    mutation: { onSuccess: () => router.dismissTo('/feed') },
+  });
+  const { profile, condo } = useAccount();
+  const canHandOver = condo?.role === 'manager' && member.person.id !== profile.id;
   const changeRole = useChangeRole({ mutation: { onSuccess: () => setNewRole(null) } });
   const remove = useRemoveMembership({ mutation: { onSuccess: removeSheet.onClose } });
   const otherRoles = ROLES.filter(
@@ -73,6 +82,11 @@ export function ActiveMemberRow({ member }: { member: MemberLine }) {
           icon: ROLE_ICONS[role],
           onPress: () => setNewRole(role),
         })),
+        canHandOver && {
+          label: t('handOver'),
+          icon: 'swap-horizontal',
+          onPress: handoverSheet.open,
+        },
         {
           label: t('removeMember'),
           icon: 'person-remove',
@@ -101,6 +115,14 @@ export function ActiveMemberRow({ member }: { member: MemberLine }) {
           onConfirm={() => changeRole.mutate({ membershipId: member.id, data: { role: newRole } })}
         />
       )}
+      <ConfirmSheet
+        {...handoverSheet}
+        title={name}
+        text={t('handOverText', { name })}
+        confirmLabel={t('handOver')}
+        mutation={handOver}
+        onConfirm={() => handOver.mutate({ membershipId: member.id })}
+      />
       <ConfirmSheet
         {...removeSheet}
         title={name}

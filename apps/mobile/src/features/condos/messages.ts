@@ -92,6 +92,11 @@ export const t = defineMessages({
     "{{name}} will log packages, and won't see other people's charges.",
     '{{name}} registrará encomendas e não verá cobranças de outras pessoas.',
   ],
+  handOver: ['Hand over as manager', 'Passar o cargo de síndico'],
+  handOverText: [
+    '{{name}} becomes the manager and you step down. You stay as a resident if you have a unit here; otherwise you leave the condo.',
+    '{{name}} assume como síndico e você deixa o cargo. Se tiver unidade aqui, você continua como morador; se não, sai do condomínio.',
+  ],
   removeMember: ['Remove from condo', 'Remover do condomínio'],
   removeMemberText: [
     '{{name}} loses access now. Their future bookings and open group purchases are cancelled. Debts stay with the unit.',

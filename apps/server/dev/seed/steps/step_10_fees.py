@@ -10,8 +10,9 @@ from dev.gateway import get_reference
 from dev.seed.world import World
 from varanda.adapters.payments import PaymentMethod
 from varanda.billing.fee_runs import issue_fee_run
+from varanda.billing.late_fees import set_rates
 from varanda.billing.models import Charge, ChargeStatus, Fund, IncomeEntry, Payment, PaymentStatus
-from varanda.billing.schemas import FeeRunInput
+from varanda.billing.schemas import FeeRunInput, LateFeeRates
 from varanda.core.database import insert_rows, session
 from varanda.identity.callers import Member
 
@@ -69,6 +70,8 @@ def mark_past_due_charges(world: World) -> None:
 
 
 def seed(world: World) -> None:
+    with world.travel_to(world.get_moment(world.months[0])):
+        set_rates(world.manager, LateFeeRates(fine_rate=200, monthly_interest_rate=100))
     for months_ago, month in zip(range(len(world.months) - 1, -1, -1), world.months, strict=True):
         total_cents = 9_870_000 if months_ago > 8 else 9_607_500
         payments = []
