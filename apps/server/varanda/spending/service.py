@@ -40,7 +40,7 @@ def build_columns(details: ExpenseInput) -> dict[str, Any]:
 def dump_values(expense: Expense) -> dict[str, Any]:
     fields = {name: getattr(expense, name) for name in ExpenseFields.model_fields}
     values = ExpenseValues(**fields, receipt_count=len(expense.receipt_file_ids))
-    return values.model_dump(mode="json")
+    return values.model_dump(mode="json", by_alias=False)
 
 
 def record_expense(

@@ -104,7 +104,7 @@ export const t = defineMessages({
   peerCount: ['{{count}} similar buildings', '{{count}} prédios parecidos'],
   median: ['Median', 'Mediana'],
   us: ['Us', 'Nós'],
-  couldSave: ['Could save {{amount}}/month', 'Pode economizar {{amount}}/mês'],
+  couldSave: ['Est. saving {{amount}}/month', 'Economia est. {{amount}}/mês'],
   comparisonMethod: [
     'Monthly averages of the last 12 months. The green band holds the middle half of the buildings. Possible savings are estimates.',
     'Médias mensais dos últimos 12 meses. A faixa verde reúne a metade central dos prédios. Economias possíveis são estimativas.',

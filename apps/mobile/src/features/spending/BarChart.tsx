@@ -89,7 +89,7 @@ export function BarChart({ bars, selectedMonth, onSelect, referenceLabel }: BarC
     <Column gap="none">
       {bars.some((bar) => bar.reference) && (
         <Text variant="caption" color="textMuted" align="right" aria-hidden>
-          {`- - ${referenceLabel}`}
+          {referenceLabel}
         </Text>
       )}
       <Row gap="none" justify="center">

@@ -30,8 +30,8 @@ LED_AGE, MONITORING_AGE = 10, 7
 # Months ago -> a one-off expense.
 ONE_OFFS = {
     1: Bill(11, Category.OTHER, "Decoração do hall", "Floricultura Primavera", 640),
-    2: Bill(17, Category.CLEANING, "Limpeza das caixas-d'água", "Higieniza Predial", 2_900),
-    3: Bill(19, Category.WORKS, "Impermeabilização da laje", "Construtora Pilar", 7_800),
+    2: Bill(19, Category.WORKS, "Impermeabilização da laje", "Construtora Pilar", 7_800),
+    3: Bill(17, Category.CLEANING, "Limpeza das caixas-d'água", "Higieniza Predial", 2_900),
     5: Bill(13, Category.MAINTENANCE, "Recarga dos extintores", "Extintores Paulista", 3_150),
     11: Bill(21, Category.WORKS, "Lâmpadas LED da garagem", "Casa Tupi", 6_400),
     16: Bill(19, Category.WORKS, "Pintura da garagem", "Construtora Pilar", 18_500),
@@ -47,7 +47,7 @@ def adjust_bill(bill: Bill, age: int) -> Bill:
     if bill.category == Category.SECURITY and age > MONITORING_AGE:
         return replace(bill, supplier="Guardião Sistemas", reais=2_870)
     if bill.category == Category.WATER and age == 1:
-        return replace(bill, reais=16_100, variation=0.01)
+        return replace(bill, reais=16_400, variation=0.01)
     if bill.description == "Jardinagem":
         return replace(bill, reais=bill.reais + 70 * max(0, 5 - max(age, 1)))
     return bill

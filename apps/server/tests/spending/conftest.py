@@ -1,0 +1,1 @@
+from tests.support.books import books  # noqa: F401
