@@ -1,4 +1,4 @@
-import { useGetChargeBalance, useListMembers } from '@varanda/api';
+import { useGetChargeBalance, useListMembers, useListMyWaitingPackages } from '@varanda/api';
 import {
   Icon,
   type IconName,
@@ -26,6 +26,7 @@ interface Reminder {
 function useReminders(): Reminder[] {
   const { id, isManager } = useCondo();
   const balance = useGetChargeBalance(id).data;
+  const [firstPackage, ...otherPackages] = useListMyWaitingPackages(id).data?.items ?? [];
   const applicants = useListMembers(
     id,
     { status: 'pending', limit: 99 },
@@ -48,6 +49,14 @@ function useReminders(): Reminder[] {
       date: formatDate(dueDate, 'day'),
     });
     reminders.push({ label, route: `/charges/${chargeId}`, icon: 'wallet', tone: 'info' });
+  }
+  if (firstPackage) {
+    reminders.push({
+      label: t('packagesWaiting', { count: otherPackages.length + 1 }),
+      route: otherPackages.length > 0 ? '/packages?segment=mine' : `/packages/${firstPackage.id}`,
+      icon: 'cube',
+      tone: 'warning',
+    });
   }
   if (isManager && applicants?.items.length) {
     const label = t('membersWaiting', { count: applicants.items.length });

@@ -1,5 +1,5 @@
 import { useListFeedInfinite } from '@varanda/api';
-import { Callout, FloatingButton } from '@varanda/ui';
+import { Callout, Column, FloatingButton } from '@varanda/ui';
 import { router } from 'expo-router';
 import { PagedList } from '@/components/PagedList';
 import { ActionSheet, useSheet } from '@/components/sheets';
@@ -7,6 +7,7 @@ import { TabFrame } from '@/components/TabScreen';
 import { useIsOnline } from '@/data/connectivity';
 import { PAGED } from '@/data/queryClient';
 import { InboxButton } from '@/features/notifications/InboxButton';
+import { FeedCampaigns, useFeedCampaigns } from '@/features/purchases/FeedCampaigns';
 import { useAccount, useCondo } from '@/session/AccountProvider';
 import { AttentionStrip } from './AttentionStrip';
 import { FeedShortcuts } from './FeedShortcuts';
@@ -21,6 +22,10 @@ export function FeedScreen() {
   const isOnline = useIsOnline();
   const kindSheet = useSheet();
   const query = useListFeedInfinite(condo.id, undefined, PAGED);
+  const posts = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const campaignStrip = <FeedCampaigns purchases={useFeedCampaigns()} />;
+  // Campaigns follow the pinned notices, which the server sorts first.
+  const lastPinnedId = posts.filter((post) => post.pinned).at(-1)?.id;
   return (
     <TabFrame
       title={t('greeting', { name: firstName })}
@@ -42,9 +47,15 @@ export function FeedScreen() {
             <FeedShortcuts />
             <AttentionStrip />
             {!isOnline && <Callout text={t('postingOffline')} />}
+            {query.data && !lastPinnedId && campaignStrip}
           </>
         }
-        renderItem={(post) => <PostCard post={post} />}
+        renderItem={(post) => (
+          <Column>
+            <PostCard post={post} />
+            {post.id === lastPinnedId && campaignStrip}
+          </Column>
+        )}
         empty={{
           icon: 'chatbubbles',
           title: t('empty'),

@@ -1,5 +1,5 @@
 import type { PackageLine } from '@varanda/api';
-import { Badge, type IconName, ListRow, type Tone } from '@varanda/ui';
+import { Badge, type IconName, ListRow, Row, type Tone } from '@varanda/ui';
 import { differenceInDays } from 'date-fns';
 import { router } from 'expo-router';
 import { formatDate, joinParts } from '@/i18n/format';
@@ -15,8 +15,7 @@ export function getPackageTile(item: PackageLine): { icon: IconName; tone: Tone 
 }
 
 function getBadge({ collectedAt, loggedAt, pickupToken }: PackageLine) {
-  if (collectedAt) return null;
-  if (pickupToken) return <Badge tone="primary" icon="qr-code" label={pickupToken} />;
+  if (collectedAt || pickupToken) return null;
   const count = differenceInDays(new Date(), loggedAt);
   if (count < LATE_DAY_COUNT) return null;
   return <Badge tone="warning" icon="time" label={t('dayCount', { count })} />;
@@ -31,6 +30,12 @@ export function PackageRow({ item, showsUnit }: { item: PackageLine; showsUnit: 
       subtitle={t(item.collectedAt ? 'collectedAt' : 'arrivedAt', { time })}
       trailing={getBadge(item)}
       onPress={() => router.push(`/packages/${item.id}`)}
-    />
+    >
+      {item.pickupToken && !item.collectedAt && (
+        <Row>
+          <Badge tone="primary" icon="qr-code" label={item.pickupToken} />
+        </Row>
+      )}
+    </ListRow>
   );
 }

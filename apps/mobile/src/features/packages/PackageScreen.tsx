@@ -13,7 +13,7 @@ import { Screen } from '@/components/Screen';
 import { goBack } from '@/components/ScreenHeader';
 import { ActionMenu, ConfirmSheet, useSheet } from '@/components/sheets';
 import { tCommon } from '@/i18n/common';
-import { formatDate, joinParts } from '@/i18n/format';
+import { formatDate } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
 import { t } from './messages';
 import { getPackageTile } from './PackageRow';
@@ -91,17 +91,18 @@ function PackageContent({ item }: { item: PackageDetail }) {
       <Card>
         <Row>
           <IconTile {...getPackageTile(item)} size={48} />
-          <Column gap="none" fill>
+          <Column gap="xs" fill>
             <Text variant="subheading">{item.carrier}</Text>
-            <Text variant="caption" color="textMuted">
-              {joinParts(item.unitLabel, item.note)}
-            </Text>
+            <Row gap="xs" wrap>
+              <Badge
+                tone={collectedAt ? 'success' : 'warning'}
+                label={t(collectedAt ? 'collected' : 'waiting')}
+              />
+              <Badge icon="home" label={item.unitLabel} />
+            </Row>
           </Column>
-          <Badge
-            tone={collectedAt ? 'success' : 'warning'}
-            label={t(collectedAt ? 'collected' : 'waiting')}
-          />
         </Row>
+        {item.note ? <Text color="textMuted">{item.note}</Text> : null}
       </Card>
       {item.pickupToken && !collectedAt && <PickupPass token={item.pickupToken} />}
       <ListGroup>

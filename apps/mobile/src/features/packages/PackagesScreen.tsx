@@ -1,7 +1,6 @@
 import { useGetFrontDeskSummary, useListPackagesInfinite } from '@varanda/api';
 import { Button, Card, Column, Row, SearchField, SegmentedControl, Stat, Text } from '@varanda/ui';
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
 import { NO_SEARCH_RESULTS, PagedList } from '@/components/PagedList';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { ScreenFrame } from '@/components/Screen';
@@ -64,13 +63,14 @@ function FrontDeskActions() {
 
 export function PackagesScreen() {
   const { id, isFrontDesk, units } = useCondo();
-  const [segment, setSegment] = useState<Segment>('waiting');
+  const parameters = useLocalSearchParams<{ segment?: string }>();
+  const segments: Segment[] = ['waiting', 'history'];
+  if (isFrontDesk && units.length > 0) segments.push('mine');
+  const segment = segments.find((value) => value === parameters.segment) ?? 'waiting';
   const [search, onSearch] = useSearch();
   const isCollected = segment === 'history';
   const mine = segment === 'mine';
   const query = useListPackagesInfinite(id, { isCollected, mine, search }, PAGED);
-  const segments: Segment[] = ['waiting', 'history'];
-  if (isFrontDesk && units.length > 0) segments.push('mine');
   const emptyTexts = isCollected
     ? { title: t('noHistory') }
     : {
@@ -87,7 +87,7 @@ export function PackagesScreen() {
             <SegmentedControl
               options={segments.map((value) => ({ value, label: t(value) }))}
               value={segment}
-              onChange={setSegment}
+              onChange={(value) => router.setParams({ segment: value })}
             />
             {isFrontDesk && <SearchField label={t('search')} onChangeText={onSearch} />}
           </>

@@ -14,7 +14,7 @@ export const t = defineMessages({
   collectedToday: ['Collected today', 'Retiradas hoje'],
   dayCount_one: ['{{count}} day', '{{count}} dia'],
   dayCount_other: ['{{count}} days', '{{count}} dias'],
-  search: ['Find a unit or carrier', 'Buscar unidade ou transportadora'],
+  search: ['Find a unit or carrier', 'Unidade ou transportadora'],
   noneWaiting: ['No packages waiting', 'Nenhuma encomenda aguardando'],
   noneWaitingText: [
     "When one arrives, you'll get a notification with its pickup code.",

@@ -19,6 +19,7 @@ import {
   type Campaign,
   describeNextGoal,
   formatQuantity,
+  getProgressColor,
   getStatusBadge,
   listPriceSteps,
 } from './campaign';
@@ -83,7 +84,7 @@ export function PriceTag({ priceCents, comparisonCents, variant }: PriceTagProps
 }
 
 /** Progress towards the next goal: the minimum, or else the next tier. */
-export function GoalProgress({ campaign }: { campaign: Campaign }) {
+export function GoalProgress({ campaign, ownQty }: { campaign: Campaign; ownQty?: number | null }) {
   const { committedQty, minQty, status } = campaign;
   const goal = listPriceSteps(campaign).find((step) => step.minQty > committedQty);
   const isOpen = status === 'open';
@@ -91,17 +92,23 @@ export function GoalProgress({ campaign }: { campaign: Campaign }) {
     committedQty < minQty
       ? t('ofMinimum', { qty: formatNumber(committedQty), minimum: formatNumber(minQty) })
       : t('committed', { quantity: formatQuantity(committedQty, campaign.unitLabel) });
-  const closedColor = status === 'failed' || status === 'cancelled' ? 'textMuted' : 'success';
   return (
     <Column gap="sm">
       <ProgressBar
         ratio={committedQty / ((isOpen && goal?.minQty) || minQty)}
-        color={isOpen ? 'primary' : closedColor}
+        color={getProgressColor(campaign)}
       />
-      <Text variant="caption" color="textMuted">
-        <Text variant="captionBold">{summary}</Text>
-        {isOpen && ` · ${describeNextGoal(campaign)}`}
-      </Text>
+      <Row gap="sm">
+        <Column gap="none" fill>
+          <Text variant="captionBold">{summary}</Text>
+          {isOpen && (
+            <Text variant="caption" color="textMuted">
+              {describeNextGoal(campaign)}
+            </Text>
+          )}
+        </Column>
+        {ownQty ? <Badge tone="primary" label={t('yourQty', { qty: ownQty })} /> : null}
+      </Row>
     </Column>
   );
 }

@@ -38,11 +38,16 @@ function CampaignTile({ purchase }: { purchase: GroupPurchaseLine }) {
   );
 }
 
-/** The open campaigns as a horizontal strip. Renders nothing until there is one. */
-export function FeedCampaigns() {
+/** Call this above the list, so that the list measures the strip's row again when data arrives. */
+export function useFeedCampaigns(): GroupPurchaseLine[] {
   const query = useListGroupPurchases(useCondo().id, { filter: 'open', limit: MAX_CAMPAIGN_COUNT });
   useLiveCampaigns();
-  const [first, ...others] = query.data?.items ?? [];
+  return query.data?.items ?? [];
+}
+
+/** The open campaigns as a horizontal strip. Renders nothing if `purchases` is empty. */
+export function FeedCampaigns({ purchases }: { purchases: GroupPurchaseLine[] }) {
+  const [first, ...others] = purchases;
   if (!first) return null;
   return (
     <Section
@@ -58,7 +63,7 @@ export function FeedCampaigns() {
           style={styles.strip}
           contentContainerStyle={styles.stripContent}
         >
-          {[first, ...others].map((purchase) => (
+          {purchases.map((purchase) => (
             <View key={purchase.id} style={styles.tile}>
               <CampaignTile purchase={purchase} />
             </View>

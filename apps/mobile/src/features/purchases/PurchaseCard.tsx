@@ -1,9 +1,8 @@
 import type { GroupPurchaseLine } from '@varanda/api';
-import { Badge, Card, Column, Row, radius, Text } from '@varanda/ui';
+import { Card, Column, Row, radius, Text } from '@varanda/ui';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { GoalProgress, PriceTag, ProductImage, StatusBadge } from './CampaignParts';
-import { t } from './messages';
 
 export function PurchaseCard({ purchase }: { purchase: GroupPurchaseLine }) {
   return (
@@ -19,15 +18,12 @@ export function PurchaseCard({ purchase }: { purchase: GroupPurchaseLine }) {
             comparisonCents={purchase.shopPriceCents}
             variant="heading"
           />
-          <Row gap="xs" wrap>
+          <Row>
             <StatusBadge campaign={purchase} />
-            {purchase.myQty !== null && (
-              <Badge tone="primary" label={t('yourQty', { qty: purchase.myQty })} />
-            )}
           </Row>
         </Column>
       </Row>
-      <GoalProgress campaign={purchase} />
+      <GoalProgress campaign={purchase} ownQty={purchase.myQty} />
     </Card>
   );
 }

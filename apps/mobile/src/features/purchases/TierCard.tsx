@@ -1,10 +1,22 @@
-import { Badge, Card, Column, createStyles, Icon, Row, radius, spacing, Text } from '@varanda/ui';
+import {
+  Badge,
+  Card,
+  Column,
+  createStyles,
+  Icon,
+  Row,
+  radius,
+  spacing,
+  Text,
+  useColors,
+} from '@varanda/ui';
 import { View } from 'react-native';
 import { formatMoney, formatNumber } from '@/i18n/format';
 import {
   type Campaign,
   describeNextGoal,
   formatQuantity,
+  getProgressColor,
   listPriceSteps,
   type PriceStep,
 } from './campaign';
@@ -27,6 +39,8 @@ function getTrackRatio(steps: PriceStep[], qty: number): number {
 
 function TierTrack({ campaign }: { campaign: Campaign }) {
   const styles = useStyles();
+  const colors = useColors();
+  const accent = getProgressColor(campaign);
   const { committedQty, minQty } = campaign;
   const steps = listPriceSteps(campaign);
   const hasMarkers = steps.length > 1 && steps.length <= MAX_HORIZONTAL_STEP_COUNT;
@@ -42,7 +56,12 @@ function TierTrack({ campaign }: { campaign: Campaign }) {
         aria-valuenow={Math.min(committedQty, goalQty)}
         style={styles.track}
       >
-        <View style={[styles.fill, { width: `${Math.min(ratio, 1) * 100}%` }]} />
+        <View
+          style={[
+            styles.fill,
+            { width: `${Math.min(ratio, 1) * 100}%`, backgroundColor: colors[accent] },
+          ]}
+        />
       </View>
       {steps.length > 1 && (
         <View style={hasMarkers ? styles.columns : styles.rows}>
@@ -56,8 +75,13 @@ function TierTrack({ campaign }: { campaign: Campaign }) {
                 aria-label={t('tierLabel', { price, qty })}
                 style={hasMarkers ? styles.column : styles.row}
               >
-                <View style={[styles.marker, step.minQty <= committedQty && styles.reached]} />
-                <Text variant="label" color={step === current ? 'primary' : 'text'} numeric>
+                <View
+                  style={[
+                    styles.marker,
+                    step.minQty <= committedQty && { borderColor: colors[accent] },
+                  ]}
+                />
+                <Text variant="label" color={step === current ? accent : 'text'} numeric>
                   {price}
                 </Text>
                 <Text variant="caption" color="textMuted">
@@ -77,8 +101,8 @@ export function TierCard({ campaign }: { campaign: Campaign }) {
   const { committedQty, minQty, unitLabel } = campaign;
   return (
     <Card>
-      <Row justify="space-between" gap="sm" wrap>
-        <Text variant="label" aria-live="polite">
+      <Row gap="sm">
+        <Text variant="label" fill aria-live="polite">
           {t('committed', { quantity: formatQuantity(committedQty, unitLabel) })}
         </Text>
         {committedQty >= minQty ? (
@@ -91,7 +115,9 @@ export function TierCard({ campaign }: { campaign: Campaign }) {
       {campaign.status === 'open' && (
         <Row gap="sm" style={styles.goal}>
           <Icon name="sparkles" size={16} color="primary" />
-          <Text variant="label">{describeNextGoal(campaign)}</Text>
+          <Text variant="label" fill>
+            {describeNextGoal(campaign)}
+          </Text>
         </Row>
       )}
     </Card>
@@ -105,7 +131,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.neutralTint,
   },
-  fill: { height: TRACK_HEIGHT, borderRadius: radius.pill, backgroundColor: colors.primary },
+  fill: { height: TRACK_HEIGHT, borderRadius: radius.pill },
   // The negative margin centres the markers on the track.
   columns: { flexDirection: 'row', marginTop: -spacing.sm - (TRACK_HEIGHT + MARKER_SIZE) / 2 },
   column: { flex: 1, alignItems: 'center' },
@@ -120,6 +146,5 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  reached: { borderColor: colors.primary },
   goal: { padding: spacing.md, borderRadius: radius.tile, backgroundColor: colors.background },
 }));

@@ -60,6 +60,11 @@ export function describeNextGoal(campaign: Campaign): string {
   return t('moreForPrice', { count: next.minQty - committedQty, price });
 }
 
+export function getProgressColor({ status }: Campaign) {
+  if (status === 'open') return 'primary';
+  return status === 'failed' || status === 'cancelled' ? 'textMuted' : 'success';
+}
+
 export function getStatusBadge(campaign: Campaign, now: Date): BadgeProps {
   const { status } = campaign;
   if (status !== 'open') return { ...CLOSED_BADGES[status], label: t(`status_${status}`) };

@@ -1,0 +1,107 @@
+import { expect, findField, findText, tap, test } from '../support/fixtures';
+
+async function proposeProduct(page) {
+  await tap(page, 'Suggest a product');
+  await findField(page, 'Product').fill('Coffee, 1 kg');
+  await tap(page, 'Suggest it');
+  await expect(findText(page, '1 neighbor interested')).toBeVisible();
+}
+
+/** Opens the proposal at R$25 from 4 units, and at R$20 from 8. */
+async function launchTieredCampaign(page) {
+  await tap(page, 'Open a purchase');
+  await findField(page, 'Unit price').fill('2500');
+  await findField(page, 'Minimum quantity').fill('4');
+  await findField(page, 'Shop price').fill('3000');
+  await tap(page, 'Photos, tiers and more');
+  await tap(page, 'Add a tier');
+  await findField(page, 'From quantity').fill('8');
+  await findField(page, 'Tier price').fill('2000');
+  await tap(page, 'Open and notify neighbors');
+  await expect(findText(page, '4 more to make it happen')).toBeVisible();
+}
+
+async function payByCard(page) {
+  const [checkout] = await Promise.all([
+    page.context().waitForEvent('page'),
+    tap(page, 'Pay by card'),
+  ]);
+  await checkout.getByLabel('Card number').fill('4242 4242 4242 4242');
+  await checkout.getByRole('button', { name: 'Pay' }).click();
+  await expect(findText(page, 'Paid at')).toBeVisible();
+}
+
+async function recordShortDelivery(page) {
+  await tap(page, 'Record delivery');
+  await tap(page, 'Decrease for Ana Souza');
+  await tap(page, 'Decrease for Ana Souza');
+  await tap(page, 'Confirm delivery');
+  await expect(findText(page, /^2 items missing: R\$40\.00 is refunded/)).toBeVisible();
+  await tap(page, 'Confirm delivery');
+  await expect(findText(page, 'Run it again')).toBeVisible();
+}
+
+test('a tiered campaign runs from proposal to pickup', async ({ api, openApp }) => {
+  const building = await api.createBuilding();
+  const resident = await building.addMember('Ana Souza', 'A-101');
+  const neighbor = await building.addMember('Bruno Lima', 'B-101');
+  const page = await openApp(resident, '/purchases');
+  await proposeProduct(page);
+  const managerPage = await openApp(building.manager, '/purchases?segment=ideas');
+  await launchTieredCampaign(managerPage);
+  const [purchase] = (await resident.get(`${building.path}/group-purchases`)).items;
+
+  await page.goto('/');
+  await tap(page, 'Coffee, 1 kg');
+  for (let qty = 1; qty < 5; qty++) await tap(page, 'Increase');
+  await tap(page, 'Commit · R$125.00');
+  await expect(findText(page, '3 more and everyone pays R$20.00')).toBeVisible();
+  await neighbor.put(`/group-purchases/${purchase.id}/commitment`, { qty: 3 });
+  await expect(findText(page, 'Best price unlocked')).toBeVisible();
+
+  await api.setClock(purchase.deadline);
+  await api.runJobs();
+  await tap(page, 'Pay R$100.00');
+  await payByCard(page);
+  await recordShortDelivery(managerPage);
+  await api.runJobs();
+
+  await page.goto(`/purchases/${purchase.id}`);
+  await expect(findText(page, 'Refunded').locator('..')).toContainText('R$40.00');
+  await expect(findText(page, 'You saved').locator('..')).toContainText('R$30.00');
+  await tap(page, 'Show pickup code');
+  const code = await page.getByTestId('pickup-code').textContent();
+  await managerPage.goto('/packages/pickup');
+  await findField(managerPage, 'Pickup code').fill(code);
+  await tap(managerPage, 'Confirm pickup');
+  await expect(findText(managerPage, 'Hand it to A-101')).toBeVisible();
+  await expect(findText(page, /^Pickup confirmed by Marcos/)).toBeVisible();
+});
+
+test('a manager edits, extends and cancels a campaign', async ({ api, openApp }) => {
+  const { manager, path } = await api.createBuilding();
+  const terms = { title: 'Honey', unitPriceCents: 3200, minQty: 5 };
+  const deadline = new Date(Date.now() + 2 * 86_400_000).toISOString();
+  const { id } = await manager.post(`${path}/group-purchases`, { ...terms, deadline });
+  const page = await openApp(manager, `/purchases/${id}`);
+
+  await tap(page, 'More actions');
+  await tap(page, 'Edit purchase');
+  await findField(page, 'Unit price').fill('2900');
+  await tap(page, 'Save');
+  await expect(findText(page, 'R$29.00')).toBeVisible();
+
+  await tap(page, 'More actions');
+  await tap(page, 'Extend deadline');
+  await expect(findText(page, 'Everyone who joined will be told.')).toBeVisible();
+  await tap(page, 'Extend deadline');
+  await expect(findText(page, 'Closes in 4 days')).toBeVisible();
+
+  await tap(page, 'More actions');
+  await tap(page, 'Cancel purchase');
+  await findField(page, 'Reason').fill('Out of stock');
+  await tap(page, 'Cancel purchase');
+  await tap(page, 'Run it again');
+  await tap(page, 'Open and notify neighbors');
+  await expect(findText(page, '5 more to make it happen')).toBeVisible();
+});
