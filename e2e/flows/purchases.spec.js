@@ -1,5 +1,11 @@
 import { expect, findField, findText, tap, test } from '../support/fixtures';
 
+function openCampaign({ manager, path }) {
+  const deadline = new Date(Date.now() + 2 * 86_400_000).toISOString();
+  const terms = { title: 'Honey', unitPriceCents: 3200, minQty: 5, deadline };
+  return manager.post(`${path}/group-purchases`, terms);
+}
+
 async function proposeProduct(page) {
   await tap(page, 'Suggest a product');
   await findField(page, 'Product').fill('Coffee, 1 kg');
@@ -79,11 +85,9 @@ test('a tiered campaign runs from proposal to pickup', async ({ api, openApp }) 
 });
 
 test('a manager edits, extends and cancels a campaign', async ({ api, openApp }) => {
-  const { manager, path } = await api.createBuilding();
-  const terms = { title: 'Honey', unitPriceCents: 3200, minQty: 5 };
-  const deadline = new Date(Date.now() + 2 * 86_400_000).toISOString();
-  const { id } = await manager.post(`${path}/group-purchases`, { ...terms, deadline });
-  const page = await openApp(manager, `/purchases/${id}`);
+  const building = await api.createBuilding();
+  const { id } = await openCampaign(building);
+  const page = await openApp(building.manager, `/purchases/${id}`);
 
   await tap(page, 'More actions');
   await tap(page, 'Edit purchase');
@@ -104,4 +108,46 @@ test('a manager edits, extends and cancels a campaign', async ({ api, openApp })
   await tap(page, 'Run it again');
   await tap(page, 'Open and notify neighbors');
   await expect(findText(page, '5 more to make it happen')).toBeVisible();
+});
+
+test('a manager answers the question of a resident', async ({ api, openApp }) => {
+  const building = await api.createBuilding();
+  const path = `/purchases/${(await openCampaign(building)).id}/questions`;
+  const page = await openApp(await building.addMember('Ana Souza', 'A-101'), path);
+  await tap(page, 'Ask a question');
+  await findField(page, 'Your question').fill('Is it organic?');
+  await tap(page, 'Send');
+  await expect(findText(page, 'Waiting for an answer')).toBeVisible();
+
+  const managerPage = await openApp(building.manager, path);
+  await tap(managerPage, 'Answer');
+  await findField(managerPage, 'Your answer').fill('Yes, certified.');
+  await managerPage.getByRole('dialog').getByRole('button').last().click();
+
+  await expect(findText(page, 'Yes, certified.')).toBeVisible();
+});
+
+test('a manager shares the order sheet, then reminds and drops a non-payer', async ({
+  api,
+  openApp,
+}) => {
+  const building = await api.createBuilding();
+  const resident = await building.addMember('Ana Souza', 'A-101');
+  const { id, deadline } = await openCampaign(building);
+  await resident.put(`/group-purchases/${id}/commitment`, { qty: 5 });
+  await api.setClock(deadline);
+  await api.runJobs();
+  const page = await openApp(building.manager, `/purchases/${id}/orders`);
+
+  await tap(page, 'Order sheet for the supplier');
+  const [sheet] = await Promise.all([page.waitForEvent('download'), tap(page, 'Share as PDF')]);
+  expect(sheet.suggestedFilename()).toBe('order.pdf');
+  await tap(page, 'Remind 1 unpaid');
+  await expect(findText(page, 'Reminder sent')).toBeVisible();
+  await tap(page, 'Ana Souza');
+  await tap(page, 'Remove from the purchase');
+  await expect(findText(page, /^Ana Souza's charge of R\$160\.00 is cancelled/)).toBeVisible();
+  await tap(page, 'Remove from the purchase');
+
+  await expect(findText(page, 'Cancelled')).toBeVisible();
 });

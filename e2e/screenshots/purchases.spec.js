@@ -36,6 +36,7 @@ defineScreenshots('purchases', async ({ signIn, open, capture, pick }) => {
 
   const page = await open(await signIn('manager'), '/purchases/new');
   await capture(page, 'manager-new');
+  await capture(page, 'manager-list', '/purchases');
   await captureStates(page, 'manager');
   await capture(page, 'manager-edit', `${paths.open}/edit`);
   await capture(page, 'manager-orders', `${paths.succeeded}/orders`);

@@ -534,6 +534,80 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'open'"),
     )
     op.create_table(
+        "joint_purchases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "staff",
+                "water",
+                "energy",
+                "gas",
+                "elevators",
+                "maintenance",
+                "cleaning",
+                "security",
+                "garden",
+                "insurance",
+                "administration",
+                "taxes",
+                "works",
+                "other",
+                name="expensecategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("invite_code", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("unit_label", sa.Text(), nullable=False),
+        sa.Column("supplier", sa.Text(), nullable=False),
+        sa.Column("unit_price_cents", sa.BigInteger(), nullable=False),
+        sa.Column("min_qty", sa.Integer(), nullable=False),
+        sa.Column("tiers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("deadline", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "succeeded",
+                "failed",
+                "delivered",
+                "cancelled",
+                name="campaignstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("cancel_note", sa.Text(), nullable=True),
+        sa.Column("committed_qty", sa.Integer(), nullable=False),
+        sa.Column("participant_count", sa.Integer(), nullable=False),
+        sa.Column("price_cents", sa.BigInteger(), nullable=False),
+        sa.Column("announced_price_cents", sa.BigInteger(), nullable=True),
+        sa.Column("is_last_day_announced", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_joint_purchases_condo_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_joint_purchases_created_by")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_joint_purchases")),
+        sa.UniqueConstraint("invite_code", name=op.f("uq_joint_purchases_invite_code")),
+    )
+    op.create_index(
+        op.f("ix_joint_purchases_deadline"),
+        "joint_purchases",
+        ["deadline"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
         "monthly_reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("condo_id", sa.Uuid(), nullable=False),
@@ -933,6 +1007,37 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_expense_revisions_expense_id"), "expense_revisions", ["expense_id"], unique=False
+    )
+    op.create_table(
+        "joint_participations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("joint_purchase_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("previous_price_cents", sa.BigInteger(), nullable=True),
+        sa.Column("delivered_qty", sa.Integer(), nullable=True),
+        sa.CheckConstraint(
+            "delivered_qty BETWEEN 0 AND qty",
+            name=op.f("ck_joint_participations_delivered_within_qty"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_joint_participations_condo_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["joint_purchase_id"],
+            ["joint_purchases.id"],
+            name=op.f("fk_joint_participations_joint_purchase_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_joint_participations")),
+        sa.UniqueConstraint(
+            "joint_purchase_id",
+            "condo_id",
+            name=op.f("uq_joint_participations_joint_purchase_id_condo_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_joint_participations_condo_id"), "joint_participations", ["condo_id"], unique=False
     )
     op.create_table(
         "maintenance_requests",

@@ -1957,6 +1957,129 @@ export interface JoinRequest {
   occupancy?: Occupancy | null;
 }
 
+export interface JointCodeInput {
+  /**
+     * @minLength 1
+     * @maxLength 40
+     */
+  code: string;
+}
+
+export interface JointCommitmentInput {
+  /**
+     * @minimum 1
+     * @maximum 100000
+     */
+  qty: number;
+  /**
+     * @minimum 1
+     * @maximum 100000000
+     */
+  previousPriceCents: number;
+}
+
+/**
+ * All that one condo sees of another.
+ */
+export interface JointCondo {
+  name: string;
+  qty: number;
+}
+
+export interface JointDeliveryInput {
+  /**
+     * @minimum 0
+     * @maximum 100000
+     */
+  deliveredQty: number;
+}
+
+/**
+ * `inviteCode` is set only for the organizer's managers.
+ */
+export interface JointPurchaseDetail {
+  id: string;
+  title: string;
+  unitLabel: string;
+  status: CampaignStatus;
+  deadline: string;
+  unitPriceCents: number;
+  minQty: number;
+  tiers: PriceTier[];
+  priceCents: number;
+  committedQty: number;
+  participantCount: number;
+  category: ExpenseCategory;
+  qty: number;
+  previousPriceCents: number | null;
+  deliveredQty: number | null;
+  description: string;
+  supplier: string;
+  cancelNote: string | null;
+  isOrganizer: boolean;
+  inviteCode: string | null;
+  condos: JointCondo[];
+  addableCondoCount: number;
+}
+
+export interface JointPurchaseInput {
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  title: string;
+  /** @maxLength 2000 */
+  description?: string;
+  /** @maxLength 24 */
+  unitLabel?: string;
+  /** @maxLength 120 */
+  supplier?: string;
+  /**
+     * @minimum 1
+     * @maximum 100000000
+     */
+  unitPriceCents: number;
+  /**
+     * @minimum 1
+     * @maximum 100000
+     */
+  minQty: number;
+  /** @maxItems 5 */
+  tiers?: PriceTier[];
+  deadline: string;
+  category: ExpenseCategory;
+}
+
+/**
+ * `qty`, `previousPriceCents` and `deliveredQty` are those of the caller's condo.
+ */
+export interface JointPurchaseLine {
+  id: string;
+  title: string;
+  unitLabel: string;
+  status: CampaignStatus;
+  deadline: string;
+  unitPriceCents: number;
+  minQty: number;
+  tiers: PriceTier[];
+  priceCents: number;
+  committedQty: number;
+  participantCount: number;
+  category: ExpenseCategory;
+  qty: number;
+  previousPriceCents: number | null;
+  deliveredQty: number | null;
+}
+
+export interface JointPurchaseLinePage {
+  items: JointPurchaseLine[];
+  nextCursor: string | null;
+}
+
+export interface JointPurchaseReference {
+  id: string;
+}
+
 /**
  * In basis points: 200 is 2%, the legal cap of the fine.
  */
@@ -3203,6 +3326,16 @@ export type ListGroupPurchasesParams = {
    */
   limit?: number;
   filter?: PurchaseFilter;
+};
+
+export type ListJointPurchasesParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
 };
 
 export type ListMembersParams = {
@@ -8923,6 +9056,783 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
         TContext
       > => {
       return useMutation(getRegenerateInviteCodeMutationOptions(options), queryClient);
+    }
+
+export const listJointPurchases = (
+    condoId: string,
+    params?: ListJointPurchasesParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<JointPurchaseLinePage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/joint-purchases`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListJointPurchasesInfiniteQueryKey = (condoId: string,
+    params?: ListJointPurchasesParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/joint-purchases`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listJointPurchases>>, ListJointPurchasesParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListJointPurchasesQueryKey = (condoId: string,
+    params?: ListJointPurchasesParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/joint-purchases`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listJointPurchases>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListJointPurchasesInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listJointPurchases>>, ListJointPurchasesParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListJointPurchasesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listJointPurchases>>, TError, TData, QueryKey, ListJointPurchasesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListJointPurchasesInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listJointPurchases>>, QueryKey, ListJointPurchasesParams['cursor']> = ({ signal, pageParam }) => listJointPurchases(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listJointPurchases>>, TError, TData, QueryKey, ListJointPurchasesParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listJointPurchases>>, ListJointPurchasesParams['cursor']>, TError> }
+}
+
+export type ListJointPurchasesInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listJointPurchases>>>
+export type ListJointPurchasesInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListJointPurchasesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listJointPurchases>>, ListJointPurchasesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListJointPurchasesParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listJointPurchases>>, TError, TData, QueryKey, ListJointPurchasesParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listJointPurchases>>,
+          TError,
+          Awaited<ReturnType<typeof listJointPurchases>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listJointPurchases>>, ListJointPurchasesParams['cursor']>, TError> }
+export function useListJointPurchasesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listJointPurchases>>, ListJointPurchasesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListJointPurchasesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listJointPurchases>>, TError, TData, QueryKey, ListJointPurchasesParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listJointPurchases>>,
+          TError,
+          Awaited<ReturnType<typeof listJointPurchases>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listJointPurchases>>, ListJointPurchasesParams['cursor']>, TError> }
+export function useListJointPurchasesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listJointPurchases>>, ListJointPurchasesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListJointPurchasesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listJointPurchases>>, TError, TData, QueryKey, ListJointPurchasesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listJointPurchases>>, ListJointPurchasesParams['cursor']>, TError> }
+export function useListJointPurchasesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listJointPurchases>>, ListJointPurchasesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListJointPurchasesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listJointPurchases>>, TError, TData, QueryKey, ListJointPurchasesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listJointPurchases>>, ListJointPurchasesParams['cursor']>, TError> } {
+
+  const queryOptions = getListJointPurchasesInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listJointPurchases>>, ListJointPurchasesParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListJointPurchasesQueryOptions = <TData = Awaited<ReturnType<typeof listJointPurchases>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListJointPurchasesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listJointPurchases>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListJointPurchasesQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listJointPurchases>>> = ({ signal }) => listJointPurchases(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listJointPurchases>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listJointPurchases>>, TError> }
+}
+
+export type ListJointPurchasesQueryResult = NonNullable<Awaited<ReturnType<typeof listJointPurchases>>>
+export type ListJointPurchasesQueryError = ErrorType<ErrorBody>
+
+
+export function useListJointPurchases<TData = Awaited<ReturnType<typeof listJointPurchases>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListJointPurchasesParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listJointPurchases>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listJointPurchases>>,
+          TError,
+          Awaited<ReturnType<typeof listJointPurchases>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listJointPurchases>>, TError> }
+export function useListJointPurchases<TData = Awaited<ReturnType<typeof listJointPurchases>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListJointPurchasesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listJointPurchases>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listJointPurchases>>,
+          TError,
+          Awaited<ReturnType<typeof listJointPurchases>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listJointPurchases>>, TError> }
+export function useListJointPurchases<TData = Awaited<ReturnType<typeof listJointPurchases>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListJointPurchasesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listJointPurchases>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listJointPurchases>>, TError> }
+export function useListJointPurchases<TData = Awaited<ReturnType<typeof listJointPurchases>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListJointPurchasesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listJointPurchases>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listJointPurchases>>, TError> } {
+
+  const queryOptions = getListJointPurchasesQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listJointPurchases>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const openJointPurchase = (
+    condoId: string,
+    jointPurchaseInput: JointPurchaseInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<JointPurchaseDetail>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/joint-purchases`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: jointPurchaseInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getOpenJointPurchaseMutationKey = () => ['openJointPurchase'] as const;
+
+export const getOpenJointPurchaseMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof openJointPurchase>>, TError,OpenJointPurchaseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof openJointPurchase>>, TError,OpenJointPurchaseMutationVariables, TContext> => {
+
+const mutationKey = getOpenJointPurchaseMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof openJointPurchase>>, OpenJointPurchaseMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  openJointPurchase(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type OpenJointPurchaseMutationResult = NonNullable<Awaited<ReturnType<typeof openJointPurchase>>>
+    export type OpenJointPurchaseMutationBody = JointPurchaseInput
+    export type OpenJointPurchaseMutationError = ErrorType<ErrorBody>
+    export type OpenJointPurchaseMutationVariables = {condoId: string;data: JointPurchaseInput}
+
+    export const useOpenJointPurchase = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof openJointPurchase>>, TError,OpenJointPurchaseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof openJointPurchase>>,
+        TError,
+        OpenJointPurchaseMutationVariables,
+        TContext
+      > => {
+      return useMutation(getOpenJointPurchaseMutationOptions(options), queryClient);
+    }
+
+export const getJointPurchase = (
+    condoId: string,
+    purchaseId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<JointPurchaseDetail>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/joint-purchases/${encodeURIComponent(String(purchaseId))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetJointPurchaseQueryKey = (condoId: string,
+    purchaseId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}/joint-purchases/${purchaseId}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getJointPurchase>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetJointPurchaseQueryOptions = <TData = Awaited<ReturnType<typeof getJointPurchase>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    purchaseId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getJointPurchase>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetJointPurchaseQueryKey(condoId,purchaseId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getJointPurchase>>> = ({ signal }) => getJointPurchase(condoId,purchaseId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined && purchaseId !== null && purchaseId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getJointPurchase>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getJointPurchase>>, TError> }
+}
+
+export type GetJointPurchaseQueryResult = NonNullable<Awaited<ReturnType<typeof getJointPurchase>>>
+export type GetJointPurchaseQueryError = ErrorType<ErrorBody>
+
+
+export function useGetJointPurchase<TData = Awaited<ReturnType<typeof getJointPurchase>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    purchaseId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getJointPurchase>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getJointPurchase>>,
+          TError,
+          Awaited<ReturnType<typeof getJointPurchase>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getJointPurchase>>, TError> }
+export function useGetJointPurchase<TData = Awaited<ReturnType<typeof getJointPurchase>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    purchaseId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getJointPurchase>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getJointPurchase>>,
+          TError,
+          Awaited<ReturnType<typeof getJointPurchase>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getJointPurchase>>, TError> }
+export function useGetJointPurchase<TData = Awaited<ReturnType<typeof getJointPurchase>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    purchaseId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getJointPurchase>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getJointPurchase>>, TError> }
+export function useGetJointPurchase<TData = Awaited<ReturnType<typeof getJointPurchase>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    purchaseId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getJointPurchase>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getJointPurchase>>, TError> } {
+
+  const queryOptions = getGetJointPurchaseQueryOptions(condoId,purchaseId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getJointPurchase>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const cancelJointPurchase = (
+    condoId: string,
+    purchaseId: string,
+    cancellation: Cancellation,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/joint-purchases/${encodeURIComponent(String(purchaseId))}/cancel`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: cancellation, signal
+    },
+      options);
+    }
+
+
+
+
+export const getCancelJointPurchaseMutationKey = () => ['cancelJointPurchase'] as const;
+
+export const getCancelJointPurchaseMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof cancelJointPurchase>>, TError,CancelJointPurchaseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof cancelJointPurchase>>, TError,CancelJointPurchaseMutationVariables, TContext> => {
+
+const mutationKey = getCancelJointPurchaseMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof cancelJointPurchase>>, CancelJointPurchaseMutationVariables> = (props) => {
+          const {condoId,purchaseId,data} = props ?? {};
+
+          return  cancelJointPurchase(condoId,purchaseId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CancelJointPurchaseMutationResult = NonNullable<Awaited<ReturnType<typeof cancelJointPurchase>>>
+    export type CancelJointPurchaseMutationBody = Cancellation
+    export type CancelJointPurchaseMutationError = ErrorType<ErrorBody>
+    export type CancelJointPurchaseMutationVariables = {condoId: string;purchaseId: string;data: Cancellation}
+
+    export const useCancelJointPurchase = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof cancelJointPurchase>>, TError,CancelJointPurchaseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof cancelJointPurchase>>,
+        TError,
+        CancelJointPurchaseMutationVariables,
+        TContext
+      > => {
+      return useMutation(getCancelJointPurchaseMutationOptions(options), queryClient);
+    }
+
+export const withdrawJointCommitment = (
+    condoId: string,
+    purchaseId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/joint-purchases/${encodeURIComponent(String(purchaseId))}/commitment`, method: 'DELETE', signal
+    },
+      options);
+    }
+
+
+
+
+export const getWithdrawJointCommitmentMutationKey = () => ['withdrawJointCommitment'] as const;
+
+export const getWithdrawJointCommitmentMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof withdrawJointCommitment>>, TError,WithdrawJointCommitmentMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof withdrawJointCommitment>>, TError,WithdrawJointCommitmentMutationVariables, TContext> => {
+
+const mutationKey = getWithdrawJointCommitmentMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof withdrawJointCommitment>>, WithdrawJointCommitmentMutationVariables> = (props) => {
+          const {condoId,purchaseId} = props ?? {};
+
+          return  withdrawJointCommitment(condoId,purchaseId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type WithdrawJointCommitmentMutationResult = NonNullable<Awaited<ReturnType<typeof withdrawJointCommitment>>>
+
+    export type WithdrawJointCommitmentMutationError = ErrorType<ErrorBody>
+    export type WithdrawJointCommitmentMutationVariables = {condoId: string;purchaseId: string}
+
+    export const useWithdrawJointCommitment = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof withdrawJointCommitment>>, TError,WithdrawJointCommitmentMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof withdrawJointCommitment>>,
+        TError,
+        WithdrawJointCommitmentMutationVariables,
+        TContext
+      > => {
+      return useMutation(getWithdrawJointCommitmentMutationOptions(options), queryClient);
+    }
+
+export const setJointCommitment = (
+    condoId: string,
+    purchaseId: string,
+    jointCommitmentInput: JointCommitmentInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/joint-purchases/${encodeURIComponent(String(purchaseId))}/commitment`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: jointCommitmentInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getSetJointCommitmentMutationKey = () => ['setJointCommitment'] as const;
+
+export const getSetJointCommitmentMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setJointCommitment>>, TError,SetJointCommitmentMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof setJointCommitment>>, TError,SetJointCommitmentMutationVariables, TContext> => {
+
+const mutationKey = getSetJointCommitmentMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof setJointCommitment>>, SetJointCommitmentMutationVariables> = (props) => {
+          const {condoId,purchaseId,data} = props ?? {};
+
+          return  setJointCommitment(condoId,purchaseId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SetJointCommitmentMutationResult = NonNullable<Awaited<ReturnType<typeof setJointCommitment>>>
+    export type SetJointCommitmentMutationBody = JointCommitmentInput
+    export type SetJointCommitmentMutationError = ErrorType<ErrorBody>
+    export type SetJointCommitmentMutationVariables = {condoId: string;purchaseId: string;data: JointCommitmentInput}
+
+    export const useSetJointCommitment = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setJointCommitment>>, TError,SetJointCommitmentMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof setJointCommitment>>,
+        TError,
+        SetJointCommitmentMutationVariables,
+        TContext
+      > => {
+      return useMutation(getSetJointCommitmentMutationOptions(options), queryClient);
+    }
+
+/**
+ * Add the other condos of the organizer's company in which the caller is staff.
+ */
+export const addJointCompanyCondos = (
+    condoId: string,
+    purchaseId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/joint-purchases/${encodeURIComponent(String(purchaseId))}/company-condos`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getAddJointCompanyCondosMutationKey = () => ['addJointCompanyCondos'] as const;
+
+export const getAddJointCompanyCondosMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof addJointCompanyCondos>>, TError,AddJointCompanyCondosMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof addJointCompanyCondos>>, TError,AddJointCompanyCondosMutationVariables, TContext> => {
+
+const mutationKey = getAddJointCompanyCondosMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof addJointCompanyCondos>>, AddJointCompanyCondosMutationVariables> = (props) => {
+          const {condoId,purchaseId} = props ?? {};
+
+          return  addJointCompanyCondos(condoId,purchaseId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type AddJointCompanyCondosMutationResult = NonNullable<Awaited<ReturnType<typeof addJointCompanyCondos>>>
+
+    export type AddJointCompanyCondosMutationError = ErrorType<ErrorBody>
+    export type AddJointCompanyCondosMutationVariables = {condoId: string;purchaseId: string}
+
+    /** Add the other condos of the organizer's company in which the caller is staff. */
+export const useAddJointCompanyCondos = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof addJointCompanyCondos>>, TError,AddJointCompanyCondosMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof addJointCompanyCondos>>,
+        TError,
+        AddJointCompanyCondosMutationVariables,
+        TContext
+      > => {
+      return useMutation(getAddJointCompanyCondosMutationOptions(options), queryClient);
+    }
+
+/**
+ * Book the expense and the saving of the caller's condo.
+ */
+export const recordJointDelivery = (
+    condoId: string,
+    purchaseId: string,
+    jointDeliveryInput: JointDeliveryInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/joint-purchases/${encodeURIComponent(String(purchaseId))}/delivery`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: jointDeliveryInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getRecordJointDeliveryMutationKey = () => ['recordJointDelivery'] as const;
+
+export const getRecordJointDeliveryMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof recordJointDelivery>>, TError,RecordJointDeliveryMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof recordJointDelivery>>, TError,RecordJointDeliveryMutationVariables, TContext> => {
+
+const mutationKey = getRecordJointDeliveryMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof recordJointDelivery>>, RecordJointDeliveryMutationVariables> = (props) => {
+          const {condoId,purchaseId,data} = props ?? {};
+
+          return  recordJointDelivery(condoId,purchaseId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RecordJointDeliveryMutationResult = NonNullable<Awaited<ReturnType<typeof recordJointDelivery>>>
+    export type RecordJointDeliveryMutationBody = JointDeliveryInput
+    export type RecordJointDeliveryMutationError = ErrorType<ErrorBody>
+    export type RecordJointDeliveryMutationVariables = {condoId: string;purchaseId: string;data: JointDeliveryInput}
+
+    /** Book the expense and the saving of the caller's condo. */
+export const useRecordJointDelivery = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof recordJointDelivery>>, TError,RecordJointDeliveryMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof recordJointDelivery>>,
+        TError,
+        RecordJointDeliveryMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRecordJointDeliveryMutationOptions(options), queryClient);
+    }
+
+export const extendJointPurchase = (
+    condoId: string,
+    purchaseId: string,
+    deadlineInput: DeadlineInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/joint-purchases/${encodeURIComponent(String(purchaseId))}/extend`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: deadlineInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getExtendJointPurchaseMutationKey = () => ['extendJointPurchase'] as const;
+
+export const getExtendJointPurchaseMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof extendJointPurchase>>, TError,ExtendJointPurchaseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof extendJointPurchase>>, TError,ExtendJointPurchaseMutationVariables, TContext> => {
+
+const mutationKey = getExtendJointPurchaseMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof extendJointPurchase>>, ExtendJointPurchaseMutationVariables> = (props) => {
+          const {condoId,purchaseId,data} = props ?? {};
+
+          return  extendJointPurchase(condoId,purchaseId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ExtendJointPurchaseMutationResult = NonNullable<Awaited<ReturnType<typeof extendJointPurchase>>>
+    export type ExtendJointPurchaseMutationBody = DeadlineInput
+    export type ExtendJointPurchaseMutationError = ErrorType<ErrorBody>
+    export type ExtendJointPurchaseMutationVariables = {condoId: string;purchaseId: string;data: DeadlineInput}
+
+    export const useExtendJointPurchase = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof extendJointPurchase>>, TError,ExtendJointPurchaseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof extendJointPurchase>>,
+        TError,
+        ExtendJointPurchaseMutationVariables,
+        TContext
+      > => {
+      return useMutation(getExtendJointPurchaseMutationOptions(options), queryClient);
+    }
+
+export const joinJointPurchase = (
+    condoId: string,
+    jointCodeInput: JointCodeInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<JointPurchaseReference>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/joint-purchases/join`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: jointCodeInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getJoinJointPurchaseMutationKey = () => ['joinJointPurchase'] as const;
+
+export const getJoinJointPurchaseMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof joinJointPurchase>>, TError,JoinJointPurchaseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof joinJointPurchase>>, TError,JoinJointPurchaseMutationVariables, TContext> => {
+
+const mutationKey = getJoinJointPurchaseMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof joinJointPurchase>>, JoinJointPurchaseMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  joinJointPurchase(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type JoinJointPurchaseMutationResult = NonNullable<Awaited<ReturnType<typeof joinJointPurchase>>>
+    export type JoinJointPurchaseMutationBody = JointCodeInput
+    export type JoinJointPurchaseMutationError = ErrorType<ErrorBody>
+    export type JoinJointPurchaseMutationVariables = {condoId: string;data: JointCodeInput}
+
+    export const useJoinJointPurchase = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof joinJointPurchase>>, TError,JoinJointPurchaseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof joinJointPurchase>>,
+        TError,
+        JoinJointPurchaseMutationVariables,
+        TContext
+      > => {
+      return useMutation(getJoinJointPurchaseMutationOptions(options), queryClient);
     }
 
 export const getLateFeeRates = (

@@ -526,6 +526,103 @@ export const StartInitiativeBody = zod.object({
 }).describe('`ideaId` adopts that idea. `alertId` marks that alert as acted on.')
 
 
+export const openJointPurchaseBodyTitleMin = 1;
+export const openJointPurchaseBodyTitleMax = 120;
+
+export const openJointPurchaseBodyDescriptionDefault = ``;
+export const openJointPurchaseBodyDescriptionMax = 2000;
+
+export const openJointPurchaseBodyUnitLabelDefault = ``;
+export const openJointPurchaseBodyUnitLabelMax = 24;
+
+export const openJointPurchaseBodySupplierDefault = ``;
+export const openJointPurchaseBodySupplierMax = 120;
+
+export const openJointPurchaseBodyUnitPriceCentsMin = 1;
+export const openJointPurchaseBodyUnitPriceCentsMax = 100000000;
+
+export const openJointPurchaseBodyMinQtyMin = 1;
+export const openJointPurchaseBodyMinQtyMax = 100000;
+
+export const openJointPurchaseBodyTiersItemMinQtyMin = 1;
+export const openJointPurchaseBodyTiersItemMinQtyMax = 100000;
+
+export const openJointPurchaseBodyTiersItemUnitPriceCentsMin = 1;
+export const openJointPurchaseBodyTiersItemUnitPriceCentsMax = 100000000;
+
+export const openJointPurchaseBodyTiersDefault = [];
+export const openJointPurchaseBodyTiersMax = 5;
+
+
+
+export const OpenJointPurchaseBody = zod.object({
+  "title": zod.string().min(openJointPurchaseBodyTitleMin).max(openJointPurchaseBodyTitleMax),
+  "description": zod.string().max(openJointPurchaseBodyDescriptionMax).default(openJointPurchaseBodyDescriptionDefault),
+  "unitLabel": zod.string().max(openJointPurchaseBodyUnitLabelMax).default(openJointPurchaseBodyUnitLabelDefault),
+  "supplier": zod.string().max(openJointPurchaseBodySupplierMax).default(openJointPurchaseBodySupplierDefault),
+  "unitPriceCents": zod.int().min(openJointPurchaseBodyUnitPriceCentsMin).max(openJointPurchaseBodyUnitPriceCentsMax),
+  "minQty": zod.int().min(openJointPurchaseBodyMinQtyMin).max(openJointPurchaseBodyMinQtyMax),
+  "tiers": zod.array(zod.object({
+  "minQty": zod.int().min(openJointPurchaseBodyTiersItemMinQtyMin).max(openJointPurchaseBodyTiersItemMinQtyMax),
+  "unitPriceCents": zod.int().min(openJointPurchaseBodyTiersItemUnitPriceCentsMin).max(openJointPurchaseBodyTiersItemUnitPriceCentsMax)
+})).max(openJointPurchaseBodyTiersMax).default(openJointPurchaseBodyTiersDefault),
+  "deadline": zod.iso.datetime({"offset":true}),
+  "category": zod.enum(['staff', 'water', 'energy', 'gas', 'elevators', 'maintenance', 'cleaning', 'security', 'garden', 'insurance', 'administration', 'taxes', 'works', 'other'])
+})
+
+
+export const cancelJointPurchaseBodyNoteMin = 1;
+export const cancelJointPurchaseBodyNoteMax = 1000;
+
+
+
+export const CancelJointPurchaseBody = zod.object({
+  "note": zod.string().min(cancelJointPurchaseBodyNoteMin).max(cancelJointPurchaseBodyNoteMax)
+})
+
+
+export const setJointCommitmentBodyQtyMin = 1;
+export const setJointCommitmentBodyQtyMax = 100000;
+
+export const setJointCommitmentBodyPreviousPriceCentsMin = 1;
+export const setJointCommitmentBodyPreviousPriceCentsMax = 100000000;
+
+
+
+export const SetJointCommitmentBody = zod.object({
+  "qty": zod.int().min(setJointCommitmentBodyQtyMin).max(setJointCommitmentBodyQtyMax),
+  "previousPriceCents": zod.int().min(setJointCommitmentBodyPreviousPriceCentsMin).max(setJointCommitmentBodyPreviousPriceCentsMax)
+})
+
+
+/**
+ * Book the expense and the saving of the caller's condo.
+ */
+export const recordJointDeliveryBodyDeliveredQtyMin = 0;
+export const recordJointDeliveryBodyDeliveredQtyMax = 100000;
+
+
+
+export const RecordJointDeliveryBody = zod.object({
+  "deliveredQty": zod.int().min(recordJointDeliveryBodyDeliveredQtyMin).max(recordJointDeliveryBodyDeliveredQtyMax)
+})
+
+
+export const ExtendJointPurchaseBody = zod.object({
+  "deadline": zod.iso.datetime({"offset":true})
+})
+
+
+export const joinJointPurchaseBodyCodeMin = 1;
+export const joinJointPurchaseBodyCodeMax = 40;
+
+
+
+export const JoinJointPurchaseBody = zod.object({
+  "code": zod.string().min(joinJointPurchaseBodyCodeMin).max(joinJointPurchaseBodyCodeMax)
+})
+
+
 export const setLateFeeRatesBodyFineRateDefault = 0;
 export const setLateFeeRatesBodyFineRateMin = 0;
 export const setLateFeeRatesBodyFineRateMax = 200;

@@ -26,15 +26,22 @@ export function CampaignMenu({ campaign, actions = [], extend, cancel }: Campaig
   const extendSheet = useSheet();
   const cancelSheet = useSheet();
   const { timeZone } = useCondo();
-  const form = useAppForm(DeadlineForm, { deadline: addDays(campaign.deadline, 2).toISOString() });
+  const suggestion = { deadline: addDays(campaign.deadline, 2).toISOString() };
+  const form = useAppForm(DeadlineForm, suggestion);
   const isOpen = campaign.status === 'open';
+
+  function openExtendSheet() {
+    form.reset(suggestion);
+    extendSheet.open();
+  }
+
   return (
     <>
       <ActionMenu
         title={campaign.title}
         actions={[
           ...actions,
-          isOpen && { label: t('extend'), icon: 'time', onPress: extendSheet.open },
+          isOpen && { label: t('extend'), icon: 'time', onPress: openExtendSheet },
           (isOpen || campaign.status === 'succeeded') && {
             label: t('cancelPurchase'),
             icon: 'close-circle',

@@ -3,7 +3,18 @@ import {
   useGetPurchaseSavings,
   useListGroupPurchasesInfinite,
 } from '@varanda/api';
-import { Amount, Button, Card, Column, Row, SegmentedControl, Text } from '@varanda/ui';
+import {
+  Amount,
+  Button,
+  Card,
+  Column,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Row,
+  SegmentedControl,
+  Text,
+} from '@varanda/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { PagedList } from '@/components/PagedList';
@@ -13,6 +24,7 @@ import { PAGED } from '@/data/queryClient';
 import { formatMoney, formatRoundMoney } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
 import { useLiveCampaigns } from './hooks';
+import { tJoint } from './joint/messages';
 import { t } from './messages';
 import { ProposalList, ProposeSheet } from './Proposals';
 import { PurchaseCard } from './PurchaseCard';
@@ -21,6 +33,8 @@ const SEGMENTS = (['open', 'mine', 'past', 'ideas'] as const).map((value) => ({
   value,
   label: t(`segment_${value}`),
 }));
+
+const openJointPurchases = () => router.push('/joint-purchases');
 
 function SavingsCard() {
   const { data } = useGetPurchaseSavings(useCondo().id);
@@ -76,12 +90,32 @@ export function PurchasesScreen() {
   const header = (
     <>
       <SavingsCard />
+      {isManager && (
+        <ListGroup>
+          <ListRow
+            icon="business"
+            tone="info"
+            title={tJoint('purchases')}
+            subtitle={tJoint('empty')}
+            onPress={openJointPurchases}
+          />
+        </ListGroup>
+      )}
       <SegmentedControl options={SEGMENTS} value={segment} onChange={selectSegment} />
     </>
   );
   return (
     <ScreenFrame
       title={t('purchases')}
+      actions={
+        !isManager && (
+          <IconButton
+            icon="business-outline"
+            label={tJoint('purchases')}
+            onPress={openJointPurchases}
+          />
+        )
+      }
       footer={
         isManager && segment !== 'ideas' ? (
           <Button

@@ -1,0 +1,4 @@
+import { JointPurchaseScreen } from '@/features/purchases/joint/JointPurchaseScreen';
+import { requireCondo } from '@/session/requireCondo';
+
+export default requireCondo(JointPurchaseScreen);
