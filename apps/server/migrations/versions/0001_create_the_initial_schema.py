@@ -1733,6 +1733,21 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "request_expenses",
+        sa.Column("expense_id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["expense_id"], ["expenses.id"], name=op.f("fk_request_expenses_expense_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["maintenance_requests.id"], name=op.f("fk_request_expenses_request_id")
+        ),
+        sa.PrimaryKeyConstraint("expense_id", name=op.f("pk_request_expenses")),
+    )
+    op.create_index(
+        op.f("ix_request_expenses_request_id"), "request_expenses", ["request_id"], unique=False
+    )
+    op.create_table(
         "request_supporters",
         sa.Column("request_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),

@@ -87,3 +87,12 @@ class RequestSupporter(Base):
         ForeignKey("maintenance_requests.id"), primary_key=True
     )
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+
+
+class RequestExpense(Base):
+    """Links an expense to the request that it paid for."""
+
+    __tablename__ = "request_expenses"
+
+    expense_id: Mapped[UUID] = mapped_column(ForeignKey("expenses.id"), primary_key=True)
+    request_id: Mapped[UUID] = mapped_column(ForeignKey("maintenance_requests.id"), index=True)

@@ -8,6 +8,7 @@ from varanda.core.pagination import Page, PageQuery, fetch_page
 from varanda.files.schemas import bundle_person
 from varanda.identity.callers import Member
 from varanda.identity.models import Unit, User
+from varanda.maintenance.expenses import list_request_expenses
 from varanda.maintenance.models import (
     MaintenanceRequest,
     RequestEvent,
@@ -120,6 +121,7 @@ def get_request(member: Member, request_id: UUID) -> RequestDetail:
         is_supported=session.get(RequestSupporter, (request_id, member.user_id)) is not None,
         can_support=can_support(member, request),
         next_statuses=list_next_statuses(request.status, get_parties(member, request)),
+        expenses=list_request_expenses(request_id),
     )
 
 

@@ -5,7 +5,7 @@ from varanda.core.routing import route
 from varanda.files.schemas import Person
 from varanda.identity.access import MANAGERS, MEMBERS
 from varanda.identity.callers import Member
-from varanda.maintenance import queries, service
+from varanda.maintenance import expenses, queries, service
 from varanda.maintenance.models import MaintenanceRequest
 from varanda.maintenance.schemas import (
     RequestAssignment,
@@ -19,6 +19,7 @@ from varanda.maintenance.schemas import (
     RequestQuery,
     RequestStatusChange,
 )
+from varanda.spending.schemas import ExpenseInput
 
 REQUEST_MEMBERS = MEMBERS.of(MaintenanceRequest)
 REQUEST_MANAGERS = MANAGERS.of(MaintenanceRequest)
@@ -89,3 +90,9 @@ def add_request_support(member: Member, request_id: UUID) -> None:
 @route("DELETE", "/requests/<uuid:request_id>/support", REQUEST_MEMBERS)
 def remove_request_support(member: Member, request_id: UUID) -> None:
     service.remove_support(member, request_id)
+
+
+@route("POST", "/requests/<uuid:request_id>/expenses", REQUEST_MANAGERS, status=201)
+def record_request_expense(member: Member, request_id: UUID, body: ExpenseInput) -> RequestDetail:
+    expenses.record_request_expense(member, request_id, body)
+    return queries.get_request(member, request_id)

@@ -8,6 +8,7 @@ from varanda.core.pagination import PageQuery
 from varanda.core.schemas import Name, Note, Schema
 from varanda.files.schemas import FileIds, OptionalPerson, Person, Photo
 from varanda.maintenance.models import RequestCategory, RequestEventKind, RequestStatus
+from varanda.spending.schemas import ExpenseLine
 
 
 class MapPin(Schema):
@@ -70,6 +71,7 @@ class RequestDetail(RequestSummary):
     can_support: bool
     # The statuses to which the caller may move the request.
     next_statuses: list[RequestStatus]
+    expenses: list[ExpenseLine]
 
 
 class RequestCounts(Schema):

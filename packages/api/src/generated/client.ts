@@ -2812,6 +2812,7 @@ export interface RequestDetail {
   isSupported: boolean;
   canSupport: boolean;
   nextStatuses: RequestStatus[];
+  expenses: ExpenseLine[];
 }
 
 export type RequestEventKind = typeof RequestEventKind[keyof typeof RequestEventKind];
@@ -20741,6 +20742,69 @@ export function useListRequestEvents<TData = Awaited<ReturnType<typeof listReque
 
 
 
+
+export const recordRequestExpense = (
+    requestId: string,
+    expenseInput: ExpenseInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<RequestDetail>(
+      {url: `/requests/${encodeURIComponent(String(requestId))}/expenses`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: expenseInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getRecordRequestExpenseMutationKey = () => ['recordRequestExpense'] as const;
+
+export const getRecordRequestExpenseMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof recordRequestExpense>>, TError,RecordRequestExpenseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof recordRequestExpense>>, TError,RecordRequestExpenseMutationVariables, TContext> => {
+
+const mutationKey = getRecordRequestExpenseMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof recordRequestExpense>>, RecordRequestExpenseMutationVariables> = (props) => {
+          const {requestId,data} = props ?? {};
+
+          return  recordRequestExpense(requestId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RecordRequestExpenseMutationResult = NonNullable<Awaited<ReturnType<typeof recordRequestExpense>>>
+    export type RecordRequestExpenseMutationBody = ExpenseInput
+    export type RecordRequestExpenseMutationError = ErrorType<ErrorBody>
+    export type RecordRequestExpenseMutationVariables = {requestId: string;data: ExpenseInput}
+
+    export const useRecordRequestExpense = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof recordRequestExpense>>, TError,RecordRequestExpenseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof recordRequestExpense>>,
+        TError,
+        RecordRequestExpenseMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRecordRequestExpenseMutationOptions(options), queryClient);
+    }
 
 export const changeRequestStatus = (
     requestId: string,

@@ -1342,6 +1342,42 @@ export const AddRequestCommentBody = zod.object({
 })
 
 
+export const recordRequestExpenseBodyDescriptionMin = 1;
+export const recordRequestExpenseBodyDescriptionMax = 200;
+
+export const recordRequestExpenseBodyAmountCentsMin = 1;
+export const recordRequestExpenseBodyAmountCentsMax = 99999999999;
+
+export const recordRequestExpenseBodySupplierDefault = ``;
+export const recordRequestExpenseBodySupplierMax = 120;
+
+export const recordRequestExpenseBodyFundDefault = `ordinary`;
+export const recordRequestExpenseBodyConsumptionOneMin = 1;
+export const recordRequestExpenseBodyConsumptionOneMax = 999999999;
+
+export const recordRequestExpenseBodyConsumptionDefault = null;
+export const recordRequestExpenseBodyReceiptRestrictionOneMin = 1;
+export const recordRequestExpenseBodyReceiptRestrictionOneMax = 120;
+
+export const recordRequestExpenseBodyReceiptRestrictionDefault = null;
+export const recordRequestExpenseBodyReceiptFileIdsMax = 4;
+
+export const recordRequestExpenseBodyIsRecurringDefault = false;
+
+export const RecordRequestExpenseBody = zod.object({
+  "category": zod.enum(['staff', 'water', 'energy', 'gas', 'elevators', 'maintenance', 'cleaning', 'security', 'garden', 'insurance', 'administration', 'taxes', 'works', 'other']),
+  "description": zod.string().min(recordRequestExpenseBodyDescriptionMin).max(recordRequestExpenseBodyDescriptionMax),
+  "amountCents": zod.int().min(recordRequestExpenseBodyAmountCentsMin).max(recordRequestExpenseBodyAmountCentsMax),
+  "date": zod.iso.date(),
+  "supplier": zod.string().max(recordRequestExpenseBodySupplierMax).default(recordRequestExpenseBodySupplierDefault),
+  "fund": zod.enum(['ordinary', 'reserve']).default(recordRequestExpenseBodyFundDefault),
+  "consumption": zod.union([zod.int().min(recordRequestExpenseBodyConsumptionOneMin).max(recordRequestExpenseBodyConsumptionOneMax),zod.null()]).default(recordRequestExpenseBodyConsumptionDefault),
+  "receiptRestriction": zod.union([zod.string().min(recordRequestExpenseBodyReceiptRestrictionOneMin).max(recordRequestExpenseBodyReceiptRestrictionOneMax),zod.null()]).default(recordRequestExpenseBodyReceiptRestrictionDefault),
+  "receiptFileIds": zod.array(zod.uuid()).max(recordRequestExpenseBodyReceiptFileIdsMax).optional(),
+  "isRecurring": zod.boolean().default(recordRequestExpenseBodyIsRecurringDefault)
+}).describe('`consumption` is in m³ or kWh. `receiptRestriction` hides the receipts from residents.')
+
+
 export const changeRequestStatusBodyNoteOneMin = 1;
 export const changeRequestStatusBodyNoteOneMax = 1000;
 

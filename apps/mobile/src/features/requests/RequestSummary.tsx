@@ -18,6 +18,7 @@ import { CATEGORY_TILES, getStatusBadge } from './display';
 import { t } from './messages';
 import { PinPreview } from './PinField';
 import { RequestActions } from './RequestActions';
+import { RequestExpenses } from './RequestExpenses';
 
 const STATUSES = Object.values(RequestStatus);
 
@@ -59,6 +60,7 @@ export function RequestSummary({ request }: { request: RequestDetail }) {
       <ListGroup>
         <AssigneeRow request={request} />
       </ListGroup>
+      <RequestExpenses request={request} />
     </>
   );
 }

@@ -3,6 +3,13 @@ import { defineMessages } from '@/i18n/messages';
 export const t = defineMessages({
   request: ['Request', 'Chamado'],
   newRequest: ['New request', 'Novo chamado'],
+  expenses: ['What it cost', 'Quanto custou'],
+  recordExpense: ['Record expense', 'Lançar despesa'],
+  expenseRecorded: ['Expense recorded', 'Despesa lançada'],
+  expenseIsPublic: [
+    'This request is private, but every member sees expenses. Leave out who lives there.',
+    'Este chamado é privado, mas todos veem as despesas. Não identifique o morador.',
+  ],
   mine: ['Mine', 'Meus'],
   noRequests: ['No requests here', 'Nenhum chamado aqui'],
   noRequestsText: [

@@ -12,6 +12,7 @@ async function renderRequest(changes: object) {
     photos: [],
     author: { id: 'user-2', name: 'Bruno Lima', photo: null },
     nextStatuses: [],
+    expenses: [],
     ...changes,
   });
   api.onGet('/requests/request-1/events').reply(200, buildPage([]));
