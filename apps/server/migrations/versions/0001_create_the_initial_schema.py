@@ -384,6 +384,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("description_key", sa.Text(), nullable=False),
         sa.Column("supplier", sa.Text(), server_default="", nullable=False),
         sa.Column("supplier_key", sa.Text(), server_default="", nullable=False),
         sa.Column("amount_cents", sa.BigInteger(), nullable=False),

@@ -169,3 +169,10 @@ def test_an_export_keeps_formulas_as_text_and_imports_as_duplicates(books):
 
     assert ",'=Apólice," in exported.decode()
     assert list_values(books.preview(exported), "isDuplicate") == [True] * 5
+
+
+def test_imported_expenses_are_found_by_description_or_supplier(books):
+    books.apply(books.preview(LEDGER))
+
+    for search in ("REVISAO", "portoes sul"):
+        assert books.get("expense-total", search=search)["amountCents"] == AMOUNTS[0]

@@ -69,7 +69,7 @@ def read_workbook(content: bytes) -> Iterator[Grid]:
             raise TooLargeError("import_too_large", message)
         workbook = CalamineWorkbook.from_filelike(BytesIO(content))
         for name in workbook.sheet_names:
-            sheet = workbook.get_sheet_by_name(name)
+            sheet = workbook.get_sheet_by_name(name, load_merged_cells=False)
             check_row_count(sheet.total_height, MAX_GRID_ROW_COUNT)
             rows = sheet.to_python(skip_empty_area=False)
             yield [[clean_cell(value) for value in row[:MAX_COLUMN_COUNT]] for row in rows]

@@ -2,14 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import ColumnElement, exists, func, or_, select
 
 from varanda.core.csv_export import CsvValue, build_csv, convert_to_reais
 from varanda.core.database import commit, fetch_all, fetch_one, get_columns, get_row, session
 from varanda.core.months import add_months
 from varanda.core.pagination import Page, fetch_page
 from varanda.core.runtime import run_in_thread
-from varanda.core.search import fold_text, match_search
+from varanda.core.search import fold_text
 from varanda.files.schemas import bundle_person
 from varanda.files.service import list_attachments
 from varanda.identity.callers import Member
@@ -38,10 +38,10 @@ EXPENSE_LINES = select(*get_columns(Expense, ExpenseLine), RECEIPT_COUNT.label("
 
 
 def build_conditions(condo_id: UUID, query: ExpenseFilter) -> list[ColumnElement[bool]]:
-    conditions = [
-        Expense.condo_id == condo_id,
-        match_search(query.search, Expense.description, Expense.supplier),
-    ]
+    conditions = [Expense.condo_id == condo_id]
+    if search := fold_text(query.search):
+        keys = (Expense.description_key, Expense.supplier_key)
+        conditions.append(or_(*(key.contains(search, autoescape=True) for key in keys)))
     if query.from_month:
         conditions.append(Expense.date >= query.from_month)
     if query.to_month:

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from varanda.billing.models import Fund
 from varanda.core.database import Base, Cents, CondoEntity, Entity
+from varanda.core.search import fold_text
 
 
 class ExpenseCategory(StrEnum):
@@ -43,6 +44,10 @@ class Expense(CondoEntity):
 
     category: Mapped[ExpenseCategory]
     description: Mapped[str]
+    # `fold_text(description)`, so that a search need not fold every row.
+    description_key: Mapped[str] = mapped_column(
+        default=lambda context: fold_text(context.get_current_parameters()["description"])
+    )
     supplier: Mapped[str] = mapped_column(server_default="")
     # `fold_text(supplier)`, so that spellings of one supplier group together.
     supplier_key: Mapped[str] = mapped_column(server_default="")

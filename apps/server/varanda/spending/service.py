@@ -31,6 +31,7 @@ class ExpenseSource:
 def build_columns(details: ExpenseInput) -> dict[str, Any]:
     return {
         **{name: getattr(details, name) for name in ExpenseFields.model_fields},
+        "description_key": fold_text(details.description),
         "supplier_key": fold_text(details.supplier),
         "consumption": details.consumption if details.category in METERED_CATEGORIES else None,
         "receipt_file_ids": list(dict.fromkeys(details.receipt_file_ids)),

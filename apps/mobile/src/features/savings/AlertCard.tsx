@@ -37,17 +37,19 @@ export function AlertCard({ alert }: { alert: AlertLine }) {
       <AlertHeading alert={alert} text={isAbovePeers ? describeBenchmark(benchmark) : undefined} />
       {isAbovePeers && <BenchmarkScale benchmark={benchmark} />}
       {status !== 'open' && !tenderId && <Text>{`${tAlert(status)}: ${alert.note}`}</Text>}
-      <Row gap="sm" justify="space-between" wrap>
-        {isAbovePeers ? (
-          <PotentialBadge benchmark={benchmark} />
-        ) : (
-          share && (
-            <Badge
-              tone="warning"
-              label={tAlert('costPerUnit', { amount: share.formatPerUnit(alert.costCents) })}
-            />
-          )
-        )}
+      <Row gap="sm">
+        <Column align="flex-start" fill>
+          {isAbovePeers ? (
+            <PotentialBadge benchmark={benchmark} />
+          ) : (
+            share && (
+              <Badge
+                tone="warning"
+                label={tAlert('costPerUnit', { amount: share.formatPerUnit(alert.costCents) })}
+              />
+            )
+          )}
+        </Column>
         <Button
           compact
           variant="soft"

@@ -19,7 +19,7 @@ function ContractRow({ contract }: { contract: ContractLine }) {
     <ListRow
       {...getCategoryTile(contract.category)}
       title={contract.title}
-      subtitle={`${contract.supplier}\n${tContract('renewsOn', { day: formatDate(contract.renewsOn) })}`}
+      subtitle={`${contract.supplier}\n${tContract('renewsOn', { day: formatDate(contract.renewsOn, 'shortMonthYear') })}`}
       value={formatMoney(contract.monthlyCents)}
       trailing={
         isRenewing && (

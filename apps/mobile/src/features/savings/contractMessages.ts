@@ -45,7 +45,7 @@ export const tContract = defineMessages({
     'A economia é medida contra ele. Deixe vazio para um serviço avulso.',
   ],
   todayYearly: ['Today, per year', 'Hoje, por ano'],
-  bestEstimate: ['Best saving, estimated', 'Maior economia, estimada'],
+  bestEstimate: ['Estimated saving', 'Economia estimada'],
   open: ['Open', 'Aberta'],
   awarded: ['Awarded', 'Contratada'],
   cancelled: ['Cancelled', 'Cancelada'],

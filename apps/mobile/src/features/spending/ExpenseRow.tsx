@@ -1,5 +1,6 @@
 import type { ExpenseLine } from '@varanda/api';
 import { Badge, ListRow, Text } from '@varanda/ui';
+import { differenceInMonths, parseISO } from 'date-fns';
 import { router } from 'expo-router';
 import { formatDate, formatMoney, joinParts } from '@/i18n/format';
 import { getCategoryTile } from './categories';
@@ -8,12 +9,12 @@ import { useShare } from './share';
 
 export function ExpenseRow({ expense }: { expense: ExpenseLine }) {
   const share = useShare();
-  const isThisYear = expense.date.startsWith(String(new Date().getFullYear()));
+  const isRecent = Math.abs(differenceInMonths(new Date(), parseISO(expense.date))) < 10;
   return (
     <ListRow
       {...getCategoryTile(expense.category)}
       title={expense.description}
-      subtitle={joinParts(formatDate(expense.date, isThisYear ? 'day' : 'date'), expense.supplier)}
+      subtitle={joinParts(formatDate(expense.date, isRecent ? 'day' : 'date'), expense.supplier)}
       value={formatMoney(expense.amountCents)}
       trailing={
         expense.voidedAt ? (

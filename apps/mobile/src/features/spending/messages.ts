@@ -14,7 +14,7 @@ export const t = defineMessages({
   budgetAmount: ['budget {{amount}}', 'orçado {{amount}}'],
   yourShare: ['Your share, {{units}}', 'Sua parte, {{units}}'],
   averageShare: ['Average per unit', 'Média por unidade'],
-  shareOf: ['{{amount}} yours', '{{amount}} seus'],
+  shareOf: ['You: {{amount}}', 'Você: {{amount}}'],
   perUnitOf: ['{{amount}} per unit', '{{amount}} por unidade'],
   whereItWent: ['Where it went', 'Para onde foi'],
   allExpenses_one: ['See the expense', 'Ver a despesa'],
@@ -79,7 +79,7 @@ export const t = defineMessages({
   ],
 
   expenses: ['Expenses', 'Despesas'],
-  searchExpenses: ['Search description or supplier', 'Buscar descrição ou fornecedor'],
+  searchExpenses: ['Expense or supplier', 'Despesa ou fornecedor'],
   filters: ['Filters', 'Filtros'],
   oneMonth: ['Only one month', 'Apenas um mês'],
   withoutReceipt: ['No receipt', 'Sem comprovante'],
@@ -172,7 +172,7 @@ export const t = defineMessages({
 
   budgetOf: ['Budget for {{year}}', 'Orçamento de {{year}}'],
   impliedFee: ['It takes {{amount}} a month in fees', 'Exige {{amount}} por mês em taxas'],
-  aMonth: ['{{amount}} a month', '{{amount}} por mês'],
+  aMonth: ['{{amount}} a month', '{{amount}}/mês'],
   spentOfBudget: ['{{amount}} spent', '{{amount}} gastos'],
   noBudget: ['No budget for {{year}}', 'Sem orçamento para {{year}}'],
   noBudgetText: [
