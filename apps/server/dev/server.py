@@ -7,6 +7,7 @@ from sqlalchemy.exc import OperationalError
 from dev.database import SERVER_DIRECTORY, get_database_url, prepare_database
 from dev.fakes import AdjustableClock, FakeMailSender, FakePushSender
 from dev.gateway import FakeGateway
+from dev.processes import SECRET_KEY
 from dev.routes import register_dev_routes
 from dev.seed.runner import seed_if_empty
 from varanda.adapters.registry import Adapters
@@ -36,7 +37,7 @@ def run_dev_server() -> None:
     base_url = f"http://{host}:{port}"
     settings = Settings(
         database_url=open_database(),
-        secret_key="development-only-secret-key-0123456789",
+        secret_key=SECRET_KEY,
         public_url=base_url,
         client_rate_limit="600/minute",
     )

@@ -4,11 +4,12 @@ import os
 from datetime import UTC, datetime
 
 import pytest
-from sqlalchemy import event
+from sqlalchemy import Engine, event
 
 from dev.database import drop_database, get_database_url, prepare_database
 from dev.fakes import AdjustableClock, FakeMailSender, FakePushSender
 from dev.gateway import FakeGateway
+from dev.processes import SECRET_KEY
 from tests.support.building import Building
 from tests.support.client import ApiClient
 from varanda.adapters.registry import Adapters
@@ -16,7 +17,6 @@ from varanda.adapters.storage import DirectoryStorage
 from varanda.app import create_app
 from varanda.core.database import Base, db
 from varanda.core.jobs import run_all_jobs
-from varanda.core.rate_limits import limiter
 from varanda.core.settings import Settings
 
 # Sunday 10 January 2027, 09:00 in São Paulo.
@@ -35,7 +35,7 @@ def database_url():
 def shared_app(database_url, tmp_path_factory):
     settings = Settings(
         database_url=database_url,
-        secret_key="test-secret-key-0123456789-0123456789",
+        secret_key=SECRET_KEY,
         public_url="https://api.varanda.example",
         redis_url=None,
     )
@@ -54,7 +54,7 @@ def app(shared_app):
     adapters.clock.freeze(START_TIME)
     yield shared_app
     with shared_app.app_context(), db.engine.begin() as connection:
-        limiter.reset()
+        shared_app.extensions["rate_limiter"].storage.reset()
         # One statement, so that foreign keys are checked after every table is empty.
         deletes = [f"d_{name} AS (DELETE FROM {name})" for name in Base.metadata.tables]
         connection.exec_driver_sql(f"WITH {', '.join(deletes)} SELECT 1")
@@ -122,11 +122,9 @@ def count_statements(app):
         def record_statement(connection, cursor, statement, *rest):
             statements.append(statement)
 
-        with app.app_context():
-            engine = db.engine
-        event.listen(engine, "before_cursor_execute", record_statement)
+        event.listen(Engine, "before_cursor_execute", record_statement)
         action()
-        event.remove(engine, "before_cursor_execute", record_statement)
+        event.remove(Engine, "before_cursor_execute", record_statement)
         return len(statements)
 
     return count_statements

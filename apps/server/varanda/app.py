@@ -3,9 +3,9 @@ from gevent.monkey import is_module_patched
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from varanda.adapters.registry import Adapters
-from varanda.core.database import db
+from varanda.core.database import connect_database
 from varanda.core.error_handlers import register_error_handlers
-from varanda.core.rate_limits import limiter
+from varanda.core.rate_limits import create_rate_limiter
 from varanda.core.routing import MAX_JSON_BYTES, OPERATIONS
 from varanda.core.settings import Settings
 from varanda.features import load_features
@@ -16,22 +16,14 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     """Build the application. The entry point starts the scheduler."""
     load_features()
     app = Flask("varanda", static_folder=None)
-    app.extensions.update(settings=settings, adapters=adapters, clock=adapters.clock)
-    app.config.update(
-        SECRET_KEY=settings.secret_key.get_secret_value(),
-        MAX_CONTENT_LENGTH=MAX_JSON_BYTES,
-        RATELIMIT_AUTO_CHECK=False,
-        RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
-        SQLALCHEMY_DATABASE_URI=settings.database_url,
-        SQLALCHEMY_ENGINE_OPTIONS={
-            "pool_size": settings.database_pool_size,
-            "pool_timeout": 10,
-            "hide_parameters": True,
-            "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 5},
-        },
+    app.extensions.update(
+        settings=settings,
+        adapters=adapters,
+        clock=adapters.clock,
+        rate_limiter=create_rate_limiter(settings.redis_url),
     )
-    db.init_app(app)
-    limiter.init_app(app)
+    app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BYTES
+    connect_database(app, settings)
     register_error_handlers(app)
     for operation in OPERATIONS:
         app.add_url_rule(

@@ -7,6 +7,7 @@ from varanda.adapters.registry import Adapters
 from varanda.adapters.storage import DirectoryStorage
 from varanda.app import create_app
 from varanda.core.jobs import start_scheduler
+from varanda.core.request_log import enable_request_log
 from varanda.core.settings import ProductionSettings
 
 
@@ -28,4 +29,5 @@ def build_adapters(settings: ProductionSettings) -> Adapters:
 
 settings = ProductionSettings()
 app = create_app(settings, build_adapters(settings))
+enable_request_log(app)
 scheduler = start_scheduler(app)

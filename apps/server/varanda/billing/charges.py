@@ -1,8 +1,11 @@
 """Reads charges, limited to what the caller may see."""
 
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, or_, select, true
+from sqlalchemy import ColumnElement, Uuid, any_, bindparam, func, literal, or_, select, true
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from varanda.adapters.registry import get_adapters
 from varanda.billing.late_fees import get_late_fee
@@ -23,23 +26,41 @@ from varanda.billing.schemas import (
 )
 from varanda.core.clock import get_now
 from varanda.core.database import AnySelect, fetch_all, fetch_one, get_columns, get_row, session
-from varanda.core.pagination import Page, fetch_page
+from varanda.core.pagination import Page, PagedStatement
 from varanda.core.schemas import Schema
-from varanda.core.search import match_search
+from varanda.core.search import fold_column, fold_text
 from varanda.files.service import list_attachments
 from varanda.identity.callers import Member
 from varanda.identity.models import Unit
 
+UUID_ARRAY = ARRAY(Uuid)
 IS_UNPAID = Charge.status.in_(UNPAID_STATUSES)
 # Purchase money is owed to a supplier, not to the condo.
 IS_CONDO_DEBT = (Charge.status == ChargeStatus.OVERDUE) & (Charge.kind != ChargeKind.PURCHASE)
+# Field of `ChargeQuery` -> the condition that it adds.
+FILTERS = {
+    "status": Charge.status == bindparam("status"),
+    "unit_id": Charge.unit_id == bindparam("unit_id"),
+    "fee_run_id": Charge.fee_run_id == bindparam("fee_run_id"),
+    "search": func.strpos(fold_column(Unit.label), bindparam("search")) > 0,
+}
+
+
+def match_addressed_charges(
+    user_id: Any, unit_ids: Any, owned_unit_ids: Any
+) -> ColumnElement[bool]:
+    is_addressed = ~Charge.is_owner_only | (Charge.unit_id == any_(owned_unit_ids))
+    return or_(
+        Charge.payer_id == user_id,
+        Charge.payer_id.is_(None) & (Charge.unit_id == any_(unit_ids)) & is_addressed,
+    )
 
 
 def match_own_charges(member: Member) -> ColumnElement[bool]:
-    is_addressed = ~Charge.is_owner_only | Charge.unit_id.in_(member.owned_unit_ids)
-    return or_(
-        Charge.payer_id == member.user_id,
-        Charge.payer_id.is_(None) & Charge.unit_id.in_(member.unit_ids) & is_addressed,
+    return match_addressed_charges(
+        member.user_id,
+        literal(list(member.unit_ids), UUID_ARRAY),
+        literal(list(member.owned_unit_ids), UUID_ARRAY),
     )
 
 
@@ -51,34 +72,45 @@ def sum_amounts(condition: ColumnElement[bool]) -> ColumnElement[int]:
     return func.coalesce(func.sum(Charge.amount_cents).filter(condition), 0)
 
 
-def select_charges(member: Member, schema: type[Schema]) -> AnySelect:
+def select_charges(condo_id: Any, schema: type[Schema]) -> AnySelect:
     return (
         select(*get_columns(Charge, schema), Unit.label.label("unit_label"))
         .join_from(Charge, Unit)
-        .where(Charge.condo_id == member.condo_id)
+        .where(Charge.condo_id == condo_id)
     )
+
+
+@cache
+def build_charge_list(
+    is_own_only: bool, filter_names: tuple[str, ...]
+) -> PagedStatement[ChargeLine]:
+    statement = select_charges(bindparam("condo_id"), ChargeLine)
+    statement = statement.where(*(FILTERS[name] for name in filter_names))
+    if is_own_only:
+        unit_lists = (bindparam(name, type_=UUID_ARRAY) for name in ("unit_ids", "owned_unit_ids"))
+        statement = statement.where(match_addressed_charges(bindparam("user_id"), *unit_lists))
+    if "fee_run_id" in filter_names:
+        return PagedStatement(statement, ChargeLine, (Unit.position,), descending=False)
+    return PagedStatement(statement, ChargeLine, (Charge.due_date, Charge.id))
 
 
 def list_charges(member: Member, query: ChargeQuery) -> Page[ChargeLine]:
     """List by due date, newest first. The charges of one fee run come in unit order."""
-    statement = select_charges(member, ChargeLine).where(
-        match_own_charges(member) if query.mine else match_visible_charges(member),
-        match_search(query.search, Unit.label),
+    filters = {name: value for name in FILTERS if (value := getattr(query, name))}
+    return build_charge_list(query.mine or not member.is_manager, tuple(filters)).fetch(
+        query,
+        **filters | {"search": fold_text(query.search)},
+        condo_id=member.condo_id,
+        user_id=member.user_id,
+        unit_ids=list(member.unit_ids),
+        owned_unit_ids=list(member.owned_unit_ids),
     )
-    if query.is_unpaid is not None:
-        statement = statement.where(IS_UNPAID if query.is_unpaid else ~IS_UNPAID)
-    if query.status:
-        statement = statement.where(Charge.status == query.status)
-    if query.unit_id:
-        statement = statement.where(Charge.unit_id == query.unit_id)
-    if query.fee_run_id:
-        statement = statement.where(Charge.fee_run_id == query.fee_run_id)
-        return fetch_page(statement, ChargeLine, query, (Unit.position,), descending=False)
-    return fetch_page(statement, ChargeLine, query, (Charge.due_date, Charge.id))
 
 
 def get_balance(member: Member) -> ChargeBalance:
-    statement = select_charges(member, ChargeLine).where(match_own_charges(member), IS_UNPAID)
+    statement = select_charges(member.condo_id, ChargeLine).where(
+        match_own_charges(member), IS_UNPAID
+    )
     unpaid = fetch_all(statement.order_by(Charge.due_date, Charge.id), ChargeLine)
     return ChargeBalance(
         unpaid_cents=sum(charge.amount_cents for charge in unpaid),
@@ -102,7 +134,7 @@ def find_relevant_payment(member: Member, charge_id: UUID) -> PaymentAttempt | N
 
 def get_charge(member: Member, charge_id: UUID) -> ChargeDetail:
     statement = (
-        select_charges(member, ChargeDetail)
+        select_charges(member.condo_id, ChargeDetail)
         .add_columns(match_own_charges(member).is_(True).label("is_own"))
         .where(Charge.id == charge_id, match_visible_charges(member))
     )

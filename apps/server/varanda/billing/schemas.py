@@ -90,7 +90,6 @@ class ChargeQuery(SearchQuery):
     """`mine` limits a manager to their own charges. `search` matches the unit."""
 
     mine: bool = False
-    is_unpaid: bool | None = None
     status: ChargeStatus | None = None
     fee_run_id: UUID | None = None
     unit_id: UUID | None = None

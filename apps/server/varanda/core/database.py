@@ -5,7 +5,9 @@ from typing import Annotated, Any, ClassVar, TypeVar
 from uuid import UUID
 
 import sqlalchemy as sa
+from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
+from flask_sqlalchemy.session import Session
 from pydantic import BaseModel
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
@@ -13,6 +15,7 @@ from uuid_utils.compat import uuid7
 
 from varanda.core.clock import get_now
 from varanda.core.errors import NotFoundError
+from varanda.core.settings import Settings
 
 AnySelect = sa.Select[*tuple[Any, ...]]
 Cents = Annotated[int, mapped_column(sa.BigInteger)]
@@ -61,8 +64,49 @@ class CondoEntity(Entity):
     condo_id: Mapped[UUID] = mapped_column(sa.ForeignKey("condos.id"), sort_order=-2)
 
 
-db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+READ_ONLY_BIND = "read_only"
+
+
+class RoutingSession(Session):
+    def get_bind(self, *_arguments: Any, **_options: Any) -> sa.Engine:
+        return db.engines[self.info.get("bind_key")]
+
+
+db = SQLAlchemy(
+    metadata=Base.metadata, session_options={"class_": RoutingSession, "expire_on_commit": False}
+)
 session = db.session
+
+
+def connect_database(app: Flask, settings: Settings) -> None:
+    def build_options(session_settings: str) -> dict[str, Any]:
+        return {
+            "url": settings.database_url,
+            "pool_size": settings.database_pool_size,
+            "pool_timeout": 10,
+            "hide_parameters": True,
+            "connect_args": {
+                "options": f"-c timezone=UTC {session_settings}",
+                "connect_timeout": 5,
+            },
+        }
+
+    app.config["SQLALCHEMY_BINDS"] = {
+        None: build_options(""),
+        READ_ONLY_BIND: {
+            **build_options("-c default_transaction_read_only=on"),
+            "isolation_level": "AUTOCOMMIT",
+            "pool_reset_on_return": None,
+        },
+    }
+    db.init_app(app)
+
+
+def use_read_only_connection() -> None:
+    """Skip BEGIN and COMMIT for the rest of this request. Under READ COMMITTED each statement
+    takes its own snapshot anyway, so reads see the same rows."""
+    session.info["bind_key"] = READ_ONLY_BIND
+
 
 AnyRow = TypeVar("AnyRow", bound=Base)
 AnyEntity = TypeVar("AnyEntity", bound=Entity)

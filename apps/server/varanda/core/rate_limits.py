@@ -1,15 +1,21 @@
-from flask_limiter import Limiter
-from flask_limiter.util import get_remote_address
+from typing import cast
+
+from flask import current_app, request
 from limits import parse_many
+from limits.storage import storage_from_string
+from limits.strategies import FixedWindowRateLimiter, RateLimiter
 
 from varanda.core.errors import RateLimitedError
 from varanda.core.runtime import get_settings
 
-limiter = Limiter(get_remote_address)
+
+def create_rate_limiter(redis_url: str | None) -> RateLimiter:
+    return FixedWindowRateLimiter(storage_from_string(redis_url or "memory://"))
 
 
 def enforce_client_rate_limit(scope: str) -> None:
     """Count this request against the limit of the client's address for `scope`."""
+    limiter = cast(RateLimiter, current_app.extensions["rate_limiter"])
     for limit in parse_many(get_settings().client_rate_limit):
-        if not limiter.limiter.hit(limit, scope, get_remote_address()):
+        if not limiter.hit(limit, scope, request.remote_addr or ""):
             raise RateLimitedError("rate_limited", f"{scope} is limited to {limit} for each client")

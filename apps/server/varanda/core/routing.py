@@ -8,6 +8,7 @@ A handler's parameters are filled by name:
 - any other name: the path parameter of that name
 
 It returns a schema, `None` (204) or a Flask `Response`. The transaction commits on return.
+A GET handler cannot write.
 """
 
 from collections.abc import Callable, Mapping
@@ -19,7 +20,7 @@ from typing import Any, Protocol, TypeVar, get_type_hints
 from flask import Response, request, send_file
 from pydantic import BaseModel, ValidationError
 
-from varanda.core.database import commit
+from varanda.core.database import commit, use_read_only_connection
 from varanda.core.errors import InvalidInputError, TooLargeError
 from varanda.core.idempotency import run_once
 
@@ -70,6 +71,8 @@ class Operation:
         return get_type_hints(self.handler)
 
     def dispatch(self, **path_parameters: Any) -> Response:
+        if self.method == "GET":
+            use_read_only_connection()
         arguments = self.read_arguments(path_parameters)
         key = request.headers.get("Idempotency-Key") if self.is_idempotent else None
         if key:

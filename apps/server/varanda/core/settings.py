@@ -2,11 +2,14 @@ from pathlib import Path
 from typing import Literal
 
 from pydantic import Field, SecretStr, field_validator
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
 
 class DatabaseSettings(BaseSettings):
+    # A validation error would otherwise print the other settings, secrets included.
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
     database_url: str
 
     @field_validator("database_url")

@@ -1,6 +1,7 @@
 """Short-lived signed URLs, the only way to read a stored file."""
 
 import hmac
+from functools import lru_cache
 from uuid import UUID
 
 from varanda.core.clock import get_now
@@ -13,8 +14,13 @@ WINDOW_COUNT = 3
 
 
 def compute_signature(file_id: UUID, expires: int) -> str:
-    key = get_settings().secret_key.get_secret_value().encode()
-    return hmac.digest(key, f"file:{file_id}:{expires}".encode(), "sha256").hex()[:32]
+    return digest_file(get_settings().secret_key.get_secret_value(), file_id, expires)
+
+
+@lru_cache(maxsize=10_000)
+def digest_file(secret_key: str, file_id: UUID, expires: int) -> str:
+    message = f"file:{file_id}:{expires}"
+    return hmac.digest(secret_key.encode(), message.encode(), "sha256").hex()[:32]
 
 
 def sign_file_path(file_id: UUID) -> str:

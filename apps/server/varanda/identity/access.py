@@ -73,7 +73,8 @@ def load_caller(session_id: UUID) -> Caller:
 def load_member(session_id: UUID, scope_id: UUID, scope: type[CondoEntity] | None = None) -> Member:
     """Load the caller as a member of condo `scope_id`, or of the condo of that `scope` row."""
     parameters = {"session_id": session_id, "scope_id": scope_id}
-    rows = session.execute(build_member_statement(scope), parameters).all()
+    session.flush()
+    rows = session.connection().execute(build_member_statement(scope), parameters).all()
     if not rows:
         raise UnauthorizedError("session_invalid", f"Session {session_id} was revoked")
     first = rows[0]

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { sizes } from '../tokens';
+import { sizes, spacing } from '../tokens';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,7 +13,7 @@ interface SectionProps {
 
 export function Section({ title, action, children }: SectionProps) {
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={!children && styles.bare}>
       <Row style={styles.header}>
         <Text variant="subheading" role="heading" fill>
           {title}
@@ -32,5 +32,7 @@ export function Section({ title, action, children }: SectionProps) {
 }
 
 const styles = StyleSheet.create({
+  // Heads a virtualized list, which adds its own gap.
+  bare: { marginBottom: -spacing.sm },
   header: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

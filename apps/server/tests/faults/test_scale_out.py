@@ -1,0 +1,93 @@
+"""Two server processes that share PostgreSQL and a Redis server of the test's own."""
+
+import json
+import resource
+import subprocess
+from contextlib import ExitStack, closing
+from uuid import UUID, uuid4
+
+import pytest
+import websocket
+
+from dev.processes import find_free_port, wait_until
+from tests.support.faults import send_request
+from varanda.core.database import insert_rows, session
+from varanda.identity.models import Membership, User, UserSession
+from varanda.identity.tokens import encode_token
+
+SOCKET_COUNT = 1000
+
+
+@pytest.fixture
+def start_pair(start_server):
+    _, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
+    resource.setrlimit(resource.RLIMIT_NOFILE, (min(4 * SOCKET_COUNT, hard_limit), hard_limit))
+    port = str(find_free_port())
+    command = ["redis-server", "--bind", "127.0.0.1", "--port", port, "--save", ""]
+    with subprocess.Popen(command, stdout=subprocess.DEVNULL) as redis:
+        yield lambda: [start_server(REDIS_URL=f"redis://127.0.0.1:{port}") for _ in range(2)]
+        redis.terminate()
+
+
+def open_socket(server, token):
+    """Perform the Engine.IO and Socket.IO handshakes on a bare WebSocket."""
+    url = f"ws://127.0.0.1:{server.port}/socket.io/?EIO=4&transport=websocket"
+    connection = websocket.create_connection(url, timeout=40)
+    connection.recv()
+    connection.send("40" + json.dumps({"token": token}))
+    assert connection.recv().startswith("40")
+    return closing(connection)
+
+
+def receive_event(connection, name):
+    while not (packet := connection.recv()).startswith(f'42["{name}"'):
+        assert packet, "The server closed the socket"
+        if packet == "2":
+            connection.send("3")
+    return json.loads(packet[2:])[1]
+
+
+def add_residents(app, building, count):
+    """Return the tokens of `count` new members."""
+    ids = [uuid4() for _ in range(count)]
+    membership = {"condo_id": UUID(building.id), "role": "resident", "status": "active"}
+    with app.app_context():
+        insert_rows(User, [{"id": id_, "email": f"{id_}@varanda.example"} for id_ in ids])
+        insert_rows(UserSession, [{"id": id_, "user_id": id_} for id_ in ids])
+        insert_rows(Membership, [{**membership, "user_id": id_} for id_ in ids])
+        session.commit()
+        return [encode_token(id_) for id_ in ids]
+
+
+def test_thousand_sockets_on_two_processes_hear_of_a_notice(app, building, start_pair):
+    tokens, servers = add_residents(app, building, SOCKET_COUNT), start_pair()
+    notice = {"title": "Water", "text": "Off", "urgent": True}
+    with ExitStack() as stack:
+        connections = [
+            stack.enter_context(open_socket(servers[index % 2], token))
+            for index, token in enumerate(tokens)
+        ]
+
+        send_request(servers[0], building.manager, "POST", f"{building.path}/notices", notice)
+
+        topics = [receive_event(connection, "notification")["topic"] for connection in connections]
+    assert topics == ["urgent_notices"] * SOCKET_COUNT
+
+
+def test_revocation_closes_a_socket_on_the_other_process(resident, start_pair):
+    first, second = start_pair()
+    with open_socket(first, resident.token) as connection:
+        send_request(second, resident, "POST", "/auth/sign-out")
+
+        assert connection.recv() == "41"
+
+
+def test_job_running_in_both_processes_takes_effect_once(building, resident, database, start_pair):
+    building.issue_fee(due_date="2020-02-10")
+
+    with database.block_writes("charges") as wait_for_writer:
+        start_pair()
+        wait_for_writer()
+
+    wait_until(lambda: database.count("charges WHERE status = 'overdue'") == 4)
+    assert database.count("notifications WHERE title->>'en' = 'Charge overdue'") == 1
