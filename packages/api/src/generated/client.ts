@@ -848,7 +848,6 @@ export interface ChargeQuery {
   /** @maxLength 120 */
   search?: string;
   mine?: boolean;
-  isUnpaid?: boolean | null;
   status?: ChargeStatus | null;
   feeRunId?: string | null;
   unitId?: string | null;
@@ -3213,7 +3212,6 @@ export type ListChargesParams = {
   /** @maxLength 120 */
   search?: string;
   mine?: boolean;
-  isUnpaid?: boolean;
   status?: ChargeStatus;
   feeRunId?: string;
   unitId?: string;
