@@ -176,3 +176,9 @@ def test_imported_expenses_are_found_by_description_or_supplier(books):
 
     for search in ("REVISAO", "portoes sul"):
         assert books.get("expense-total", search=search)["amountCents"] == AMOUNTS[0]
+
+
+def test_notes_beside_blank_and_total_rows_are_ignored(books):
+    content = "".join(f"{line};Obs\n" for line in LEDGER.splitlines())
+
+    assert list_values(books.preview(content)) == AMOUNTS

@@ -94,10 +94,12 @@ def extract_table(grid: Grid, header_index: int, indexes: dict[str, int]) -> Tab
             table.add_problem(ProblemCode.DUPLICATE_COLUMN, header_row, key)
 
     for number, cells in enumerate(grid[header_index + 1 :], start=header_index + 2):
-        is_blank = all(cell == "" for cell in cells)
-        if is_blank or cells == header or is_total_row(cells):
-            continue
         row = TableRow(number, {key: cells[i] for key, i in indexes.items() if i < len(cells)})
+        # Columns that are not read, such as notes, do not turn a blank or total row into data.
+        read_cells = list(row.cells.values()) if len(row.cells) == len(indexes) else cells
+        is_blank = all(cell == "" for cell in read_cells)
+        if is_blank or cells == header or is_total_row(cells) or is_total_row(read_cells):
+            continue
         if header and any(cell != "" for cell in cells[len(header) :]):
             # Typically an unquoted decimal comma in a comma-separated file.
             table.add_problem(ProblemCode.EXTRA_CELLS, row, max(indexes, key=indexes.__getitem__))

@@ -23,7 +23,7 @@ function ChangedFields({ before, after }: { before: ExpenseValues; after: Expens
     <DetailRow
       key={label}
       label={label}
-      value={`${format(before) || '–'} → ${format(after) || '–'}`}
+      value={`${format(before) || t('emptyValue')} → ${format(after) || t('emptyValue')}`}
     />
   ));
 }

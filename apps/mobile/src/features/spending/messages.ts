@@ -107,6 +107,7 @@ export const t = defineMessages({
   ],
   noReceipt: ['No receipt was attached.', 'Nenhum comprovante foi anexado.'],
   history: ['Change history', 'Histórico de alterações'],
+  emptyValue: ['none', 'nenhum'],
   editExpense: ['Edit expense', 'Editar despesa'],
   editText: [
     'Members will see the earlier values, your name and this reason.',
