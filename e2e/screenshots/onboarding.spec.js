@@ -34,4 +34,5 @@ defineScreenshots('condo', async ({ signIn, open, capture }) => {
   await capture(page, '6-settings', '/condo-settings');
   await capture(page, '7-switcher', '/condos');
   await capture(page, '8-profile', '/profile');
+  await capture(page, '9-privacy', '/privacy');
 });

@@ -70,17 +70,21 @@ def dismiss_reports(post_id: UUID) -> None:
     session.execute(delete(PostReport).where(PostReport.post_id == post_id))
 
 
-def delete_post(member: Member, post_id: UUID) -> None:
-    """Erase the content and keep the row, which the feed shows as removed."""
-    post = lock_live_post(post_id)
-    authorize_removal(member, post.author_id)
+def erase_post(post: Post) -> None:
+    """Erase the content of a locked `post` and keep the row, which the feed shows as removed."""
     post.deleted_at = get_now()
     post.title = post.text = ""
     post.photo_ids, post.poll_options, post.vote_counts = [], [], []
     post.pinned = post.urgent = False
-    dismiss_reports(post_id)
+    dismiss_reports(post.id)
     if post.is_notice:
-        retract_notifications(post.condo_id, get_post_path(post_id))
+        retract_notifications(post.condo_id, get_post_path(post.id))
+
+
+def delete_post(member: Member, post_id: UUID) -> None:
+    post = lock_live_post(post_id)
+    authorize_removal(member, post.author_id)
+    erase_post(post)
 
 
 def set_like(member: Member, post_id: UUID, *, is_liked: bool) -> None:
@@ -118,14 +122,23 @@ def add_comment(member: Member, post_id: UUID, text: str) -> Comment:
     )
 
 
-def delete_comment(member: Member, comment_id: UUID) -> None:
-    post = lock_row(Post, get_row(Comment, comment_id).post_id)
+def lock_comment(comment_id: UUID) -> Comment:
+    lock_row(Post, get_row(Comment, comment_id).post_id)
     comment = lock_row(Comment, comment_id)
     if comment.deleted_at:
         raise ConflictError("post_removed", f"Comment {comment_id} was removed")
-    authorize_removal(member, comment.author_id)
+    return comment
+
+
+def erase_comment(comment: Comment) -> None:
     comment.deleted_at, comment.text = get_now(), ""
-    post.comment_count -= 1
+    get_row(Post, comment.post_id).comment_count -= 1
+
+
+def delete_comment(member: Member, comment_id: UUID) -> None:
+    comment = lock_comment(comment_id)
+    authorize_removal(member, comment.author_id)
+    erase_comment(comment)
 
 
 def report_post(member: Member, post_id: UUID, reason: ReportReason) -> None:

@@ -68,3 +68,8 @@ def require_own_files(
 def list_attachments(file_ids: Sequence[UUID]) -> list[Attachment]:
     statement = select(*get_columns(StoredFile, Attachment)).where(StoredFile.id.in_(file_ids))
     return sorted(fetch_all(statement, Attachment), key=lambda file: file_ids.index(file.id))
+
+
+def delete_blobs(file_id: UUID) -> None:
+    for is_thumbnail in (False, True):
+        get_adapters().storage.delete(get_storage_key(file_id, is_thumbnail=is_thumbnail))

@@ -8047,6 +8047,101 @@ export function useExportExpenses<TData = Awaited<ReturnType<typeof exportExpens
 
 
 
+/**
+ * The condo's records as CSV files, with their photos and receipts.
+ */
+export const exportCondo = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<Blob>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/export.zip`, method: 'GET',
+        responseType: 'blob', signal
+    },
+      options);
+    }
+
+
+
+
+export const getExportCondoQueryKey = (condoId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}/export.zip`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof exportCondo>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getExportCondoQueryOptions = <TData = Awaited<ReturnType<typeof exportCondo>>, TError = ErrorType<ErrorBody>>(condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof exportCondo>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getExportCondoQueryKey(condoId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof exportCondo>>> = ({ signal }) => exportCondo(condoId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof exportCondo>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportCondo>>, TError> }
+}
+
+export type ExportCondoQueryResult = NonNullable<Awaited<ReturnType<typeof exportCondo>>>
+export type ExportCondoQueryError = ErrorType<ErrorBody>
+
+
+/** The condo's records as CSV files, with their photos and receipts. */
+export function useExportCondo<TData = Awaited<ReturnType<typeof exportCondo>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof exportCondo>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof exportCondo>>,
+          TError,
+          Awaited<ReturnType<typeof exportCondo>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportCondo>>, TError> }
+/** The condo's records as CSV files, with their photos and receipts. */
+export function useExportCondo<TData = Awaited<ReturnType<typeof exportCondo>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof exportCondo>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof exportCondo>>,
+          TError,
+          Awaited<ReturnType<typeof exportCondo>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportCondo>>, TError> }
+/** The condo's records as CSV files, with their photos and receipts. */
+export function useExportCondo<TData = Awaited<ReturnType<typeof exportCondo>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof exportCondo>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportCondo>>, TError> }
+/** The condo's records as CSV files, with their photos and receipts. */
+export function useExportCondo<TData = Awaited<ReturnType<typeof exportCondo>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof exportCondo>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportCondo>>, TError> } {
+
+  const queryOptions = getExportCondoQueryOptions(condoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportCondo>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
 export const getFeeDraft = (
     condoId: string,
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
@@ -17223,6 +17318,66 @@ export function useGetInvite<TData = Awaited<ReturnType<typeof getInvite>>, TErr
 
 
 
+export const deleteAccount = (
+
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/me`, method: 'DELETE', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDeleteAccountMutationKey = () => ['deleteAccount'] as const;
+
+export const getDeleteAccountMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deleteAccount>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof deleteAccount>>, TError,void, TContext> => {
+
+const mutationKey = getDeleteAccountMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof deleteAccount>>, void> = () => {
+
+
+          return  deleteAccount(requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type DeleteAccountMutationResult = NonNullable<Awaited<ReturnType<typeof deleteAccount>>>
+
+    export type DeleteAccountMutationError = ErrorType<ErrorBody>
+
+
+    export const useDeleteAccount = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deleteAccount>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof deleteAccount>>,
+        TError,
+        void,
+        TContext
+      > => {
+      return useMutation(getDeleteAccountMutationOptions(options), queryClient);
+    }
+
 export const getProfile = (
 
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
@@ -17433,6 +17588,94 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       > => {
       return useMutation(getRegisterDeviceMutationOptions(options), queryClient);
     }
+
+export const exportOwnData = (
+
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<Blob>(
+      {url: `/me/export.zip`, method: 'GET',
+        responseType: 'blob', signal
+    },
+      options);
+    }
+
+
+
+
+export const getExportOwnDataQueryKey = () => {
+    const queryKey = [
+    `/me/export.zip`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof exportOwnData>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getExportOwnDataQueryOptions = <TData = Awaited<ReturnType<typeof exportOwnData>>, TError = ErrorType<ErrorBody>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof exportOwnData>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getExportOwnDataQueryKey();
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof exportOwnData>>> = ({ signal }) => exportOwnData(requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof exportOwnData>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportOwnData>>, TError> }
+}
+
+export type ExportOwnDataQueryResult = NonNullable<Awaited<ReturnType<typeof exportOwnData>>>
+export type ExportOwnDataQueryError = ErrorType<ErrorBody>
+
+
+export function useExportOwnData<TData = Awaited<ReturnType<typeof exportOwnData>>, TError = ErrorType<ErrorBody>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof exportOwnData>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof exportOwnData>>,
+          TError,
+          Awaited<ReturnType<typeof exportOwnData>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportOwnData>>, TError> }
+export function useExportOwnData<TData = Awaited<ReturnType<typeof exportOwnData>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof exportOwnData>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof exportOwnData>>,
+          TError,
+          Awaited<ReturnType<typeof exportOwnData>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportOwnData>>, TError> }
+export function useExportOwnData<TData = Awaited<ReturnType<typeof exportOwnData>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof exportOwnData>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportOwnData>>, TError> }
+export function useExportOwnData<TData = Awaited<ReturnType<typeof exportOwnData>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof exportOwnData>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportOwnData>>, TError> } {
+
+  const queryOptions = getExportOwnDataQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportOwnData>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
 
 export const getNotificationSettings = (
 

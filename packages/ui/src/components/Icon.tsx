@@ -16,7 +16,7 @@ export function Icon({ name, size = 20, color = 'text' }: IconProps) {
   return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />;
 }
 
-interface IconTileProps {
+export interface IconTileProps {
   icon: IconName;
   tone?: Tone;
   size?: number;
