@@ -40,6 +40,7 @@ from varanda.savings.schemas import (
     TenderInput,
     TenderLine,
 )
+from varanda.savings.signals import bid_removed, tender_closed
 from varanda.spending.ledger import lock_books
 
 MAX_BID_COUNT = 12
@@ -109,30 +110,37 @@ def get_bid(tender: Tender, bid_id: UUID) -> Bid:
     return bid
 
 
-def notify_members(member: Member, tender: Tender, title: Text, body: Text) -> None:
+def notify_members(actor_id: UUID, tender: Tender, title: Text, body: Text) -> None:
     content = NotificationContent(
-        Topic.SPENDING, member.condo_id, title, body, f"/bids/{tender.id}"
+        Topic.SPENDING, tender.condo_id, title, body, f"/bids/{tender.id}"
     )
-    notify_users(list_member_ids(member.condo_id) - {member.user_id}, content)
+    notify_users(list_member_ids(tender.condo_id) - {actor_id}, content)
 
 
 def add_bid(member: Member, tender_id: UUID, details: BidInput) -> Bid:
-    """Add a bid to a tender of the member's condo. The second bid invites members to vote."""
     tender = lock_open_tender(tender_id)
     if tender.condo_id != member.condo_id:
         raise NotFoundError(f"Tender {tender_id} does not exist")
     require_own_files(member.user_id, details.attachment_file_ids, allow_pdf=True)
-    bid_count = session.scalars(select(func.count()).where(Bid.tender_id == tender_id)).one()
+    return insert_bid(tender, details, member.user_id)
+
+
+def insert_bid(tender: Tender, details: BidInput, actor_id: UUID) -> Bid:
+    """Add a bid to a locked, open tender. The second bid invites members to vote."""
+    bid_count = session.scalars(select(func.count()).where(Bid.tender_id == tender.id)).one()
     if bid_count >= MAX_BID_COUNT:
-        raise ConflictError("too_many_bids", f"Tender {tender_id} has {bid_count} bids")
+        raise ConflictError("too_many_bids", f"Tender {tender.id} has {bid_count} bids")
     if bid_count == 1:
-        notify_members(member, tender, texts.VOTE_TITLE.format(title=tender.title), texts.VOTE_BODY)
-    return insert_row(Bid(condo_id=member.condo_id, tender_id=tender_id, **dict(details)))
+        notify_members(
+            actor_id, tender, texts.VOTE_TITLE.format(title=tender.title), texts.VOTE_BODY
+        )
+    return insert_row(Bid(condo_id=tender.condo_id, tender_id=tender.id, **dict(details)))
 
 
 def remove_bid(member: Member, tender_id: UUID, bid_id: UUID) -> None:
     tender = lock_open_tender(tender_id)
     bid = get_bid(tender, bid_id)
+    bid_removed.send(bid)
     session.delete(bid)
     summary = texts.AUDIT_BID_REMOVED.format(supplier=bid.supplier, title=tender.title)
     record_audit(member, AuditArea.MONEY, summary)
@@ -186,9 +194,13 @@ def award_tender(member: Member, tender_id: UUID, award: TenderAward) -> None:
         start_awarded_contract(member, tender, bid, award)
     names = {"title": tender.title, "supplier": bid.supplier}
     record_audit(member, AuditArea.MONEY, texts.AUDIT_AWARDED.format(**names, note=award.note))
-    notify_members(member, tender, texts.AWARD_TITLE.format(**names), Text.verbatim(award.note))
+    tender_closed.send(tender, awarded_bid_id=bid.id)
+    notify_members(
+        member.user_id, tender, texts.AWARD_TITLE.format(**names), Text.verbatim(award.note)
+    )
 
 
 def cancel_tender(tender_id: UUID, note: str) -> None:
     tender = lock_open_tender(tender_id)
     tender.status, tender.decision_note = TenderStatus.CANCELLED, note
+    tender_closed.send(tender, awarded_bid_id=None)

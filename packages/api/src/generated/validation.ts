@@ -789,6 +789,11 @@ export const CreatePostBody = zod.object({
 }).describe('A poll\'s question is `text`.')
 
 
+export const SetProviderListingBody = zod.object({
+  "status": zod.enum(['listed', 'vetted', 'hidden'])
+})
+
+
 export const proposePurchaseBodyTitleMin = 1;
 export const proposePurchaseBodyTitleMax = 120;
 
@@ -805,6 +810,23 @@ export const ProposePurchaseBody = zod.object({
   "title": zod.string().min(proposePurchaseBodyTitleMin).max(proposePurchaseBodyTitleMax),
   "description": zod.string().max(proposePurchaseBodyDescriptionMax).default(proposePurchaseBodyDescriptionDefault),
   "qty": zod.int().min(proposePurchaseBodyQtyMin).max(proposePurchaseBodyQtyMax).default(proposePurchaseBodyQtyDefault)
+})
+
+
+export const requestQuotesBodyProviderIdsMin = 1;
+export const requestQuotesBodyProviderIdsMax = 5;
+
+export const requestQuotesBodyTextMin = 1;
+export const requestQuotesBodyTextMax = 2000;
+
+export const requestQuotesBodyPhotoIdsMax = 4;
+
+
+
+export const RequestQuotesBody = zod.object({
+  "providerIds": zod.array(zod.uuid()).min(requestQuotesBodyProviderIdsMin).max(requestQuotesBodyProviderIdsMax),
+  "text": zod.string().min(requestQuotesBodyTextMin).max(requestQuotesBodyTextMax),
+  "photoIds": zod.array(zod.uuid()).max(requestQuotesBodyPhotoIdsMax).optional()
 })
 
 
@@ -1217,6 +1239,30 @@ export const SetNotificationSettingsBody = zod.object({
 })
 
 
+export const saveOwnProviderBodyCategoriesMin = 1;
+export const saveOwnProviderBodyCategoriesMax = 12;
+
+export const saveOwnProviderBodyDescriptionMin = 1;
+export const saveOwnProviderBodyDescriptionMax = 1000;
+
+export const saveOwnProviderBodyServesCitiesItemMin = 1;
+export const saveOwnProviderBodyServesCitiesItemMax = 120;
+
+export const saveOwnProviderBodyServesCitiesMin = 1;
+export const saveOwnProviderBodyServesCitiesMax = 20;
+
+export const saveOwnProviderBodyPhotoIdsMax = 4;
+
+
+
+export const SaveOwnProviderBody = zod.object({
+  "categories": zod.array(zod.enum(['plumbing', 'electrical', 'painting', 'cleaning', 'renovation', 'locksmith', 'air_conditioning', 'gardening', 'elevators', 'security', 'moving', 'other'])).min(saveOwnProviderBodyCategoriesMin).max(saveOwnProviderBodyCategoriesMax),
+  "description": zod.string().min(saveOwnProviderBodyDescriptionMin).max(saveOwnProviderBodyDescriptionMax),
+  "servesCities": zod.array(zod.string().min(saveOwnProviderBodyServesCitiesItemMin).max(saveOwnProviderBodyServesCitiesItemMax)).min(saveOwnProviderBodyServesCitiesMin).max(saveOwnProviderBodyServesCitiesMax),
+  "photoIds": zod.array(zod.uuid()).max(saveOwnProviderBodyPhotoIdsMax).optional()
+})
+
+
 export const requestMembershipBodyInviteCodeMax = 40;
 
 export const requestMembershipBodyUnitIdDefault = null;
@@ -1324,6 +1370,44 @@ export const answerPurchaseQuestionBodyTextMax = 1000;
 
 export const AnswerPurchaseQuestionBody = zod.object({
   "text": zod.string().min(answerPurchaseQuestionBodyTextMin).max(answerPurchaseQuestionBodyTextMax)
+})
+
+
+/**
+ * Accept the offer, and decline the other quotes for the same job.
+ */
+export const acceptQuoteBodyPriceCentsMin = 1;
+export const acceptQuoteBodyPriceCentsMax = 99999999999;
+
+
+
+export const AcceptQuoteBody = zod.object({
+  "priceCents": zod.int().min(acceptQuoteBodyPriceCentsMin).max(acceptQuoteBodyPriceCentsMax)
+}).describe('`priceCents` is the price that the requester saw.')
+
+
+export const offerQuotePriceBodyPriceCentsMin = 1;
+export const offerQuotePriceBodyPriceCentsMax = 99999999999;
+
+export const offerQuotePriceBodyIsMonthlyDefault = false;
+
+export const OfferQuotePriceBody = zod.object({
+  "priceCents": zod.int().min(offerQuotePriceBodyPriceCentsMin).max(offerQuotePriceBodyPriceCentsMax),
+  "isMonthly": zod.boolean().default(offerQuotePriceBodyIsMonthlyDefault)
+})
+
+
+export const rateQuoteBodyRatingMin = 1;
+export const rateQuoteBodyRatingMax = 5;
+
+export const rateQuoteBodyReviewOneMin = 1;
+export const rateQuoteBodyReviewOneMax = 1000;
+
+export const rateQuoteBodyReviewDefault = null;
+
+export const RateQuoteBody = zod.object({
+  "rating": zod.int().min(rateQuoteBodyRatingMin).max(rateQuoteBodyRatingMax),
+  "review": zod.union([zod.string().min(rateQuoteBodyReviewOneMin).max(rateQuoteBodyReviewOneMax),zod.null()]).default(rateQuoteBodyReviewDefault)
 })
 
 
@@ -1465,9 +1549,32 @@ export const CancelTenderBody = zod.object({
 })
 
 
+export const inviteToTenderBodyProviderIdsMin = 1;
+export const inviteToTenderBodyProviderIdsMax = 5;
+
+
+
+export const InviteToTenderBody = zod.object({
+  "providerIds": zod.array(zod.uuid()).min(inviteToTenderBodyProviderIdsMin).max(inviteToTenderBodyProviderIdsMax)
+})
+
+
 export const VoteOnTenderBody = zod.object({
   "bidId": zod.union([zod.uuid(),zod.null()])
 }).describe('A null `bidId` withdraws the vote.')
+
+
+/**
+ * Return the caller's direct thread with `userId`, creating it on first use.
+ */
+export const OpenDirectThreadBody = zod.object({
+  "userId": zod.uuid()
+})
+
+
+export const SetThreadBlockBody = zod.object({
+  "isBlocking": zod.boolean()
+})
 
 
 export const previewUnitListBodyUnitsItemIdDefault = null;
