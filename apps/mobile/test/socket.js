@@ -8,7 +8,8 @@ export const fakeSocket = {
   io: new EventEmitter(),
   connect: jest.fn(),
   disconnect: jest.fn(),
-  emit: jest.fn(),
+  timeout: () => fakeSocket,
+  emitWithAck: jest.fn(async () => ({})),
   on: (event, listener) => listeners.on(event, listener),
   off(event, listener) {
     if (event) listeners.off(event, listener);

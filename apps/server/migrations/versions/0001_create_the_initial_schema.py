@@ -101,6 +101,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "topic", name=op.f("pk_muted_topics")),
     )
     op.create_table(
+        "providers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("categories", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("serves_cities", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("city_keys", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("rating_avg", sa.Numeric(precision=3, scale=2), nullable=False),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_providers_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_providers")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_providers_user_id")),
+    )
+    op.create_index(
+        op.f("ix_providers_city_keys"),
+        "providers",
+        ["city_keys"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
         "stored_files",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -787,6 +810,25 @@ def upgrade() -> None:
         "posts",
         ["condo_id", "pinned", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "provider_listings",
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "listed", "vetted", "hidden", name="listingstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_provider_listings_condo_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_provider_listings_provider_id")
+        ),
+        sa.PrimaryKeyConstraint("condo_id", "provider_id", name=op.f("pk_provider_listings")),
     )
     op.create_table(
         "units",
@@ -1861,6 +1903,81 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_bid_votes_bid_id"), "bid_votes", ["bid_id"], unique=False)
     op.create_table(
+        "quotes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "offered",
+                "accepted",
+                "declined",
+                "completed",
+                name="quotestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("price_cents", sa.BigInteger(), nullable=True),
+        sa.Column("is_monthly", sa.Boolean(), nullable=False),
+        sa.Column("tender_id", sa.Uuid(), nullable=True),
+        sa.Column("bid_id", sa.Uuid(), nullable=True),
+        sa.Column("rating", sa.Integer(), nullable=True),
+        sa.Column("review", sa.Text(), nullable=True),
+        sa.Column("rated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "rating IS NULL OR status = 'completed'", name=op.f("ck_quotes_rated_when_completed")
+        ),
+        sa.CheckConstraint("rating BETWEEN 1 AND 5", name=op.f("ck_quotes_rating_range")),
+        sa.ForeignKeyConstraint(
+            ["bid_id"], ["bids.id"], name=op.f("fk_quotes_bid_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["condo_id"], ["condos.id"], name=op.f("fk_quotes_condo_id")),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_quotes_provider_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["requester_id"], ["users.id"], name=op.f("fk_quotes_requester_id")
+        ),
+        sa.ForeignKeyConstraint(["tender_id"], ["tenders.id"], name=op.f("fk_quotes_tender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_quotes")),
+        sa.UniqueConstraint("bid_id", name=op.f("uq_quotes_bid_id")),
+        sa.UniqueConstraint("group_id", "provider_id", name=op.f("uq_quotes_group_id_provider_id")),
+    )
+    op.create_index(
+        op.f("ix_quotes_provider_id_created_at_id"),
+        "quotes",
+        ["provider_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_quotes_provider_id_rated_at_id"),
+        "quotes",
+        ["provider_id", "rated_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("rating > 0"),
+    )
+    op.create_index(
+        op.f("ix_quotes_provider_id_status_condo_id"),
+        "quotes",
+        ["provider_id", "status", "condo_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_quotes_requester_id_created_at_id"),
+        "quotes",
+        ["requester_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "refunds",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1942,4 +2059,78 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_idea_supports_user_id")),
         sa.PrimaryKeyConstraint("idea_id", "user_id", name=op.f("pk_idea_supports")),
+    )
+    op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("direct_key", sa.Text(), nullable=True),
+        sa.Column("quote_id", sa.Uuid(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("is_closed", sa.Boolean(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "(direct_key IS NULL) != (quote_id IS NULL)", name=op.f("ck_threads_kind")
+        ),
+        sa.ForeignKeyConstraint(["quote_id"], ["quotes.id"], name=op.f("fk_threads_quote_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+        sa.UniqueConstraint("direct_key", name=op.f("uq_threads_direct_key")),
+        sa.UniqueConstraint("quote_id", name=op.f("uq_threads_quote_id")),
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "sender_id",
+            "thread_id",
+            "client_id",
+            name=op.f("uq_messages_sender_id_thread_id_client_id"),
+        ),
+        sa.UniqueConstraint("thread_id", "sequence", name=op.f("uq_messages_thread_id_sequence")),
+    )
+    op.create_table(
+        "thread_members",
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("peer_id", sa.Uuid(), nullable=False),
+        sa.Column("active_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("read_sequence", sa.Integer(), nullable=False),
+        sa.Column("unread_count", sa.Integer(), nullable=False),
+        sa.Column("is_blocking", sa.Boolean(), nullable=False),
+        sa.Column("push_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["peer_id"], ["users.id"], name=op.f("fk_thread_members_peer_id")),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_thread_members_thread_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_thread_members_user_id")),
+        sa.PrimaryKeyConstraint("thread_id", "user_id", name=op.f("pk_thread_members")),
+    )
+    op.create_index(
+        op.f("ix_thread_members_push_due_at"),
+        "thread_members",
+        ["push_due_at"],
+        unique=False,
+        postgresql_where=sa.text("push_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_thread_members_user_id"),
+        "thread_members",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("unread_count > 0"),
+    )
+    op.create_index(
+        op.f("ix_thread_members_user_id_active_at_thread_id"),
+        "thread_members",
+        ["user_id", "active_at", "thread_id"],
+        unique=False,
     )

@@ -853,6 +853,51 @@ export interface ChargeQuery {
   unitId?: string | null;
 }
 
+export interface EventError {
+  code: string;
+  message: string;
+}
+
+/**
+ * A row of the history, and the payload of the server's `message` event.
+ */
+export interface ChatMessage {
+  id: string;
+  threadId: string;
+  senderId: string;
+  clientId: string;
+  sequence: number;
+  text: string;
+  sentAt: string;
+}
+
+/**
+ * Answers a client event. `join` sets `lastSequence`, and `message` sets `message`.
+ */
+export interface ChatAcknowledgement {
+  error: EventError | null;
+  lastSequence: number | null;
+  message: ChatMessage | null;
+}
+
+export interface ChatContact {
+  id: string;
+  name: string;
+  photo: Photo | null;
+  unitLabel: string | null;
+  isManager: boolean;
+}
+
+export interface ChatContactPage {
+  items: ChatContact[];
+  nextCursor: string | null;
+}
+
+export interface ChatMessagePage {
+  items: ChatMessage[];
+  nextCursor: string | null;
+}
+
 export type Language = typeof Language[keyof typeof Language];
 
 
@@ -1179,6 +1224,10 @@ export interface DeviceInput {
      */
   pushToken: string;
   platform: DevicePlatform;
+}
+
+export interface DirectThreadInput {
+  userId: string;
 }
 
 export interface DirectoryUnit {
@@ -2142,6 +2191,19 @@ export interface LikeInput {
   isLiked: boolean;
 }
 
+export type ListingStatus = typeof ListingStatus[keyof typeof ListingStatus];
+
+
+export const ListingStatus = {
+  listed: 'listed',
+  vetted: 'vetted',
+  hidden: 'hidden',
+} as const;
+
+export interface ListingInput {
+  status: ListingStatus;
+}
+
 export interface MapPin {
   /**
      * @minimum -90
@@ -2212,6 +2274,19 @@ export interface MembershipState {
   id: string;
   condoId: string;
   status: MembershipStatus;
+}
+
+/**
+ * The client's `message` event. A repeated `clientId` returns the stored message.
+ */
+export interface MessagePayload {
+  threadId: string;
+  /**
+     * @minLength 1
+     * @maxLength 2000
+     */
+  text: string;
+  clientId?: string;
 }
 
 export interface MonthQuery {
@@ -2433,6 +2508,43 @@ export interface OwnMembership {
   unitLabel: string | null;
 }
 
+export type ProviderCategory = typeof ProviderCategory[keyof typeof ProviderCategory];
+
+
+export const ProviderCategory = {
+  plumbing: 'plumbing',
+  electrical: 'electrical',
+  painting: 'painting',
+  cleaning: 'cleaning',
+  renovation: 'renovation',
+  locksmith: 'locksmith',
+  air_conditioning: 'air_conditioning',
+  gardening: 'gardening',
+  elevators: 'elevators',
+  security: 'security',
+  moving: 'moving',
+  other: 'other',
+} as const;
+
+export interface ProviderProfile {
+  id: string;
+  user: Person;
+  categories: ProviderCategory[];
+  description: string;
+  ratingAvg: number;
+  ratingCount: number;
+  servesCities: string[];
+  photos: Photo[];
+  starCounts: number[];
+}
+
+export interface OwnProvider {
+  profile: ProviderProfile | null;
+  requestedCount: number;
+  acceptedCount: number;
+  completedCount: number;
+}
+
 export interface PackageDetail {
   id: string;
   unitLabel: string;
@@ -2637,6 +2749,85 @@ export interface ProposalLinePage {
   nextCursor: string | null;
 }
 
+export interface ProviderDetail {
+  id: string;
+  user: Person;
+  categories: ProviderCategory[];
+  description: string;
+  ratingAvg: number;
+  ratingCount: number;
+  listingStatus: ListingStatus;
+  condoJobCount: number;
+  servesCities: string[];
+  photos: Photo[];
+  starCounts: number[];
+}
+
+export interface ProviderInput {
+  /**
+     * @minItems 1
+     * @maxItems 12
+     */
+  categories: ProviderCategory[];
+  /**
+     * @minLength 1
+     * @maxLength 1000
+     */
+  description: string;
+  /**
+     * @minItems 1
+     * @maxItems 20
+     * @items.minLength 1
+     * @items.maxLength 120
+     */
+  servesCities: string[];
+  /** @maxItems 4 */
+  photoIds?: string[];
+}
+
+export interface ProviderLine {
+  id: string;
+  user: Person;
+  categories: ProviderCategory[];
+  description: string;
+  ratingAvg: number;
+  ratingCount: number;
+  listingStatus: ListingStatus;
+  condoJobCount: number;
+}
+
+export interface ProviderLinePage {
+  items: ProviderLine[];
+  nextCursor: string | null;
+}
+
+export interface ProviderQuery {
+  cursor?: string | null;
+  /**
+     * @minimum 1
+     * @maximum 200
+     */
+  limit?: number;
+  /** @maxLength 120 */
+  search?: string;
+  category?: ProviderCategory | null;
+  hidden?: boolean;
+}
+
+export interface ProviderReview {
+  id: string;
+  rating: number;
+  review: string | null;
+  ratedAt: string;
+  firstName: string;
+  isSameCondo: boolean;
+}
+
+export interface ProviderReviewPage {
+  items: ProviderReview[];
+  nextCursor: string | null;
+}
+
 export interface Shortfall {
   orderId: string;
   /**
@@ -2719,6 +2910,149 @@ export interface QuantityInput {
      * @maximum 100000
      */
   qty: number;
+}
+
+/**
+ * `priceCents` is the price that the requester saw.
+ */
+export interface QuoteAcceptance {
+  /**
+     * @minimum 1
+     * @maximum 99999999999
+     */
+  priceCents: number;
+}
+
+export type QuoteAction = typeof QuoteAction[keyof typeof QuoteAction];
+
+
+export const QuoteAction = {
+  offer: 'offer',
+  accept: 'accept',
+  complete: 'complete',
+  rate: 'rate',
+  decline: 'decline',
+} as const;
+
+export type QuoteStatus = typeof QuoteStatus[keyof typeof QuoteStatus];
+
+
+export const QuoteStatus = {
+  requested: 'requested',
+  offered: 'offered',
+  accepted: 'accepted',
+  declined: 'declined',
+  completed: 'completed',
+} as const;
+
+export type QuoteParty = typeof QuoteParty[keyof typeof QuoteParty];
+
+
+export const QuoteParty = {
+  requester: 'requester',
+  provider: 'provider',
+} as const;
+
+export interface QuoteLine {
+  id: string;
+  createdAt: string;
+  providerId: string;
+  provider: Person;
+  ratingAvg: number;
+  ratingCount: number;
+  requester: Person;
+  condoName: string;
+  text: string;
+  status: QuoteStatus;
+  priceCents: number | null;
+  isMonthly: boolean;
+  rating: number | null;
+}
+
+export interface QuoteDetail {
+  id: string;
+  createdAt: string;
+  providerId: string;
+  provider: Person;
+  ratingAvg: number;
+  ratingCount: number;
+  requester: Person;
+  condoName: string;
+  text: string;
+  status: QuoteStatus;
+  priceCents: number | null;
+  isMonthly: boolean;
+  rating: number | null;
+  condoId: string;
+  city: string;
+  threadId: string;
+  tenderId: string | null;
+  photos: Photo[];
+  review: string | null;
+  party: QuoteParty;
+  actions: QuoteAction[];
+  alternatives: QuoteLine[];
+}
+
+export interface QuoteInput {
+  /**
+     * @minItems 1
+     * @maxItems 5
+     */
+  providerIds: string[];
+  /**
+     * @minLength 1
+     * @maxLength 2000
+     */
+  text: string;
+  /** @maxItems 4 */
+  photoIds?: string[];
+}
+
+export interface QuoteLineItems {
+  items: QuoteLine[];
+}
+
+export interface QuoteLinePage {
+  items: QuoteLine[];
+  nextCursor: string | null;
+}
+
+export interface QuoteOffer {
+  /**
+     * @minimum 1
+     * @maximum 99999999999
+     */
+  priceCents: number;
+  isMonthly?: boolean;
+}
+
+export interface QuoteQuery {
+  cursor?: string | null;
+  /**
+     * @minimum 1
+     * @maximum 200
+     */
+  limit?: number;
+  party?: QuoteParty;
+  status?: QuoteStatus | null;
+}
+
+export interface QuoteRating {
+  /**
+     * @minimum 1
+     * @maximum 5
+     */
+  rating: number;
+  review?: string | null;
+}
+
+/**
+ * The client's `read` and `delivered` events. `sequence` defaults to the last message.
+ */
+export interface ReceiptPayload {
+  threadId: string;
+  sequence?: number | null;
 }
 
 export interface ReportedPost {
@@ -3038,6 +3372,14 @@ export interface TenderInput {
   alertId?: string | null;
 }
 
+export interface TenderInvitation {
+  /**
+     * @minItems 1
+     * @maxItems 5
+     */
+  providerIds: string[];
+}
+
 export interface TenderLine {
   id: string;
   createdAt: string;
@@ -3050,6 +3392,56 @@ export interface TenderLine {
 export interface TenderLinePage {
   items: TenderLine[];
   nextCursor: string | null;
+}
+
+export interface ThreadBlockInput {
+  isBlocking: boolean;
+}
+
+export type ThreadState = typeof ThreadState[keyof typeof ThreadState];
+
+
+export const ThreadState = {
+  open: 'open',
+  blocked: 'blocked',
+  closed: 'closed',
+} as const;
+
+export interface ThreadDetail {
+  id: string;
+  quoteId: string | null;
+  subject: string | null;
+  peer: Person;
+  unreadCount: number;
+  state: ThreadState;
+}
+
+export interface ThreadLine {
+  id: string;
+  quoteId: string | null;
+  subject: string | null;
+  peer: Person;
+  unreadCount: number;
+  activeAt: string;
+  lastText: string | null;
+  lastSenderId: string | null;
+}
+
+export interface ThreadLinePage {
+  items: ThreadLine[];
+  nextCursor: string | null;
+}
+
+/**
+ * The payload of the client's `join` and `typing` events.
+ */
+export interface ThreadPayload {
+  threadId: string;
+}
+
+export interface TypingEvent {
+  threadId: string;
+  userId: string;
 }
 
 /**
@@ -3130,6 +3522,15 @@ export interface UnitPreview {
 export interface UnitShare {
   fraction: string;
   unitCount: number;
+}
+
+export interface UnreadEvent {
+  threadId: string;
+  count: number;
+}
+
+export interface UnreadMessages {
+  count: number;
 }
 
 export interface UnreadNotifications {
@@ -3215,6 +3616,18 @@ export type ListChargesParams = {
   status?: ChargeStatus;
   feeRunId?: string;
   unitId?: string;
+};
+
+export type ListChatContactsParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+  /** @maxLength 120 */
+  search?: string;
 };
 
 export type ListContractsParams = {
@@ -3424,6 +3837,30 @@ export type ListFeedParams = {
   limit?: number;
 };
 
+export type ListProvidersParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+  /** @maxLength 120 */
+  search?: string;
+  category?: ProviderCategory;
+  hidden?: boolean;
+};
+
+export type ListProviderReviewsParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+};
+
 export type ListPurchaseProposalsParams = {
   /** @maxLength 1000 */
   cursor?: string;
@@ -3576,6 +4013,16 @@ export type ListPurchaseQuestionsParams = {
   limit?: number;
 };
 
+export type ListOwnReviewsParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+};
+
 export type ListNotificationsParams = {
   /** @maxLength 1000 */
   cursor?: string;
@@ -3596,7 +4043,39 @@ export type ListPostCommentsParams = {
   limit?: number;
 };
 
+export type ListQuotesParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+  party?: QuoteParty;
+  status?: QuoteStatus;
+};
+
 export type ListRequestEventsParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+};
+
+export type ListThreadsParams = {
+  /** @maxLength 1000 */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+};
+
+export type ListMessagesParams = {
   /** @maxLength 1000 */
   cursor?: string;
   /**
@@ -6742,6 +7221,177 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       > => {
       return useMutation(getChargeUnitMutationOptions(options), queryClient);
     }
+
+export const listChatContacts = (
+    condoId: string,
+    params?: ListChatContactsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ChatContactPage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/contacts`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListChatContactsInfiniteQueryKey = (condoId: string,
+    params?: ListChatContactsParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/contacts`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listChatContacts>>, ListChatContactsParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListChatContactsQueryKey = (condoId: string,
+    params?: ListChatContactsParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/contacts`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listChatContacts>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListChatContactsInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listChatContacts>>, ListChatContactsParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListChatContactsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listChatContacts>>, TError, TData, QueryKey, ListChatContactsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListChatContactsInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listChatContacts>>, QueryKey, ListChatContactsParams['cursor']> = ({ signal, pageParam }) => listChatContacts(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listChatContacts>>, TError, TData, QueryKey, ListChatContactsParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listChatContacts>>, ListChatContactsParams['cursor']>, TError> }
+}
+
+export type ListChatContactsInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listChatContacts>>>
+export type ListChatContactsInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListChatContactsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listChatContacts>>, ListChatContactsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListChatContactsParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listChatContacts>>, TError, TData, QueryKey, ListChatContactsParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listChatContacts>>,
+          TError,
+          Awaited<ReturnType<typeof listChatContacts>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listChatContacts>>, ListChatContactsParams['cursor']>, TError> }
+export function useListChatContactsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listChatContacts>>, ListChatContactsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListChatContactsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listChatContacts>>, TError, TData, QueryKey, ListChatContactsParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listChatContacts>>,
+          TError,
+          Awaited<ReturnType<typeof listChatContacts>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listChatContacts>>, ListChatContactsParams['cursor']>, TError> }
+export function useListChatContactsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listChatContacts>>, ListChatContactsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListChatContactsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listChatContacts>>, TError, TData, QueryKey, ListChatContactsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listChatContacts>>, ListChatContactsParams['cursor']>, TError> }
+export function useListChatContactsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listChatContacts>>, ListChatContactsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListChatContactsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listChatContacts>>, TError, TData, QueryKey, ListChatContactsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listChatContacts>>, ListChatContactsParams['cursor']>, TError> } {
+
+  const queryOptions = getListChatContactsInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listChatContacts>>, ListChatContactsParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListChatContactsQueryOptions = <TData = Awaited<ReturnType<typeof listChatContacts>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListChatContactsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listChatContacts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListChatContactsQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listChatContacts>>> = ({ signal }) => listChatContacts(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listChatContacts>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listChatContacts>>, TError> }
+}
+
+export type ListChatContactsQueryResult = NonNullable<Awaited<ReturnType<typeof listChatContacts>>>
+export type ListChatContactsQueryError = ErrorType<ErrorBody>
+
+
+export function useListChatContacts<TData = Awaited<ReturnType<typeof listChatContacts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListChatContactsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listChatContacts>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listChatContacts>>,
+          TError,
+          Awaited<ReturnType<typeof listChatContacts>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listChatContacts>>, TError> }
+export function useListChatContacts<TData = Awaited<ReturnType<typeof listChatContacts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListChatContactsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listChatContacts>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listChatContacts>>,
+          TError,
+          Awaited<ReturnType<typeof listChatContacts>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listChatContacts>>, TError> }
+export function useListChatContacts<TData = Awaited<ReturnType<typeof listChatContacts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListChatContactsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listChatContacts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listChatContacts>>, TError> }
+export function useListChatContacts<TData = Awaited<ReturnType<typeof listChatContacts>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListChatContactsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listChatContacts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listChatContacts>>, TError> } {
+
+  const queryOptions = getListChatContactsQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listChatContacts>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
 
 export const listContracts = (
     condoId: string,
@@ -12237,6 +12887,519 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       return useMutation(getCreatePostMutationOptions(options), queryClient);
     }
 
+export const listProviders = (
+    condoId: string,
+    params?: ListProvidersParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ProviderLinePage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/providers`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListProvidersInfiniteQueryKey = (condoId: string,
+    params?: ListProvidersParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/providers`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listProviders>>, ListProvidersParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListProvidersQueryKey = (condoId: string,
+    params?: ListProvidersParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/providers`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listProviders>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListProvidersInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listProviders>>, ListProvidersParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListProvidersParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listProviders>>, TError, TData, QueryKey, ListProvidersParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListProvidersInfiniteQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listProviders>>, QueryKey, ListProvidersParams['cursor']> = ({ signal, pageParam }) => listProviders(condoId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listProviders>>, TError, TData, QueryKey, ListProvidersParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listProviders>>, ListProvidersParams['cursor']>, TError> }
+}
+
+export type ListProvidersInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listProviders>>>
+export type ListProvidersInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListProvidersInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listProviders>>, ListProvidersParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListProvidersParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listProviders>>, TError, TData, QueryKey, ListProvidersParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listProviders>>,
+          TError,
+          Awaited<ReturnType<typeof listProviders>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listProviders>>, ListProvidersParams['cursor']>, TError> }
+export function useListProvidersInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listProviders>>, ListProvidersParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListProvidersParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listProviders>>, TError, TData, QueryKey, ListProvidersParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listProviders>>,
+          TError,
+          Awaited<ReturnType<typeof listProviders>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listProviders>>, ListProvidersParams['cursor']>, TError> }
+export function useListProvidersInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listProviders>>, ListProvidersParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListProvidersParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listProviders>>, TError, TData, QueryKey, ListProvidersParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listProviders>>, ListProvidersParams['cursor']>, TError> }
+export function useListProvidersInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listProviders>>, ListProvidersParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListProvidersParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listProviders>>, TError, TData, QueryKey, ListProvidersParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listProviders>>, ListProvidersParams['cursor']>, TError> } {
+
+  const queryOptions = getListProvidersInfiniteQueryOptions(condoId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listProviders>>, ListProvidersParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListProvidersQueryOptions = <TData = Awaited<ReturnType<typeof listProviders>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    params?: ListProvidersParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listProviders>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListProvidersQueryKey(condoId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listProviders>>> = ({ signal }) => listProviders(condoId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listProviders>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listProviders>>, TError> }
+}
+
+export type ListProvidersQueryResult = NonNullable<Awaited<ReturnType<typeof listProviders>>>
+export type ListProvidersQueryError = ErrorType<ErrorBody>
+
+
+export function useListProviders<TData = Awaited<ReturnType<typeof listProviders>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params: undefined |  ListProvidersParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listProviders>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listProviders>>,
+          TError,
+          Awaited<ReturnType<typeof listProviders>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listProviders>>, TError> }
+export function useListProviders<TData = Awaited<ReturnType<typeof listProviders>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListProvidersParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listProviders>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listProviders>>,
+          TError,
+          Awaited<ReturnType<typeof listProviders>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listProviders>>, TError> }
+export function useListProviders<TData = Awaited<ReturnType<typeof listProviders>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListProvidersParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listProviders>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listProviders>>, TError> }
+export function useListProviders<TData = Awaited<ReturnType<typeof listProviders>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    params?: ListProvidersParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listProviders>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listProviders>>, TError> } {
+
+  const queryOptions = getListProvidersQueryOptions(condoId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listProviders>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const getProvider = (
+    condoId: string,
+    providerId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ProviderDetail>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/providers/${encodeURIComponent(String(providerId))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetProviderQueryKey = (condoId: string,
+    providerId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}/providers/${providerId}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getProvider>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetProviderQueryOptions = <TData = Awaited<ReturnType<typeof getProvider>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    providerId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getProvider>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetProviderQueryKey(condoId,providerId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getProvider>>> = ({ signal }) => getProvider(condoId,providerId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined && providerId !== null && providerId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getProvider>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getProvider>>, TError> }
+}
+
+export type GetProviderQueryResult = NonNullable<Awaited<ReturnType<typeof getProvider>>>
+export type GetProviderQueryError = ErrorType<ErrorBody>
+
+
+export function useGetProvider<TData = Awaited<ReturnType<typeof getProvider>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    providerId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getProvider>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getProvider>>,
+          TError,
+          Awaited<ReturnType<typeof getProvider>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getProvider>>, TError> }
+export function useGetProvider<TData = Awaited<ReturnType<typeof getProvider>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    providerId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getProvider>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getProvider>>,
+          TError,
+          Awaited<ReturnType<typeof getProvider>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getProvider>>, TError> }
+export function useGetProvider<TData = Awaited<ReturnType<typeof getProvider>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    providerId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getProvider>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getProvider>>, TError> }
+export function useGetProvider<TData = Awaited<ReturnType<typeof getProvider>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    providerId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getProvider>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getProvider>>, TError> } {
+
+  const queryOptions = getGetProviderQueryOptions(condoId,providerId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getProvider>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const setProviderListing = (
+    condoId: string,
+    providerId: string,
+    listingInput: ListingInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/providers/${encodeURIComponent(String(providerId))}/listing`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: listingInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getSetProviderListingMutationKey = () => ['setProviderListing'] as const;
+
+export const getSetProviderListingMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setProviderListing>>, TError,SetProviderListingMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof setProviderListing>>, TError,SetProviderListingMutationVariables, TContext> => {
+
+const mutationKey = getSetProviderListingMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof setProviderListing>>, SetProviderListingMutationVariables> = (props) => {
+          const {condoId,providerId,data} = props ?? {};
+
+          return  setProviderListing(condoId,providerId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SetProviderListingMutationResult = NonNullable<Awaited<ReturnType<typeof setProviderListing>>>
+    export type SetProviderListingMutationBody = ListingInput
+    export type SetProviderListingMutationError = ErrorType<ErrorBody>
+    export type SetProviderListingMutationVariables = {condoId: string;providerId: string;data: ListingInput}
+
+    export const useSetProviderListing = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setProviderListing>>, TError,SetProviderListingMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof setProviderListing>>,
+        TError,
+        SetProviderListingMutationVariables,
+        TContext
+      > => {
+      return useMutation(getSetProviderListingMutationOptions(options), queryClient);
+    }
+
+export const listProviderReviews = (
+    condoId: string,
+    providerId: string,
+    params?: ListProviderReviewsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ProviderReviewPage>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/providers/${encodeURIComponent(String(providerId))}/reviews`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListProviderReviewsInfiniteQueryKey = (condoId: string,
+    providerId: string,
+    params?: ListProviderReviewsParams,) => {
+    const queryKey = [
+    'infinite', `/condos/${condoId}/providers/${providerId}/reviews`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listProviderReviews>>, ListProviderReviewsParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListProviderReviewsQueryKey = (condoId: string,
+    providerId: string,
+    params?: ListProviderReviewsParams,) => {
+    const queryKey = [
+    `/condos/${condoId}/providers/${providerId}/reviews`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listProviderReviews>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListProviderReviewsInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listProviderReviews>>, ListProviderReviewsParams['cursor']>, TError = ErrorType<ErrorBody>>(condoId: string,
+    providerId: string,
+    params?: ListProviderReviewsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listProviderReviews>>, TError, TData, QueryKey, ListProviderReviewsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListProviderReviewsInfiniteQueryKey(condoId,providerId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listProviderReviews>>, QueryKey, ListProviderReviewsParams['cursor']> = ({ signal, pageParam }) => listProviderReviews(condoId,providerId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined && providerId !== null && providerId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listProviderReviews>>, TError, TData, QueryKey, ListProviderReviewsParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listProviderReviews>>, ListProviderReviewsParams['cursor']>, TError> }
+}
+
+export type ListProviderReviewsInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listProviderReviews>>>
+export type ListProviderReviewsInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListProviderReviewsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listProviderReviews>>, ListProviderReviewsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    providerId: string,
+    params: undefined |  ListProviderReviewsParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listProviderReviews>>, TError, TData, QueryKey, ListProviderReviewsParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listProviderReviews>>,
+          TError,
+          Awaited<ReturnType<typeof listProviderReviews>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listProviderReviews>>, ListProviderReviewsParams['cursor']>, TError> }
+export function useListProviderReviewsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listProviderReviews>>, ListProviderReviewsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    providerId: string,
+    params?: ListProviderReviewsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listProviderReviews>>, TError, TData, QueryKey, ListProviderReviewsParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listProviderReviews>>,
+          TError,
+          Awaited<ReturnType<typeof listProviderReviews>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listProviderReviews>>, ListProviderReviewsParams['cursor']>, TError> }
+export function useListProviderReviewsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listProviderReviews>>, ListProviderReviewsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    providerId: string,
+    params?: ListProviderReviewsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listProviderReviews>>, TError, TData, QueryKey, ListProviderReviewsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listProviderReviews>>, ListProviderReviewsParams['cursor']>, TError> }
+export function useListProviderReviewsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listProviderReviews>>, ListProviderReviewsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    providerId: string,
+    params?: ListProviderReviewsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listProviderReviews>>, TError, TData, QueryKey, ListProviderReviewsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listProviderReviews>>, ListProviderReviewsParams['cursor']>, TError> } {
+
+  const queryOptions = getListProviderReviewsInfiniteQueryOptions(condoId,providerId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listProviderReviews>>, ListProviderReviewsParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListProviderReviewsQueryOptions = <TData = Awaited<ReturnType<typeof listProviderReviews>>, TError = ErrorType<ErrorBody>>(condoId: string,
+    providerId: string,
+    params?: ListProviderReviewsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listProviderReviews>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListProviderReviewsQueryKey(condoId,providerId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listProviderReviews>>> = ({ signal }) => listProviderReviews(condoId,providerId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined && providerId !== null && providerId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listProviderReviews>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listProviderReviews>>, TError> }
+}
+
+export type ListProviderReviewsQueryResult = NonNullable<Awaited<ReturnType<typeof listProviderReviews>>>
+export type ListProviderReviewsQueryError = ErrorType<ErrorBody>
+
+
+export function useListProviderReviews<TData = Awaited<ReturnType<typeof listProviderReviews>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    providerId: string,
+    params: undefined |  ListProviderReviewsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listProviderReviews>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listProviderReviews>>,
+          TError,
+          Awaited<ReturnType<typeof listProviderReviews>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listProviderReviews>>, TError> }
+export function useListProviderReviews<TData = Awaited<ReturnType<typeof listProviderReviews>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    providerId: string,
+    params?: ListProviderReviewsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listProviderReviews>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listProviderReviews>>,
+          TError,
+          Awaited<ReturnType<typeof listProviderReviews>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listProviderReviews>>, TError> }
+export function useListProviderReviews<TData = Awaited<ReturnType<typeof listProviderReviews>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    providerId: string,
+    params?: ListProviderReviewsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listProviderReviews>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listProviderReviews>>, TError> }
+export function useListProviderReviews<TData = Awaited<ReturnType<typeof listProviderReviews>>, TError = ErrorType<ErrorBody>>(
+ condoId: string,
+    providerId: string,
+    params?: ListProviderReviewsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listProviderReviews>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listProviderReviews>>, TError> } {
+
+  const queryOptions = getListProviderReviewsQueryOptions(condoId,providerId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listProviderReviews>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
 export const listPurchaseProposals = (
     condoId: string,
     params?: ListPurchaseProposalsParams,
@@ -12469,6 +13632,69 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
         TContext
       > => {
       return useMutation(getProposePurchaseMutationOptions(options), queryClient);
+    }
+
+export const requestQuotes = (
+    condoId: string,
+    quoteInput: QuoteInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<QuoteLineItems>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/quotes`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: quoteInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getRequestQuotesMutationKey = () => ['requestQuotes'] as const;
+
+export const getRequestQuotesMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof requestQuotes>>, TError,RequestQuotesMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof requestQuotes>>, TError,RequestQuotesMutationVariables, TContext> => {
+
+const mutationKey = getRequestQuotesMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof requestQuotes>>, RequestQuotesMutationVariables> = (props) => {
+          const {condoId,data} = props ?? {};
+
+          return  requestQuotes(condoId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RequestQuotesMutationResult = NonNullable<Awaited<ReturnType<typeof requestQuotes>>>
+    export type RequestQuotesMutationBody = QuoteInput
+    export type RequestQuotesMutationError = ErrorType<ErrorBody>
+    export type RequestQuotesMutationVariables = {condoId: string;data: QuoteInput}
+
+    export const useRequestQuotes = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof requestQuotes>>, TError,RequestQuotesMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof requestQuotes>>,
+        TError,
+        RequestQuotesMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRequestQuotesMutationOptions(options), queryClient);
     }
 
 export const listReportedPosts = (
@@ -17826,6 +19052,313 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       return useMutation(getSetNotificationSettingsMutationOptions(options), queryClient);
     }
 
+export const getOwnProvider = (
+
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<OwnProvider>(
+      {url: `/me/provider`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetOwnProviderQueryKey = () => {
+    const queryKey = [
+    `/me/provider`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getOwnProvider>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetOwnProviderQueryOptions = <TData = Awaited<ReturnType<typeof getOwnProvider>>, TError = ErrorType<ErrorBody>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getOwnProvider>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetOwnProviderQueryKey();
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getOwnProvider>>> = ({ signal }) => getOwnProvider(requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getOwnProvider>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOwnProvider>>, TError> }
+}
+
+export type GetOwnProviderQueryResult = NonNullable<Awaited<ReturnType<typeof getOwnProvider>>>
+export type GetOwnProviderQueryError = ErrorType<ErrorBody>
+
+
+export function useGetOwnProvider<TData = Awaited<ReturnType<typeof getOwnProvider>>, TError = ErrorType<ErrorBody>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getOwnProvider>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getOwnProvider>>,
+          TError,
+          Awaited<ReturnType<typeof getOwnProvider>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOwnProvider>>, TError> }
+export function useGetOwnProvider<TData = Awaited<ReturnType<typeof getOwnProvider>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getOwnProvider>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getOwnProvider>>,
+          TError,
+          Awaited<ReturnType<typeof getOwnProvider>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOwnProvider>>, TError> }
+export function useGetOwnProvider<TData = Awaited<ReturnType<typeof getOwnProvider>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getOwnProvider>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOwnProvider>>, TError> }
+export function useGetOwnProvider<TData = Awaited<ReturnType<typeof getOwnProvider>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getOwnProvider>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOwnProvider>>, TError> } {
+
+  const queryOptions = getGetOwnProviderQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOwnProvider>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const saveOwnProvider = (
+    providerInput: ProviderInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<OwnProvider>(
+      {url: `/me/provider`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: providerInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getSaveOwnProviderMutationKey = () => ['saveOwnProvider'] as const;
+
+export const getSaveOwnProviderMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof saveOwnProvider>>, TError,SaveOwnProviderMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof saveOwnProvider>>, TError,SaveOwnProviderMutationVariables, TContext> => {
+
+const mutationKey = getSaveOwnProviderMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof saveOwnProvider>>, SaveOwnProviderMutationVariables> = (props) => {
+          const {data} = props ?? {};
+
+          return  saveOwnProvider(data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SaveOwnProviderMutationResult = NonNullable<Awaited<ReturnType<typeof saveOwnProvider>>>
+    export type SaveOwnProviderMutationBody = ProviderInput
+    export type SaveOwnProviderMutationError = ErrorType<ErrorBody>
+    export type SaveOwnProviderMutationVariables = {data: ProviderInput}
+
+    export const useSaveOwnProvider = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof saveOwnProvider>>, TError,SaveOwnProviderMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof saveOwnProvider>>,
+        TError,
+        SaveOwnProviderMutationVariables,
+        TContext
+      > => {
+      return useMutation(getSaveOwnProviderMutationOptions(options), queryClient);
+    }
+
+export const listOwnReviews = (
+    params?: ListOwnReviewsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ProviderReviewPage>(
+      {url: `/me/provider/reviews`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListOwnReviewsInfiniteQueryKey = (params?: ListOwnReviewsParams,) => {
+    const queryKey = [
+    'infinite', `/me/provider/reviews`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listOwnReviews>>, ListOwnReviewsParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListOwnReviewsQueryKey = (params?: ListOwnReviewsParams,) => {
+    const queryKey = [
+    `/me/provider/reviews`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listOwnReviews>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListOwnReviewsInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listOwnReviews>>, ListOwnReviewsParams['cursor']>, TError = ErrorType<ErrorBody>>(params?: ListOwnReviewsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listOwnReviews>>, TError, TData, QueryKey, ListOwnReviewsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListOwnReviewsInfiniteQueryKey(params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listOwnReviews>>, QueryKey, ListOwnReviewsParams['cursor']> = ({ signal, pageParam }) => listOwnReviews({...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listOwnReviews>>, TError, TData, QueryKey, ListOwnReviewsParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listOwnReviews>>, ListOwnReviewsParams['cursor']>, TError> }
+}
+
+export type ListOwnReviewsInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listOwnReviews>>>
+export type ListOwnReviewsInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListOwnReviewsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listOwnReviews>>, ListOwnReviewsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ params: undefined |  ListOwnReviewsParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listOwnReviews>>, TError, TData, QueryKey, ListOwnReviewsParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listOwnReviews>>,
+          TError,
+          Awaited<ReturnType<typeof listOwnReviews>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listOwnReviews>>, ListOwnReviewsParams['cursor']>, TError> }
+export function useListOwnReviewsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listOwnReviews>>, ListOwnReviewsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ params?: ListOwnReviewsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listOwnReviews>>, TError, TData, QueryKey, ListOwnReviewsParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listOwnReviews>>,
+          TError,
+          Awaited<ReturnType<typeof listOwnReviews>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listOwnReviews>>, ListOwnReviewsParams['cursor']>, TError> }
+export function useListOwnReviewsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listOwnReviews>>, ListOwnReviewsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ params?: ListOwnReviewsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listOwnReviews>>, TError, TData, QueryKey, ListOwnReviewsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listOwnReviews>>, ListOwnReviewsParams['cursor']>, TError> }
+export function useListOwnReviewsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listOwnReviews>>, ListOwnReviewsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ params?: ListOwnReviewsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listOwnReviews>>, TError, TData, QueryKey, ListOwnReviewsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listOwnReviews>>, ListOwnReviewsParams['cursor']>, TError> } {
+
+  const queryOptions = getListOwnReviewsInfiniteQueryOptions(params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listOwnReviews>>, ListOwnReviewsParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListOwnReviewsQueryOptions = <TData = Awaited<ReturnType<typeof listOwnReviews>>, TError = ErrorType<ErrorBody>>(params?: ListOwnReviewsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listOwnReviews>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListOwnReviewsQueryKey(params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listOwnReviews>>> = ({ signal }) => listOwnReviews(params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listOwnReviews>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listOwnReviews>>, TError> }
+}
+
+export type ListOwnReviewsQueryResult = NonNullable<Awaited<ReturnType<typeof listOwnReviews>>>
+export type ListOwnReviewsQueryError = ErrorType<ErrorBody>
+
+
+export function useListOwnReviews<TData = Awaited<ReturnType<typeof listOwnReviews>>, TError = ErrorType<ErrorBody>>(
+ params: undefined |  ListOwnReviewsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listOwnReviews>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listOwnReviews>>,
+          TError,
+          Awaited<ReturnType<typeof listOwnReviews>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listOwnReviews>>, TError> }
+export function useListOwnReviews<TData = Awaited<ReturnType<typeof listOwnReviews>>, TError = ErrorType<ErrorBody>>(
+ params?: ListOwnReviewsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listOwnReviews>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listOwnReviews>>,
+          TError,
+          Awaited<ReturnType<typeof listOwnReviews>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listOwnReviews>>, TError> }
+export function useListOwnReviews<TData = Awaited<ReturnType<typeof listOwnReviews>>, TError = ErrorType<ErrorBody>>(
+ params?: ListOwnReviewsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listOwnReviews>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listOwnReviews>>, TError> }
+export function useListOwnReviews<TData = Awaited<ReturnType<typeof listOwnReviews>>, TError = ErrorType<ErrorBody>>(
+ params?: ListOwnReviewsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listOwnReviews>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listOwnReviews>>, TError> } {
+
+  const queryOptions = getListOwnReviewsQueryOptions(params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listOwnReviews>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
 export const requestMembership = (
     joinRequest: JoinRequest,
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
@@ -20419,6 +21952,564 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       return useMutation(getAnswerPurchaseQuestionMutationOptions(options), queryClient);
     }
 
+export const listQuotes = (
+    params?: ListQuotesParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<QuoteLinePage>(
+      {url: `/quotes`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListQuotesInfiniteQueryKey = (params?: ListQuotesParams,) => {
+    const queryKey = [
+    'infinite', `/quotes`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listQuotes>>, ListQuotesParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListQuotesQueryKey = (params?: ListQuotesParams,) => {
+    const queryKey = [
+    `/quotes`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listQuotes>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListQuotesInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listQuotes>>, ListQuotesParams['cursor']>, TError = ErrorType<ErrorBody>>(params?: ListQuotesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listQuotes>>, TError, TData, QueryKey, ListQuotesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListQuotesInfiniteQueryKey(params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listQuotes>>, QueryKey, ListQuotesParams['cursor']> = ({ signal, pageParam }) => listQuotes({...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listQuotes>>, TError, TData, QueryKey, ListQuotesParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listQuotes>>, ListQuotesParams['cursor']>, TError> }
+}
+
+export type ListQuotesInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listQuotes>>>
+export type ListQuotesInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListQuotesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listQuotes>>, ListQuotesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ params: undefined |  ListQuotesParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listQuotes>>, TError, TData, QueryKey, ListQuotesParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listQuotes>>,
+          TError,
+          Awaited<ReturnType<typeof listQuotes>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listQuotes>>, ListQuotesParams['cursor']>, TError> }
+export function useListQuotesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listQuotes>>, ListQuotesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ params?: ListQuotesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listQuotes>>, TError, TData, QueryKey, ListQuotesParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listQuotes>>,
+          TError,
+          Awaited<ReturnType<typeof listQuotes>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listQuotes>>, ListQuotesParams['cursor']>, TError> }
+export function useListQuotesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listQuotes>>, ListQuotesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ params?: ListQuotesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listQuotes>>, TError, TData, QueryKey, ListQuotesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listQuotes>>, ListQuotesParams['cursor']>, TError> }
+export function useListQuotesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listQuotes>>, ListQuotesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ params?: ListQuotesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listQuotes>>, TError, TData, QueryKey, ListQuotesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listQuotes>>, ListQuotesParams['cursor']>, TError> } {
+
+  const queryOptions = getListQuotesInfiniteQueryOptions(params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listQuotes>>, ListQuotesParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListQuotesQueryOptions = <TData = Awaited<ReturnType<typeof listQuotes>>, TError = ErrorType<ErrorBody>>(params?: ListQuotesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listQuotes>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListQuotesQueryKey(params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listQuotes>>> = ({ signal }) => listQuotes(params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listQuotes>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listQuotes>>, TError> }
+}
+
+export type ListQuotesQueryResult = NonNullable<Awaited<ReturnType<typeof listQuotes>>>
+export type ListQuotesQueryError = ErrorType<ErrorBody>
+
+
+export function useListQuotes<TData = Awaited<ReturnType<typeof listQuotes>>, TError = ErrorType<ErrorBody>>(
+ params: undefined |  ListQuotesParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listQuotes>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listQuotes>>,
+          TError,
+          Awaited<ReturnType<typeof listQuotes>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listQuotes>>, TError> }
+export function useListQuotes<TData = Awaited<ReturnType<typeof listQuotes>>, TError = ErrorType<ErrorBody>>(
+ params?: ListQuotesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listQuotes>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listQuotes>>,
+          TError,
+          Awaited<ReturnType<typeof listQuotes>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listQuotes>>, TError> }
+export function useListQuotes<TData = Awaited<ReturnType<typeof listQuotes>>, TError = ErrorType<ErrorBody>>(
+ params?: ListQuotesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listQuotes>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listQuotes>>, TError> }
+export function useListQuotes<TData = Awaited<ReturnType<typeof listQuotes>>, TError = ErrorType<ErrorBody>>(
+ params?: ListQuotesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listQuotes>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listQuotes>>, TError> } {
+
+  const queryOptions = getListQuotesQueryOptions(params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listQuotes>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const getQuote = (
+    quoteId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<QuoteDetail>(
+      {url: `/quotes/${encodeURIComponent(String(quoteId))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetQuoteQueryKey = (quoteId: string,) => {
+    const queryKey = [
+    `/quotes/${quoteId}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getQuote>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetQuoteQueryOptions = <TData = Awaited<ReturnType<typeof getQuote>>, TError = ErrorType<ErrorBody>>(quoteId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getQuote>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetQuoteQueryKey(quoteId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getQuote>>> = ({ signal }) => getQuote(quoteId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: quoteId !== null && quoteId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getQuote>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getQuote>>, TError> }
+}
+
+export type GetQuoteQueryResult = NonNullable<Awaited<ReturnType<typeof getQuote>>>
+export type GetQuoteQueryError = ErrorType<ErrorBody>
+
+
+export function useGetQuote<TData = Awaited<ReturnType<typeof getQuote>>, TError = ErrorType<ErrorBody>>(
+ quoteId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getQuote>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getQuote>>,
+          TError,
+          Awaited<ReturnType<typeof getQuote>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getQuote>>, TError> }
+export function useGetQuote<TData = Awaited<ReturnType<typeof getQuote>>, TError = ErrorType<ErrorBody>>(
+ quoteId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getQuote>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getQuote>>,
+          TError,
+          Awaited<ReturnType<typeof getQuote>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getQuote>>, TError> }
+export function useGetQuote<TData = Awaited<ReturnType<typeof getQuote>>, TError = ErrorType<ErrorBody>>(
+ quoteId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getQuote>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getQuote>>, TError> }
+export function useGetQuote<TData = Awaited<ReturnType<typeof getQuote>>, TError = ErrorType<ErrorBody>>(
+ quoteId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getQuote>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getQuote>>, TError> } {
+
+  const queryOptions = getGetQuoteQueryOptions(quoteId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getQuote>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+/**
+ * Accept the offer, and decline the other quotes for the same job.
+ */
+export const acceptQuote = (
+    quoteId: string,
+    quoteAcceptance: QuoteAcceptance,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/quotes/${encodeURIComponent(String(quoteId))}/accept`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: quoteAcceptance, signal
+    },
+      options);
+    }
+
+
+
+
+export const getAcceptQuoteMutationKey = () => ['acceptQuote'] as const;
+
+export const getAcceptQuoteMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof acceptQuote>>, TError,AcceptQuoteMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof acceptQuote>>, TError,AcceptQuoteMutationVariables, TContext> => {
+
+const mutationKey = getAcceptQuoteMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof acceptQuote>>, AcceptQuoteMutationVariables> = (props) => {
+          const {quoteId,data} = props ?? {};
+
+          return  acceptQuote(quoteId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type AcceptQuoteMutationResult = NonNullable<Awaited<ReturnType<typeof acceptQuote>>>
+    export type AcceptQuoteMutationBody = QuoteAcceptance
+    export type AcceptQuoteMutationError = ErrorType<ErrorBody>
+    export type AcceptQuoteMutationVariables = {quoteId: string;data: QuoteAcceptance}
+
+    /** Accept the offer, and decline the other quotes for the same job. */
+export const useAcceptQuote = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof acceptQuote>>, TError,AcceptQuoteMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof acceptQuote>>,
+        TError,
+        AcceptQuoteMutationVariables,
+        TContext
+      > => {
+      return useMutation(getAcceptQuoteMutationOptions(options), queryClient);
+    }
+
+export const completeQuote = (
+    quoteId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/quotes/${encodeURIComponent(String(quoteId))}/complete`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getCompleteQuoteMutationKey = () => ['completeQuote'] as const;
+
+export const getCompleteQuoteMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof completeQuote>>, TError,CompleteQuoteMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof completeQuote>>, TError,CompleteQuoteMutationVariables, TContext> => {
+
+const mutationKey = getCompleteQuoteMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof completeQuote>>, CompleteQuoteMutationVariables> = (props) => {
+          const {quoteId} = props ?? {};
+
+          return  completeQuote(quoteId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CompleteQuoteMutationResult = NonNullable<Awaited<ReturnType<typeof completeQuote>>>
+
+    export type CompleteQuoteMutationError = ErrorType<ErrorBody>
+    export type CompleteQuoteMutationVariables = {quoteId: string}
+
+    export const useCompleteQuote = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof completeQuote>>, TError,CompleteQuoteMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof completeQuote>>,
+        TError,
+        CompleteQuoteMutationVariables,
+        TContext
+      > => {
+      return useMutation(getCompleteQuoteMutationOptions(options), queryClient);
+    }
+
+export const declineQuote = (
+    quoteId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/quotes/${encodeURIComponent(String(quoteId))}/decline`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDeclineQuoteMutationKey = () => ['declineQuote'] as const;
+
+export const getDeclineQuoteMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof declineQuote>>, TError,DeclineQuoteMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof declineQuote>>, TError,DeclineQuoteMutationVariables, TContext> => {
+
+const mutationKey = getDeclineQuoteMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof declineQuote>>, DeclineQuoteMutationVariables> = (props) => {
+          const {quoteId} = props ?? {};
+
+          return  declineQuote(quoteId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type DeclineQuoteMutationResult = NonNullable<Awaited<ReturnType<typeof declineQuote>>>
+
+    export type DeclineQuoteMutationError = ErrorType<ErrorBody>
+    export type DeclineQuoteMutationVariables = {quoteId: string}
+
+    export const useDeclineQuote = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof declineQuote>>, TError,DeclineQuoteMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof declineQuote>>,
+        TError,
+        DeclineQuoteMutationVariables,
+        TContext
+      > => {
+      return useMutation(getDeclineQuoteMutationOptions(options), queryClient);
+    }
+
+export const offerQuotePrice = (
+    quoteId: string,
+    quoteOffer: QuoteOffer,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/quotes/${encodeURIComponent(String(quoteId))}/offer`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: quoteOffer, signal
+    },
+      options);
+    }
+
+
+
+
+export const getOfferQuotePriceMutationKey = () => ['offerQuotePrice'] as const;
+
+export const getOfferQuotePriceMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof offerQuotePrice>>, TError,OfferQuotePriceMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof offerQuotePrice>>, TError,OfferQuotePriceMutationVariables, TContext> => {
+
+const mutationKey = getOfferQuotePriceMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof offerQuotePrice>>, OfferQuotePriceMutationVariables> = (props) => {
+          const {quoteId,data} = props ?? {};
+
+          return  offerQuotePrice(quoteId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type OfferQuotePriceMutationResult = NonNullable<Awaited<ReturnType<typeof offerQuotePrice>>>
+    export type OfferQuotePriceMutationBody = QuoteOffer
+    export type OfferQuotePriceMutationError = ErrorType<ErrorBody>
+    export type OfferQuotePriceMutationVariables = {quoteId: string;data: QuoteOffer}
+
+    export const useOfferQuotePrice = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof offerQuotePrice>>, TError,OfferQuotePriceMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof offerQuotePrice>>,
+        TError,
+        OfferQuotePriceMutationVariables,
+        TContext
+      > => {
+      return useMutation(getOfferQuotePriceMutationOptions(options), queryClient);
+    }
+
+export const rateQuote = (
+    quoteId: string,
+    quoteRating: QuoteRating,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/quotes/${encodeURIComponent(String(quoteId))}/rating`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: quoteRating, signal
+    },
+      options);
+    }
+
+
+
+
+export const getRateQuoteMutationKey = () => ['rateQuote'] as const;
+
+export const getRateQuoteMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof rateQuote>>, TError,RateQuoteMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof rateQuote>>, TError,RateQuoteMutationVariables, TContext> => {
+
+const mutationKey = getRateQuoteMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof rateQuote>>, RateQuoteMutationVariables> = (props) => {
+          const {quoteId,data} = props ?? {};
+
+          return  rateQuote(quoteId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RateQuoteMutationResult = NonNullable<Awaited<ReturnType<typeof rateQuote>>>
+    export type RateQuoteMutationBody = QuoteRating
+    export type RateQuoteMutationError = ErrorType<ErrorBody>
+    export type RateQuoteMutationVariables = {quoteId: string;data: QuoteRating}
+
+    export const useRateQuote = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof rateQuote>>, TError,RateQuoteMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof rateQuote>>,
+        TError,
+        RateQuoteMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRateQuoteMutationOptions(options), queryClient);
+    }
+
 /**
  * Readiness: the database answers too. Otherwise 503.
  */
@@ -21843,6 +23934,156 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       return useMutation(getCancelTenderMutationOptions(options), queryClient);
     }
 
+export const listTenderInvitations = (
+    tenderId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<QuoteLineItems>(
+      {url: `/tenders/${encodeURIComponent(String(tenderId))}/invitations`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getListTenderInvitationsQueryKey = (tenderId: string,) => {
+    const queryKey = [
+    `/tenders/${tenderId}/invitations`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listTenderInvitations>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListTenderInvitationsQueryOptions = <TData = Awaited<ReturnType<typeof listTenderInvitations>>, TError = ErrorType<ErrorBody>>(tenderId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listTenderInvitations>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListTenderInvitationsQueryKey(tenderId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listTenderInvitations>>> = ({ signal }) => listTenderInvitations(tenderId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: tenderId !== null && tenderId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listTenderInvitations>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listTenderInvitations>>, TError> }
+}
+
+export type ListTenderInvitationsQueryResult = NonNullable<Awaited<ReturnType<typeof listTenderInvitations>>>
+export type ListTenderInvitationsQueryError = ErrorType<ErrorBody>
+
+
+export function useListTenderInvitations<TData = Awaited<ReturnType<typeof listTenderInvitations>>, TError = ErrorType<ErrorBody>>(
+ tenderId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listTenderInvitations>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listTenderInvitations>>,
+          TError,
+          Awaited<ReturnType<typeof listTenderInvitations>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listTenderInvitations>>, TError> }
+export function useListTenderInvitations<TData = Awaited<ReturnType<typeof listTenderInvitations>>, TError = ErrorType<ErrorBody>>(
+ tenderId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listTenderInvitations>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listTenderInvitations>>,
+          TError,
+          Awaited<ReturnType<typeof listTenderInvitations>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listTenderInvitations>>, TError> }
+export function useListTenderInvitations<TData = Awaited<ReturnType<typeof listTenderInvitations>>, TError = ErrorType<ErrorBody>>(
+ tenderId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listTenderInvitations>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listTenderInvitations>>, TError> }
+export function useListTenderInvitations<TData = Awaited<ReturnType<typeof listTenderInvitations>>, TError = ErrorType<ErrorBody>>(
+ tenderId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listTenderInvitations>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listTenderInvitations>>, TError> } {
+
+  const queryOptions = getListTenderInvitationsQueryOptions(tenderId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listTenderInvitations>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const inviteToTender = (
+    tenderId: string,
+    tenderInvitation: TenderInvitation,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/tenders/${encodeURIComponent(String(tenderId))}/invitations`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: tenderInvitation, signal
+    },
+      options);
+    }
+
+
+
+
+export const getInviteToTenderMutationKey = () => ['inviteToTender'] as const;
+
+export const getInviteToTenderMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof inviteToTender>>, TError,InviteToTenderMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof inviteToTender>>, TError,InviteToTenderMutationVariables, TContext> => {
+
+const mutationKey = getInviteToTenderMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof inviteToTender>>, InviteToTenderMutationVariables> = (props) => {
+          const {tenderId,data} = props ?? {};
+
+          return  inviteToTender(tenderId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type InviteToTenderMutationResult = NonNullable<Awaited<ReturnType<typeof inviteToTender>>>
+    export type InviteToTenderMutationBody = TenderInvitation
+    export type InviteToTenderMutationError = ErrorType<ErrorBody>
+    export type InviteToTenderMutationVariables = {tenderId: string;data: TenderInvitation}
+
+    export const useInviteToTender = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof inviteToTender>>, TError,InviteToTenderMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof inviteToTender>>,
+        TError,
+        InviteToTenderMutationVariables,
+        TContext
+      > => {
+      return useMutation(getInviteToTenderMutationOptions(options), queryClient);
+    }
+
 export const voteOnTender = (
     tenderId: string,
     bidChoice: BidChoice,
@@ -21905,6 +24146,649 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       > => {
       return useMutation(getVoteOnTenderMutationOptions(options), queryClient);
     }
+
+export const listThreads = (
+    params?: ListThreadsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ThreadLinePage>(
+      {url: `/threads`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListThreadsInfiniteQueryKey = (params?: ListThreadsParams,) => {
+    const queryKey = [
+    'infinite', `/threads`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listThreads>>, ListThreadsParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListThreadsQueryKey = (params?: ListThreadsParams,) => {
+    const queryKey = [
+    `/threads`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listThreads>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListThreadsInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listThreads>>, ListThreadsParams['cursor']>, TError = ErrorType<ErrorBody>>(params?: ListThreadsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listThreads>>, TError, TData, QueryKey, ListThreadsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListThreadsInfiniteQueryKey(params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listThreads>>, QueryKey, ListThreadsParams['cursor']> = ({ signal, pageParam }) => listThreads({...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listThreads>>, TError, TData, QueryKey, ListThreadsParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listThreads>>, ListThreadsParams['cursor']>, TError> }
+}
+
+export type ListThreadsInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listThreads>>>
+export type ListThreadsInfiniteQueryError = ErrorType<ErrorBody>
+
+
+export function useListThreadsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listThreads>>, ListThreadsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ params: undefined |  ListThreadsParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listThreads>>, TError, TData, QueryKey, ListThreadsParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listThreads>>,
+          TError,
+          Awaited<ReturnType<typeof listThreads>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listThreads>>, ListThreadsParams['cursor']>, TError> }
+export function useListThreadsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listThreads>>, ListThreadsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ params?: ListThreadsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listThreads>>, TError, TData, QueryKey, ListThreadsParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listThreads>>,
+          TError,
+          Awaited<ReturnType<typeof listThreads>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listThreads>>, ListThreadsParams['cursor']>, TError> }
+export function useListThreadsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listThreads>>, ListThreadsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ params?: ListThreadsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listThreads>>, TError, TData, QueryKey, ListThreadsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listThreads>>, ListThreadsParams['cursor']>, TError> }
+export function useListThreadsInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listThreads>>, ListThreadsParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ params?: ListThreadsParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listThreads>>, TError, TData, QueryKey, ListThreadsParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listThreads>>, ListThreadsParams['cursor']>, TError> } {
+
+  const queryOptions = getListThreadsInfiniteQueryOptions(params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listThreads>>, ListThreadsParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListThreadsQueryOptions = <TData = Awaited<ReturnType<typeof listThreads>>, TError = ErrorType<ErrorBody>>(params?: ListThreadsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listThreads>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListThreadsQueryKey(params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listThreads>>> = ({ signal }) => listThreads(params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listThreads>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listThreads>>, TError> }
+}
+
+export type ListThreadsQueryResult = NonNullable<Awaited<ReturnType<typeof listThreads>>>
+export type ListThreadsQueryError = ErrorType<ErrorBody>
+
+
+export function useListThreads<TData = Awaited<ReturnType<typeof listThreads>>, TError = ErrorType<ErrorBody>>(
+ params: undefined |  ListThreadsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listThreads>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listThreads>>,
+          TError,
+          Awaited<ReturnType<typeof listThreads>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listThreads>>, TError> }
+export function useListThreads<TData = Awaited<ReturnType<typeof listThreads>>, TError = ErrorType<ErrorBody>>(
+ params?: ListThreadsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listThreads>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listThreads>>,
+          TError,
+          Awaited<ReturnType<typeof listThreads>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listThreads>>, TError> }
+export function useListThreads<TData = Awaited<ReturnType<typeof listThreads>>, TError = ErrorType<ErrorBody>>(
+ params?: ListThreadsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listThreads>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listThreads>>, TError> }
+export function useListThreads<TData = Awaited<ReturnType<typeof listThreads>>, TError = ErrorType<ErrorBody>>(
+ params?: ListThreadsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listThreads>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listThreads>>, TError> } {
+
+  const queryOptions = getListThreadsQueryOptions(params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listThreads>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+/**
+ * Return the caller's direct thread with `userId`, creating it on first use.
+ */
+export const openDirectThread = (
+    directThreadInput: DirectThreadInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ThreadDetail>(
+      {url: `/threads`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: directThreadInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getOpenDirectThreadMutationKey = () => ['openDirectThread'] as const;
+
+export const getOpenDirectThreadMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof openDirectThread>>, TError,OpenDirectThreadMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof openDirectThread>>, TError,OpenDirectThreadMutationVariables, TContext> => {
+
+const mutationKey = getOpenDirectThreadMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof openDirectThread>>, OpenDirectThreadMutationVariables> = (props) => {
+          const {data} = props ?? {};
+
+          return  openDirectThread(data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type OpenDirectThreadMutationResult = NonNullable<Awaited<ReturnType<typeof openDirectThread>>>
+    export type OpenDirectThreadMutationBody = DirectThreadInput
+    export type OpenDirectThreadMutationError = ErrorType<ErrorBody>
+    export type OpenDirectThreadMutationVariables = {data: DirectThreadInput}
+
+    /** Return the caller's direct thread with `userId`, creating it on first use. */
+export const useOpenDirectThread = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof openDirectThread>>, TError,OpenDirectThreadMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof openDirectThread>>,
+        TError,
+        OpenDirectThreadMutationVariables,
+        TContext
+      > => {
+      return useMutation(getOpenDirectThreadMutationOptions(options), queryClient);
+    }
+
+export const getThread = (
+    threadId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ThreadDetail>(
+      {url: `/threads/${encodeURIComponent(String(threadId))}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetThreadQueryKey = (threadId: string,) => {
+    const queryKey = [
+    `/threads/${threadId}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getThread>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetThreadQueryOptions = <TData = Awaited<ReturnType<typeof getThread>>, TError = ErrorType<ErrorBody>>(threadId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getThread>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetThreadQueryKey(threadId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getThread>>> = ({ signal }) => getThread(threadId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: threadId !== null && threadId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getThread>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getThread>>, TError> }
+}
+
+export type GetThreadQueryResult = NonNullable<Awaited<ReturnType<typeof getThread>>>
+export type GetThreadQueryError = ErrorType<ErrorBody>
+
+
+export function useGetThread<TData = Awaited<ReturnType<typeof getThread>>, TError = ErrorType<ErrorBody>>(
+ threadId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getThread>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getThread>>,
+          TError,
+          Awaited<ReturnType<typeof getThread>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getThread>>, TError> }
+export function useGetThread<TData = Awaited<ReturnType<typeof getThread>>, TError = ErrorType<ErrorBody>>(
+ threadId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getThread>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getThread>>,
+          TError,
+          Awaited<ReturnType<typeof getThread>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getThread>>, TError> }
+export function useGetThread<TData = Awaited<ReturnType<typeof getThread>>, TError = ErrorType<ErrorBody>>(
+ threadId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getThread>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getThread>>, TError> }
+export function useGetThread<TData = Awaited<ReturnType<typeof getThread>>, TError = ErrorType<ErrorBody>>(
+ threadId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getThread>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getThread>>, TError> } {
+
+  const queryOptions = getGetThreadQueryOptions(threadId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getThread>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const setThreadBlock = (
+    threadId: string,
+    threadBlockInput: ThreadBlockInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/threads/${encodeURIComponent(String(threadId))}/block`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: threadBlockInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getSetThreadBlockMutationKey = () => ['setThreadBlock'] as const;
+
+export const getSetThreadBlockMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setThreadBlock>>, TError,SetThreadBlockMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof setThreadBlock>>, TError,SetThreadBlockMutationVariables, TContext> => {
+
+const mutationKey = getSetThreadBlockMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof setThreadBlock>>, SetThreadBlockMutationVariables> = (props) => {
+          const {threadId,data} = props ?? {};
+
+          return  setThreadBlock(threadId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SetThreadBlockMutationResult = NonNullable<Awaited<ReturnType<typeof setThreadBlock>>>
+    export type SetThreadBlockMutationBody = ThreadBlockInput
+    export type SetThreadBlockMutationError = ErrorType<ErrorBody>
+    export type SetThreadBlockMutationVariables = {threadId: string;data: ThreadBlockInput}
+
+    export const useSetThreadBlock = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof setThreadBlock>>, TError,SetThreadBlockMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof setThreadBlock>>,
+        TError,
+        SetThreadBlockMutationVariables,
+        TContext
+      > => {
+      return useMutation(getSetThreadBlockMutationOptions(options), queryClient);
+    }
+
+/**
+ * List messages, newest first. They are sent over the socket; see docs/socket-events.md.
+ */
+export const listMessages = (
+    threadId: string,
+    params?: ListMessagesParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ChatMessagePage>(
+      {url: `/threads/${encodeURIComponent(String(threadId))}/messages`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListMessagesInfiniteQueryKey = (threadId: string,
+    params?: ListMessagesParams,) => {
+    const queryKey = [
+    'infinite', `/threads/${threadId}/messages`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, InfiniteData<Awaited<ReturnType<typeof listMessages>>, ListMessagesParams['cursor']>, ErrorType<ErrorBody>>;
+    }
+
+export const getListMessagesQueryKey = (threadId: string,
+    params?: ListMessagesParams,) => {
+    const queryKey = [
+    `/threads/${threadId}/messages`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listMessages>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListMessagesInfiniteQueryOptions = <TData = InfiniteData<Awaited<ReturnType<typeof listMessages>>, ListMessagesParams['cursor']>, TError = ErrorType<ErrorBody>>(threadId: string,
+    params?: ListMessagesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listMessages>>, TError, TData, QueryKey, ListMessagesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListMessagesInfiniteQueryKey(threadId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listMessages>>, QueryKey, ListMessagesParams['cursor']> = ({ signal, pageParam }) => listMessages(threadId,{...params, 'cursor': pageParam ?? params?.['cursor']}, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: threadId !== null && threadId !== undefined, ...queryOptions} as UseInfiniteQueryOptions<Awaited<ReturnType<typeof listMessages>>, TError, TData, QueryKey, ListMessagesParams['cursor']> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listMessages>>, ListMessagesParams['cursor']>, TError> }
+}
+
+export type ListMessagesInfiniteQueryResult = NonNullable<Awaited<ReturnType<typeof listMessages>>>
+export type ListMessagesInfiniteQueryError = ErrorType<ErrorBody>
+
+
+/** List messages, newest first. They are sent over the socket; see docs/socket-events.md. */
+export function useListMessagesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listMessages>>, ListMessagesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ threadId: string,
+    params: undefined |  ListMessagesParams, options: { query:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listMessages>>, TError, TData, QueryKey, ListMessagesParams['cursor']>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listMessages>>,
+          TError,
+          Awaited<ReturnType<typeof listMessages>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listMessages>>, ListMessagesParams['cursor']>, TError> }
+/** List messages, newest first. They are sent over the socket; see docs/socket-events.md. */
+export function useListMessagesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listMessages>>, ListMessagesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ threadId: string,
+    params?: ListMessagesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listMessages>>, TError, TData, QueryKey, ListMessagesParams['cursor']>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listMessages>>,
+          TError,
+          Awaited<ReturnType<typeof listMessages>>, QueryKey
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listMessages>>, ListMessagesParams['cursor']>, TError> }
+/** List messages, newest first. They are sent over the socket; see docs/socket-events.md. */
+export function useListMessagesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listMessages>>, ListMessagesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ threadId: string,
+    params?: ListMessagesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listMessages>>, TError, TData, QueryKey, ListMessagesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listMessages>>, ListMessagesParams['cursor']>, TError> }
+/** List messages, newest first. They are sent over the socket; see docs/socket-events.md. */
+export function useListMessagesInfinite<TData = InfiniteData<Awaited<ReturnType<typeof listMessages>>, ListMessagesParams['cursor']>, TError = ErrorType<ErrorBody>>(
+ threadId: string,
+    params?: ListMessagesParams, options?: { query?:Partial<UseInfiniteQueryOptions<Awaited<ReturnType<typeof listMessages>>, TError, TData, QueryKey, ListMessagesParams['cursor']>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listMessages>>, ListMessagesParams['cursor']>, TError> } {
+
+  const queryOptions = getListMessagesInfiniteQueryOptions(threadId,params,options)
+
+  const query = useInfiniteQuery(queryOptions, queryClient) as  UseInfiniteQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, InfiniteData<Awaited<ReturnType<typeof listMessages>>, ListMessagesParams['cursor']>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+export const getListMessagesQueryOptions = <TData = Awaited<ReturnType<typeof listMessages>>, TError = ErrorType<ErrorBody>>(threadId: string,
+    params?: ListMessagesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listMessages>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListMessagesQueryKey(threadId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listMessages>>> = ({ signal }) => listMessages(threadId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: threadId !== null && threadId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listMessages>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMessages>>, TError> }
+}
+
+export type ListMessagesQueryResult = NonNullable<Awaited<ReturnType<typeof listMessages>>>
+export type ListMessagesQueryError = ErrorType<ErrorBody>
+
+
+/** List messages, newest first. They are sent over the socket; see docs/socket-events.md. */
+export function useListMessages<TData = Awaited<ReturnType<typeof listMessages>>, TError = ErrorType<ErrorBody>>(
+ threadId: string,
+    params: undefined |  ListMessagesParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listMessages>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listMessages>>,
+          TError,
+          Awaited<ReturnType<typeof listMessages>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMessages>>, TError> }
+/** List messages, newest first. They are sent over the socket; see docs/socket-events.md. */
+export function useListMessages<TData = Awaited<ReturnType<typeof listMessages>>, TError = ErrorType<ErrorBody>>(
+ threadId: string,
+    params?: ListMessagesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listMessages>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listMessages>>,
+          TError,
+          Awaited<ReturnType<typeof listMessages>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMessages>>, TError> }
+/** List messages, newest first. They are sent over the socket; see docs/socket-events.md. */
+export function useListMessages<TData = Awaited<ReturnType<typeof listMessages>>, TError = ErrorType<ErrorBody>>(
+ threadId: string,
+    params?: ListMessagesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listMessages>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMessages>>, TError> }
+/** List messages, newest first. They are sent over the socket; see docs/socket-events.md. */
+export function useListMessages<TData = Awaited<ReturnType<typeof listMessages>>, TError = ErrorType<ErrorBody>>(
+ threadId: string,
+    params?: ListMessagesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listMessages>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMessages>>, TError> } {
+
+  const queryOptions = getListMessagesQueryOptions(threadId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listMessages>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const countUnreadMessages = (
+
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<UnreadMessages>(
+      {url: `/threads/unread`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getCountUnreadMessagesQueryKey = () => {
+    const queryKey = [
+    `/threads/unread`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof countUnreadMessages>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getCountUnreadMessagesQueryOptions = <TData = Awaited<ReturnType<typeof countUnreadMessages>>, TError = ErrorType<ErrorBody>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof countUnreadMessages>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getCountUnreadMessagesQueryKey();
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof countUnreadMessages>>> = ({ signal }) => countUnreadMessages(requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof countUnreadMessages>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof countUnreadMessages>>, TError> }
+}
+
+export type CountUnreadMessagesQueryResult = NonNullable<Awaited<ReturnType<typeof countUnreadMessages>>>
+export type CountUnreadMessagesQueryError = ErrorType<ErrorBody>
+
+
+export function useCountUnreadMessages<TData = Awaited<ReturnType<typeof countUnreadMessages>>, TError = ErrorType<ErrorBody>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof countUnreadMessages>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof countUnreadMessages>>,
+          TError,
+          Awaited<ReturnType<typeof countUnreadMessages>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof countUnreadMessages>>, TError> }
+export function useCountUnreadMessages<TData = Awaited<ReturnType<typeof countUnreadMessages>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof countUnreadMessages>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof countUnreadMessages>>,
+          TError,
+          Awaited<ReturnType<typeof countUnreadMessages>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof countUnreadMessages>>, TError> }
+export function useCountUnreadMessages<TData = Awaited<ReturnType<typeof countUnreadMessages>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof countUnreadMessages>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof countUnreadMessages>>, TError> }
+export function useCountUnreadMessages<TData = Awaited<ReturnType<typeof countUnreadMessages>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof countUnreadMessages>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof countUnreadMessages>>, TError> } {
+
+  const queryOptions = getCountUnreadMessagesQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof countUnreadMessages>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
 
 export const previewUnitList = (
     unitList: UnitList,

@@ -1,0 +1,4 @@
+import { ContactsScreen } from '@/features/chat/ContactsScreen';
+import { requireCondo } from '@/session/requireCondo';
+
+export default requireCondo(ContactsScreen);

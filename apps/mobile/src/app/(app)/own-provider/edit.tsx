@@ -1,0 +1,1 @@
+export { EditProviderScreen as default } from '@/features/providers/ProviderForm';

@@ -1,0 +1,1 @@
+export { ThreadsTab as default } from '@/features/chat/ThreadsScreen';

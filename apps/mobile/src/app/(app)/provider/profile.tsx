@@ -1,0 +1,1 @@
+export { ProviderProfileTab as default } from '@/features/providers/ProviderHome';

@@ -1,0 +1,1 @@
+export { ProviderQuotesTab as default } from '@/features/providers/ProviderHome';

@@ -1,0 +1,43 @@
+import { useListChatContactsInfinite, useOpenDirectThread } from '@varanda/api';
+import { Badge, ListRow, SearchField } from '@varanda/ui';
+import { router } from 'expo-router';
+import { NO_SEARCH_RESULTS, PagedList } from '@/components/PagedList';
+import { PersonAvatar } from '@/components/PersonAvatar';
+import { ScreenFrame } from '@/components/Screen';
+import { PAGED, SKIP_REFETCH } from '@/data/queryClient';
+import { useSearch } from '@/data/useSearch';
+import { tCommon } from '@/i18n/common';
+import { useCondo } from '@/session/AccountProvider';
+import { t } from './messages';
+
+export function ContactsScreen() {
+  const [search, onChangeText] = useSearch();
+  const query = useListChatContactsInfinite(useCondo().id, { search }, PAGED);
+  const openThread = useOpenDirectThread(SKIP_REFETCH);
+
+  function openChat(userId: string) {
+    openThread.mutate(
+      { data: { userId } },
+      { onSuccess: ({ id }) => router.replace(`/messages/${id}`) },
+    );
+  }
+
+  return (
+    <ScreenFrame title={t('newChat')}>
+      <PagedList
+        query={query}
+        header={<SearchField label={t('findContact')} onChangeText={onChangeText} />}
+        renderItem={(contact) => (
+          <ListRow
+            leading={<PersonAvatar person={contact} />}
+            title={contact.name}
+            subtitle={contact.unitLabel}
+            trailing={contact.isManager && <Badge tone="info" label={tCommon('role_manager')} />}
+            onPress={() => openChat(contact.id)}
+          />
+        )}
+        empty={search ? NO_SEARCH_RESULTS : { icon: 'people', title: t('noContacts') }}
+      />
+    </ScreenFrame>
+  );
+}

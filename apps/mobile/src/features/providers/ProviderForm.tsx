@@ -1,0 +1,103 @@
+import {
+  type ProviderCategory,
+  type ProviderProfile,
+  useGetOwnProvider,
+  useSaveOwnProvider,
+} from '@varanda/api';
+import { SaveOwnProviderBody } from '@varanda/api/validation';
+import { Callout, Chip, Field, Row } from '@varanda/ui';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { FormAttachments } from '@/components/files/AttachmentField';
+import { FormScreen } from '@/components/form/FormScreen';
+import { FormText, useField } from '@/components/form/fields';
+import { useAppForm } from '@/components/form/useAppForm';
+import { QueryScreen } from '@/components/QueryScreen';
+import { goBack } from '@/components/ScreenHeader';
+import { tCommon } from '@/i18n/common';
+import { CATEGORY_OPTIONS, toggleValue } from './display';
+import { t } from './messages';
+
+function splitCities(text: string): string[] {
+  return text.split(',').flatMap((city) => city.trim() || []);
+}
+
+const ProfileSchema = SaveOwnProviderBody.extend({
+  servesCities: z
+    .string()
+    .transform(splitCities)
+    .refine(
+      (cities) => SaveOwnProviderBody.shape.servesCities.safeParse(cities).success,
+      t('citiesInvalid'),
+    ),
+});
+
+interface ProviderFormProps {
+  /** Null during set-up, when the form is the provider's first screen. */
+  profile: ProviderProfile | null;
+  onSaved?: () => void;
+  children?: ReactNode;
+}
+
+export function ProviderForm({ profile, onSaved, children }: ProviderFormProps) {
+  const form = useAppForm(ProfileSchema, {
+    categories: profile?.categories ?? [],
+    description: profile?.description ?? '',
+    servesCities: profile?.servesCities.join(', ') ?? '',
+    photoIds: profile?.photos.map(({ id }) => id) ?? [],
+  });
+  const { control } = form;
+  const categories = useField({ control, name: 'categories' });
+  const selected = categories.value as ProviderCategory[];
+  const save = useSaveOwnProvider({ mutation: { onSuccess: onSaved } });
+  return (
+    <FormScreen
+      title={t('setupTitle')}
+      isTab={!onSaved}
+      form={form}
+      mutation={save}
+      submitLabel={profile ? tCommon('save') : t('publish')}
+      onSubmit={(data) => save.mutate({ data })}
+    >
+      {!profile && <Callout tone="primary" text={t('setupText')} />}
+      <Field label={t('categories')} error={categories.error && t('chooseCategory')}>
+        <Row gap="sm" wrap>
+          {CATEGORY_OPTIONS.map(({ value, ...option }) => (
+            <Chip
+              key={value}
+              {...option}
+              isSelected={selected.includes(value)}
+              onPress={() => categories.onChange(toggleValue(selected, value))}
+            />
+          ))}
+        </Row>
+      </Field>
+      <FormText control={control} name="description" label={t('description')} multiline />
+      <FormText
+        control={control}
+        name="servesCities"
+        label={t('cities')}
+        hint={t('citiesHint')}
+        placeholder={t('citiesExample')}
+        autoCapitalize="words"
+      />
+      <FormAttachments
+        control={control}
+        name="photoIds"
+        label={t('workPhotos')}
+        hint={tCommon('optional')}
+        initialFiles={profile?.photos}
+      />
+      {children}
+    </FormScreen>
+  );
+}
+
+export function EditProviderScreen() {
+  const query = useGetOwnProvider();
+  return (
+    <QueryScreen title={t('setupTitle')} query={query}>
+      {({ profile }) => <ProviderForm profile={profile} onSaved={goBack} />}
+    </QueryScreen>
+  );
+}
