@@ -1,7 +1,9 @@
+import { useChatSync } from '@/features/chat/useChatSync';
 import { usePushNotifications } from '@/features/notifications/usePushNotifications';
 
 /** Runs the work that lasts as long as a user is signed in, whatever screen is open. */
 export function BackgroundServices() {
   usePushNotifications();
+  useChatSync();
   return null;
 }

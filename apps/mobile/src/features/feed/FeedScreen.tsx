@@ -6,6 +6,7 @@ import { ActionSheet, useSheet } from '@/components/sheets';
 import { TabFrame } from '@/components/TabScreen';
 import { useIsOnline } from '@/data/connectivity';
 import { PAGED } from '@/data/queryClient';
+import { MessagesButton } from '@/features/chat/MessagesButton';
 import { InboxButton } from '@/features/notifications/InboxButton';
 import { FeedCampaigns, useFeedCampaigns } from '@/features/purchases/FeedCampaigns';
 import { useAccount, useCondo } from '@/session/AccountProvider';
@@ -29,7 +30,12 @@ export function FeedScreen() {
   return (
     <TabFrame
       title={t('greeting', { name: firstName })}
-      actions={<InboxButton />}
+      actions={
+        <>
+          <MessagesButton />
+          <InboxButton />
+        </>
+      }
       floatingButton={
         <FloatingButton
           icon="create-outline"
