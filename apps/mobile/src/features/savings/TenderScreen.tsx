@@ -5,6 +5,7 @@ import { NoteSheet } from '@/components/NoteSheet';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { ActionMenu, useSheet } from '@/components/sheets';
+import { TenderInvitations } from '@/features/providers/TenderInvitations';
 import { formatRoundMoney } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
 import { BidCard } from './BidCard';
@@ -104,6 +105,7 @@ function TenderContent({ tender }: { tender: TenderDetail }) {
         ) : (
           <EmptyState icon="podium" title={tContract('noBids')} text={tContract('noBidsText')} />
         ))}
+      {canManage && <TenderInvitations tenderId={tenderId} />}
       <NoteSheet
         {...sheet}
         isDestructive
