@@ -1,0 +1,48 @@
+import { api, buildPage, buildProfile, renderApp } from '@test/renderApp';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+function renderQuote(changes: object) {
+  api.onGet('/quotes/quote-1').reply(200, {
+    id: 'quote-1',
+    createdAt: '2027-01-08T12:00:00Z',
+    provider: { id: 'user-2', name: 'Carlos Nunes', photo: null },
+    ratingCount: 0,
+    rating: null,
+    text: 'The sink is leaking.',
+    priceCents: 20_000,
+    party: 'requester',
+    photos: [],
+    alternatives: [],
+    ...changes,
+  });
+  renderApp('/quotes/quote-1');
+}
+
+test('accepting sends the price that the sheet shows', async () => {
+  api.onPost('/quotes/quote-1/accept').reply(204);
+  renderQuote({ status: 'offered', actions: ['accept', 'decline'] });
+
+  fireEvent.press(await screen.findByText('Accept'));
+  fireEvent.press(await screen.findByText('Accept R$200.00'));
+
+  await waitFor(() => expect(api.history.post[0]?.data).toBe('{"priceCents":20000}'));
+});
+
+test('a rating needs a number of stars', async () => {
+  renderQuote({ status: 'completed', actions: ['rate'] });
+
+  fireEvent.press(await screen.findByText('Rate'));
+  fireEvent.press(await screen.findByText('Send rating'));
+
+  expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
+  expect(api.history.post).toHaveLength(0);
+});
+
+test('a provider without a profile starts at its set-up', async () => {
+  api.onGet('/me/provider').reply(200, { profile: null });
+  api.onGet('/quotes').reply(200, buildPage([]));
+
+  renderApp('/', { profile: { ...buildProfile(), memberships: [], roleDefault: 'provider' } });
+
+  expect(await screen.findByText('Publish profile')).toBeOnTheScreen();
+});
