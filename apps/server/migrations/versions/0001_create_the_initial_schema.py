@@ -131,6 +131,7 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("content_type", sa.Text(), nullable=False),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("preview_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["uploader_id"], ["users.id"], name=op.f("fk_stored_files_uploader_id")
         ),

@@ -128,3 +128,11 @@ def test_zip_bomb_is_refused(preview_file):
         archive.writestr("xl/worksheets/sheet1.xml", bytes(51 << 20))
 
     assert preview_file(output.getvalue(), expect=413)["code"] == "import_too_large"
+
+
+def test_export_artifacts_are_not_part_of_a_unit_number(preview_file):
+    assert list_units(preview_file("Torre;Apto\nNorte\x00;11.0")) == [("Norte", "11", "1")]
+
+
+def test_spreadsheet_error_is_not_a_unit_number(preview_file):
+    assert list_problems(preview_file("Torre;Apto\nA;#REF!")) == [("missing_value", 2, "Apto")]

@@ -71,3 +71,16 @@ def test_signature_of_one_file_does_not_open_another(resident, anonymous):
     error = anonymous.get(first["url"].replace(first["id"], second["id"]), expect=403)
 
     assert error["code"] == "link_expired"
+
+
+def test_pdf_pages_are_served_as_images(resident, anonymous):
+    upload = resident.upload("/files", encode_image(Image.new("RGB", (300, 600)), "PDF"))
+
+    assert upload["previewCount"] == 1
+    assert download_image(anonymous, f"{upload['url']}&page=1").size == (1024, 2048)
+
+
+def test_pdf_that_cannot_be_rendered_is_kept_without_previews(resident, anonymous):
+    upload = resident.upload("/files", b"%PDF-1.7 encrypted")
+
+    assert (upload["previewCount"], anonymous.get(upload["url"])) == (0, b"%PDF-1.7 encrypted")

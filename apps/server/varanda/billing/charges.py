@@ -4,8 +4,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, any_, bindparam, func, literal, or_, select, true
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import ColumnElement, any_, bindparam, func, literal, or_, select, true
 
 from varanda.adapters.registry import get_adapters
 from varanda.billing.late_fees import get_late_fee
@@ -25,7 +24,15 @@ from varanda.billing.schemas import (
     PaymentAttempt,
 )
 from varanda.core.clock import get_now
-from varanda.core.database import AnySelect, fetch_all, fetch_one, get_columns, get_row, session
+from varanda.core.database import (
+    UUID_ARRAY,
+    AnySelect,
+    fetch_all,
+    fetch_one,
+    get_columns,
+    get_row,
+    session,
+)
 from varanda.core.pagination import Page, PagedStatement
 from varanda.core.schemas import Schema
 from varanda.core.search import fold_column, fold_text
@@ -33,7 +40,6 @@ from varanda.files.service import list_attachments
 from varanda.identity.callers import Member
 from varanda.identity.models import Unit
 
-UUID_ARRAY = ARRAY(Uuid)
 IS_UNPAID = Charge.status.in_(UNPAID_STATUSES)
 # Purchase money is owed to a supplier, not to the condo.
 IS_CONDO_DEBT = (Charge.status == ChargeStatus.OVERDUE) & (Charge.kind != ChargeKind.PURCHASE)

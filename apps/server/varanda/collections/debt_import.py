@@ -13,6 +13,7 @@ from varanda.billing.models import Charge, ChargeKind, ChargeStatus
 from varanda.collections.schemas import DebtPreview, DebtPreviewRow, DebtRow
 from varanda.condos.schemas import UnitDetail
 from varanda.condos.unit_import import COLUMNS as UNIT_COLUMNS
+from varanda.condos.unit_import import parse_unit_text
 from varanda.condos.units import list_units
 from varanda.core.database import commit, insert_rows, lock_row, session
 from varanda.core.errors import NotFoundError
@@ -66,7 +67,10 @@ def list_imported_keys(condo_id: UUID) -> set[tuple[UUID, str | None]]:
 def read_debt(
     table: Table, row: TableRow, units: dict[str, UnitDetail], default_description: str
 ) -> DebtPreviewRow | None:
-    block, number = (parse_text(row.cells.get(key, "")) for key in ("block", "number"))
+    block, number = (
+        table.parse_cell(row, key, parse_unit_text, is_required=False) or ""
+        for key in ("block", "number")
+    )
     unit = units.get(normalize_label(f"{block} {number}"))
     if unit is None:
         table.add_problem(ProblemCode.UNKNOWN_UNIT, row, "number")

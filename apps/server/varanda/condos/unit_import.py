@@ -45,7 +45,10 @@ get_natural_key = natsort_keygen()
 
 
 def parse_unit_text(cell: Cell) -> str:
-    text = parse_text(cell)
+    # Some exporters write the number 101 as 101.0.
+    text = re.sub(r"^(\d+)[.,]0$", r"\1", parse_text(cell))
+    if text.startswith("#") and text.endswith(("!", "?", "N/A", "N/D")):
+        raise CellError(ProblemCode.MISSING_VALUE)  # A spreadsheet's error value.
     if len(text) > MAX_UNIT_TEXT_LENGTH:
         raise CellError(ProblemCode.TOO_LONG)
     return text

@@ -18,6 +18,7 @@ from varanda.core.errors import NotFoundError
 from varanda.core.settings import Settings
 
 AnySelect = sa.Select[*tuple[Any, ...]]
+UUID_ARRAY = ARRAY(sa.Uuid)
 Cents = Annotated[int, mapped_column(sa.BigInteger)]
 
 
@@ -34,7 +35,7 @@ class Base(DeclarativeBase):
     type_annotation_map: ClassVar[dict[Any, Any]] = {
         str: sa.Text,
         datetime: sa.DateTime(timezone=True),
-        list[UUID]: ARRAY(sa.Uuid),
+        list[UUID]: UUID_ARRAY,
         list[int]: ARRAY(sa.Integer),
         list[str]: ARRAY(sa.Text),
         dict[str, str]: JSONB,

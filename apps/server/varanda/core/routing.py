@@ -23,6 +23,7 @@ from pydantic import BaseModel, ValidationError
 from varanda.core.database import commit, use_read_only_connection
 from varanda.core.errors import InvalidInputError, TooLargeError
 from varanda.core.idempotency import run_once
+from varanda.core.schemas import REQUEST_CONTEXT
 
 MEGABYTE = 1024 * 1024
 MAX_JSON_BYTES = MEGABYTE
@@ -93,9 +94,13 @@ class Operation:
             available["upload"] = read_upload()
         try:
             if "body" in self.hints:
-                available["body"] = self.hints["body"].model_validate_json(raw_body or b"{}")
+                available["body"] = self.hints["body"].model_validate_json(
+                    raw_body or b"{}", context=REQUEST_CONTEXT
+                )
             if "query" in self.hints:
-                available["query"] = self.hints["query"].model_validate(request.args.to_dict())
+                available["query"] = self.hints["query"].model_validate(
+                    request.args.to_dict(), context=REQUEST_CONTEXT
+                )
         except ValidationError as error:
             raise convert_validation_error(error) from error
         return {name: available[name] for name in self.hints if name != "return"}

@@ -14,6 +14,7 @@ from pydantic import (
     Field,
     PlainSerializer,
     StringConstraints,
+    ValidationInfo,
     WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
@@ -21,6 +22,7 @@ from pydantic.alias_generators import to_camel
 MAX_CENTS = 99_999_999_999
 MIN_YEAR = 1990
 MAX_YEAR = 2100
+REQUEST_CONTEXT = "request"
 
 
 class Schema(BaseModel):
@@ -39,8 +41,9 @@ class ErrorBody(Schema):
     fields: dict[str, str] | None = None
 
 
-def check_year(value: date | datetime) -> date | datetime:
-    if not MIN_YEAR <= value.year <= MAX_YEAR:
+def check_year(value: date | datetime, info: ValidationInfo) -> date | datetime:
+    """Bound requests only: a response may name the month before the earliest accepted one."""
+    if info.context == REQUEST_CONTEXT and not MIN_YEAR <= value.year <= MAX_YEAR:
         raise ValueError(f"year {value.year} is outside {MIN_YEAR}-{MAX_YEAR}")
     return value
 

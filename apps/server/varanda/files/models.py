@@ -16,3 +16,5 @@ class StoredFile(Entity):
     name: Mapped[str]
     content_type: Mapped[str]
     size_bytes: Mapped[int]
+    # The number of a PDF's first pages that are stored as images.
+    preview_count: Mapped[int] = mapped_column(default=0)

@@ -5,7 +5,7 @@ from flask import Response
 from varanda.core.database import get_row
 from varanda.core.routing import PUBLIC, Upload, route
 from varanda.files import service
-from varanda.files.models import StoredFile
+from varanda.files.models import JPEG, StoredFile
 from varanda.files.schemas import Attachment, FileQuery
 from varanda.files.signing import WINDOW_SECONDS, verify_signature
 from varanda.identity.access import SIGNED_IN
@@ -23,9 +23,10 @@ def download_file(file_id: UUID, query: FileQuery) -> Response:
     """Serve a file to the holder of a signed URL."""
     verify_signature(file_id, query.expires, query.signature)
     stored = get_row(StoredFile, file_id)
+    variant = service.select_variant(stored, query)
     return Response(
-        service.read_file(stored, is_thumbnail=query.thumbnail),
-        content_type=stored.content_type,
+        service.read_file(stored, variant),
+        content_type=JPEG if variant else stored.content_type,
         headers={
             "Cache-Control": f"private, max-age={WINDOW_SECONDS}",
             "X-Content-Type-Options": "nosniff",

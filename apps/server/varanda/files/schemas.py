@@ -29,11 +29,12 @@ class Photo(Schema):
 
 
 class Attachment(Schema):
-    """An image or a PDF. `thumbnailUrl` serves a PDF unchanged."""
+    """An image or a PDF. `url` plus `&page=n` serves pages 1 to `previewCount` as images."""
 
     id: UUID
     name: str
     content_type: str
+    preview_count: int
 
     @computed_field  # type: ignore[prop-decorator]
     @property
@@ -50,6 +51,7 @@ class FileQuery(Schema):
     expires: int
     signature: str
     thumbnail: bool = False
+    page: int | None = Field(None, ge=1)
 
 
 class Person(Schema):

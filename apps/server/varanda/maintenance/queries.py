@@ -1,10 +1,11 @@
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import aliased
 
-from varanda.core.database import fetch_one, get_columns, session
-from varanda.core.pagination import Page, PageQuery, fetch_page
+from varanda.core.database import UUID_ARRAY, fetch_one, get_columns, session
+from varanda.core.pagination import Page, PagedStatement, PageQuery, fetch_page
 from varanda.files.schemas import bundle_person
 from varanda.identity.callers import Member
 from varanda.identity.models import Unit, User
@@ -30,6 +31,7 @@ from varanda.maintenance.service import (
     can_support,
     get_parties,
     get_visible_request,
+    match_resident_requests,
 )
 from varanda.maintenance.workflow import list_next_statuses
 
@@ -50,23 +52,40 @@ EVENT_LINES = (
     .outerjoin_from(RequestEvent, User, User.id == RequestEvent.actor_id)
     .outerjoin(ASSIGNEE, ASSIGNEE.id == RequestEvent.assignee_id)
 )
+# Field of `RequestQuery` -> the condition that it adds.
+FILTERS = {
+    "status": MaintenanceRequest.status == bindparam("status"),
+    "mine": MaintenanceRequest.author_id == bindparam("user_id"),
+    "similar_to": IS_OPEN_REQUEST
+    & MaintenanceRequest.unit_id.is_(None)
+    & (MaintenanceRequest.category == bindparam("similar_to")),
+}
+
+
+@cache
+def build_request_list(
+    is_manager: bool, filter_names: tuple[str, ...]
+) -> PagedStatement[RequestLine]:
+    statement = REQUEST_LINES.where(
+        MaintenanceRequest.condo_id == bindparam("condo_id"),
+        *(FILTERS[name] for name in filter_names),
+    )
+    if not is_manager:
+        unit_ids = bindparam("unit_ids", type_=UUID_ARRAY)
+        statement = statement.where(match_resident_requests(bindparam("user_id"), unit_ids))
+    order_by = (MaintenanceRequest.created_at, MaintenanceRequest.id)
+    return PagedStatement(statement, RequestLine, order_by)
 
 
 def list_requests(member: Member, query: RequestQuery) -> Page[RequestLine]:
-    conditions = [
-        MaintenanceRequest.condo_id == member.condo_id,
-        build_visibility_condition(member),
-    ]
-    if query.status:
-        conditions.append(MaintenanceRequest.status == query.status)
-    if query.mine:
-        conditions.append(MaintenanceRequest.author_id == member.user_id)
-    if query.similar_to:
-        is_common_area = MaintenanceRequest.unit_id.is_(None)
-        is_same_category = MaintenanceRequest.category == query.similar_to
-        conditions += [IS_OPEN_REQUEST, is_common_area, is_same_category]
-    order_by = (MaintenanceRequest.created_at, MaintenanceRequest.id)
-    return fetch_page(REQUEST_LINES.where(*conditions), RequestLine, query, order_by)
+    filters = {name: value for name in FILTERS if (value := getattr(query, name))}
+    return build_request_list(member.is_manager, tuple(filters)).fetch(
+        query,
+        **filters,
+        condo_id=member.condo_id,
+        user_id=member.user_id,
+        unit_ids=list(member.unit_ids),
+    )
 
 
 def count_requests(member: Member) -> RequestCounts:

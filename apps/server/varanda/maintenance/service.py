@@ -3,10 +3,10 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, true
+from sqlalchemy import ColumnElement, any_, literal, select, true
 
 from varanda.core.clock import get_now
-from varanda.core.database import fetch_all, insert_row, session
+from varanda.core.database import UUID_ARRAY, fetch_all, insert_row, session
 from varanda.core.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from varanda.files.schemas import Person
 from varanda.files.service import require_own_files
@@ -29,14 +29,20 @@ from varanda.maintenance.workflow import AUTO_CLOSE_DELAY, OPEN_STATUSES, TRANSI
 IS_OPEN_REQUEST = MaintenanceRequest.status.in_(OPEN_STATUSES)
 
 
+def match_resident_requests(
+    user_id: UUID | ColumnElement[UUID], unit_ids: ColumnElement[Any]
+) -> ColumnElement[bool]:
+    return (
+        MaintenanceRequest.unit_id.is_(None)
+        | (MaintenanceRequest.unit_id == any_(unit_ids))
+        | (MaintenanceRequest.author_id == user_id)
+    )
+
+
 def build_visibility_condition(member: Member) -> ColumnElement[bool]:
     if member.is_manager:
         return true()
-    return (
-        MaintenanceRequest.unit_id.is_(None)
-        | MaintenanceRequest.unit_id.in_(member.unit_ids)
-        | (MaintenanceRequest.author_id == member.user_id)
-    )
+    return match_resident_requests(member.user_id, literal(list(member.unit_ids), UUID_ARRAY))
 
 
 def get_visible_request(

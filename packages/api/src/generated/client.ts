@@ -385,12 +385,13 @@ export interface AnnualBudget {
 }
 
 /**
- * An image or a PDF. `thumbnailUrl` serves a PDF unchanged.
+ * An image or a PDF. `url` plus `&page=n` serves pages 1 to `previewCount` as images.
  */
 export interface Attachment {
   id: string;
   name: string;
   contentType: string;
+  previewCount: number;
   readonly url: string;
   readonly thumbnailUrl: string;
 }
@@ -1583,6 +1584,7 @@ export interface FileQuery {
   expires: number;
   signature: string;
   thumbnail?: boolean;
+  page?: number | null;
 }
 
 export interface FinanceNote {
@@ -3978,6 +3980,8 @@ export type DownloadFileParams = {
   expires: number;
   signature: string;
   thumbnail?: boolean;
+  /** @minimum 1 */
+  page?: number;
 };
 
 export type ListPurchaseOrdersParams = {
