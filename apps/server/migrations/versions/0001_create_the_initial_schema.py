@@ -151,6 +151,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "company_staff",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_company_staff_company_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_company_staff_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_company_staff")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_company_staff_user_id")),
+    )
+    op.create_index(
+        op.f("ix_company_staff_company_id"), "company_staff", ["company_id"], unique=False
+    )
+    op.create_table(
         "condos",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -189,6 +205,23 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_devices_session_id"), "devices", ["session_id"], unique=False)
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
+    op.create_table(
+        "staff_invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_staff_invitations_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_invitations")),
+        sa.UniqueConstraint(
+            "email", "company_id", name=op.f("uq_staff_invitations_email_company_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_staff_invitations_company_id"), "staff_invitations", ["company_id"], unique=False
+    )
     op.create_table(
         "amenities",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -631,6 +664,26 @@ def upgrade() -> None:
         ["deadline"],
         unique=False,
         postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
+        "link_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("condo_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_link_requests_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["condo_id"], ["condos.id"], name=op.f("fk_link_requests_condo_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_link_requests")),
+        sa.UniqueConstraint(
+            "condo_id", "company_id", name=op.f("uq_link_requests_condo_id_company_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_link_requests_company_id"), "link_requests", ["company_id"], unique=False
     )
     op.create_table(
         "monthly_reports",

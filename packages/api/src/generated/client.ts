@@ -651,6 +651,116 @@ export interface BudgetQuery {
   year: number;
 }
 
+export interface BulkDraftQuery {
+  month?: string | null;
+}
+
+/**
+ * The cents are 0 for a condo with no earlier fee, or with no budget for the month's year.
+ */
+export interface BulkFeeDraft {
+  condoId: string;
+  name: string;
+  unitCount: number;
+  isIssued: boolean;
+  dueDate: string;
+  lastTotalCents: number;
+  lastReserveCents: number;
+  budgetCents: number;
+}
+
+export interface BulkFeeDrafts {
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  month: string;
+  condos: BulkFeeDraft[];
+}
+
+export interface BulkFeeRun {
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  referenceMonth: string;
+  dueDate: string;
+  /**
+     * @minimum 1
+     * @maximum 99999999999
+     */
+  totalCents: number;
+  /**
+     * @minimum 0
+     * @maximum 99999999999
+     */
+  reserveCents?: number;
+  condoId: string;
+}
+
+export interface BulkFeeInput {
+  /**
+     * @minItems 1
+     * @maxItems 100
+     */
+  runs: BulkFeeRun[];
+}
+
+/**
+ * With an `errorCode`, issuing would be refused and the figures are 0.
+ */
+export interface BulkFeePreview {
+  condoId: string;
+  errorCode: string | null;
+  chargeCount: number;
+  minCents: number;
+  maxCents: number;
+}
+
+export interface BulkFeePreviewItems {
+  items: BulkFeePreview[];
+}
+
+export type BulkOutcome = typeof BulkOutcome[keyof typeof BulkOutcome];
+
+
+export const BulkOutcome = {
+  done: 'done',
+  already_done: 'already_done',
+  failed: 'failed',
+} as const;
+
+export interface BulkReportDraft {
+  condoId: string;
+  name: string;
+  unitCount: number;
+  isPublished: boolean;
+  incomeCents: number;
+  expenseCents: number;
+}
+
+export interface BulkReportDrafts {
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  month: string;
+  condos: BulkReportDraft[];
+}
+
+export interface BulkReportInput {
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  month: string;
+  /** @maxLength 1000 */
+  note?: string;
+  /**
+     * @minItems 1
+     * @maxItems 100
+     */
+  condoIds: string[];
+}
+
+export interface BulkResult {
+  condoId: string;
+  outcome: BulkOutcome;
+  errorCode: string | null;
+}
+
+export interface BulkResultItems {
+  items: BulkResult[];
+}
+
 export type CampaignStatus = typeof CampaignStatus[keyof typeof CampaignStatus];
 
 
@@ -934,6 +1044,104 @@ export interface CommentInput {
   text: string;
 }
 
+export interface CompanyContact {
+  name: string;
+  taxId: string;
+  owner: Person;
+  ownerEmail: string;
+}
+
+export interface PortfolioTotals {
+  unitCount: number;
+  openRequestCount: number;
+  overdueCents: number;
+  billedCents: number;
+  collectedCents: number;
+  balanceCents: number;
+  feeDueCount: number;
+  reportDueCount: number;
+}
+
+/**
+ * `billedCents` and `collectedCents` cover the charges due in the current month.
+ * `balanceCents` is that month's income minus its expenses.
+ */
+export interface CondoStatus {
+  id: string;
+  name: string;
+  city: string;
+  unitCount: number;
+  openRequestCount: number;
+  pendingMemberCount: number;
+  overdueCents: number;
+  billedCents: number;
+  collectedCents: number;
+  balanceCents: number;
+  isFeeDue: boolean;
+  isReportDue: boolean;
+}
+
+export interface CompanyDashboard {
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  month: string;
+  totals: PortfolioTotals;
+  condos: CondoStatus[];
+}
+
+export interface CompanyDetail {
+  id: string;
+  name: string;
+  taxId: string;
+  ownerUserId: string;
+}
+
+/**
+ * `taxId` is a numeric or alphanumeric CNPJ, with or without punctuation.
+ */
+export interface CompanyInput {
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  name: string;
+  /**
+     * @minLength 1
+     * @maxLength 30
+     */
+  taxId: string;
+}
+
+export interface ReceivedLinkRequest {
+  name: string;
+  taxId: string;
+  owner: Person;
+  ownerEmail: string;
+  id: string;
+}
+
+/**
+ * A condo's company, or else the companies that asked to administer it.
+ */
+export interface CompanyLink {
+  company: CompanyContact | null;
+  requests: ReceivedLinkRequest[];
+}
+
+export interface StaffLine {
+  person: Person;
+  email: string;
+}
+
+export interface SentInvitation {
+  id: string;
+  email: string;
+}
+
+export interface CompanyTeam {
+  staff: StaffLine[];
+  invitations: SentInvitation[];
+}
+
 export interface ComparisonSetting {
   isOptedIn: boolean;
 }
@@ -947,6 +1155,12 @@ export const ComparisonStatus = {
   too_few_peers: 'too_few_peers',
   ready: 'ready',
 } as const;
+
+export interface CondoCost {
+  condoId: string;
+  name: string;
+  costCents: number;
+}
 
 export type State = typeof State[keyof typeof State];
 
@@ -2193,6 +2407,14 @@ export interface LikeInput {
   isLiked: boolean;
 }
 
+export interface LinkRequestInput {
+  /**
+     * @minLength 1
+     * @maxLength 40
+     */
+  inviteCode: string;
+}
+
 export type ListingStatus = typeof ListingStatus[keyof typeof ListingStatus];
 
 
@@ -2204,6 +2426,59 @@ export const ListingStatus = {
 
 export interface ListingInput {
   status: ListingStatus;
+}
+
+/**
+ * Declared in display order.
+ */
+export type OverviewTaskKind = typeof OverviewTaskKind[keyof typeof OverviewTaskKind];
+
+
+export const OverviewTaskKind = {
+  fee: 'fee',
+  members: 'members',
+  bookings: 'bookings',
+  requests: 'requests',
+  reported_posts: 'reported_posts',
+  questions: 'questions',
+  expense_drafts: 'expense_drafts',
+  report: 'report',
+  overdue_units: 'overdue_units',
+  alerts: 'alerts',
+} as const;
+
+export interface OverviewTask {
+  kind: OverviewTaskKind;
+  count: number;
+}
+
+/**
+ * Declared in display order.
+ */
+export type SetupStepKind = typeof SetupStepKind[keyof typeof SetupStepKind];
+
+
+export const SetupStepKind = {
+  residents: 'residents',
+  notice: 'notice',
+  fee: 'fee',
+  late_fees: 'late_fees',
+  expense: 'expense',
+  budget: 'budget',
+  amenity: 'amenity',
+} as const;
+
+export interface SetupStep {
+  kind: SetupStepKind;
+  isDone: boolean;
+}
+
+export interface ManagerOverview {
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  month: string;
+  condo: CondoStatus;
+  tasks: OverviewTask[];
+  setupSteps: SetupStep[];
 }
 
 export interface MapPin {
@@ -2496,6 +2771,17 @@ export interface OverdueUnitPage {
   nextCursor: string | null;
 }
 
+export interface ReceivedInvitation {
+  id: string;
+  companyName: string;
+  taxId: string;
+}
+
+export interface OwnCompany {
+  company: CompanyDetail | null;
+  invitations: ReceivedInvitation[];
+}
+
 export interface OwnMembership {
   id: string;
   condoId: string;
@@ -2653,6 +2939,19 @@ export interface PollVoteInput {
      * @exclusiveMaximum 6
      */
   voteIndex: number;
+}
+
+/**
+ * Monthly cost per unit, highest first. A null `category` is the sum of all categories.
+ */
+export interface PortfolioCosts {
+  category: ExpenseCategory | null;
+  medianCents: number;
+  condos: CondoCost[];
+}
+
+export interface PortfolioCostsItems {
+  items: PortfolioCosts[];
 }
 
 export interface PostComment {
@@ -3268,6 +3567,16 @@ export interface SearchQuery {
   search?: string;
 }
 
+export interface SentLinkRequest {
+  id: string;
+  createdAt: string;
+  condoName: string;
+}
+
+export interface SentLinkRequestItems {
+  items: SentLinkRequest[];
+}
+
 export interface SessionToken {
   token: string;
 }
@@ -3300,6 +3609,10 @@ export interface SpendingQuery {
   month?: string | null;
   period?: SpendingPeriod;
   category?: ExpenseCategory | null;
+}
+
+export interface StaffInvitationInput {
+  email: string;
 }
 
 /**
@@ -3561,6 +3874,16 @@ export type ListAmenityBlocksParams = {
 export type GetBookingImpactParams = {
   start?: string;
   end?: string;
+};
+
+export type GetBulkFeeDraftsParams = {
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  month?: string;
+};
+
+export type GetBulkReportDraftsParams = {
+  /** @pattern ^\d{4}-(0[1-9]|1[0-2])$ */
+  month?: string;
 };
 
 export type ListAgendaParams = {
@@ -5948,6 +6271,1342 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       return useMutation(getDeletePostCommentMutationOptions(options), queryClient);
     }
 
+export const createCompany = (
+    companyInput: CompanyInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<CompanyDetail>(
+      {url: `/companies`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: companyInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getCreateCompanyMutationKey = () => ['createCompany'] as const;
+
+export const getCreateCompanyMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createCompany>>, TError,CreateCompanyMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof createCompany>>, TError,CreateCompanyMutationVariables, TContext> => {
+
+const mutationKey = getCreateCompanyMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof createCompany>>, CreateCompanyMutationVariables> = (props) => {
+          const {data} = props ?? {};
+
+          return  createCompany(data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CreateCompanyMutationResult = NonNullable<Awaited<ReturnType<typeof createCompany>>>
+    export type CreateCompanyMutationBody = CompanyInput
+    export type CreateCompanyMutationError = ErrorType<ErrorBody>
+    export type CreateCompanyMutationVariables = {data: CompanyInput}
+
+    export const useCreateCompany = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createCompany>>, TError,CreateCompanyMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof createCompany>>,
+        TError,
+        CreateCompanyMutationVariables,
+        TContext
+      > => {
+      return useMutation(getCreateCompanyMutationOptions(options), queryClient);
+    }
+
+/**
+ * Delete a company that has no condos and no other staff, as its owner.
+ */
+export const deleteCompany = (
+    companyId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/companies/${encodeURIComponent(String(companyId))}`, method: 'DELETE', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDeleteCompanyMutationKey = () => ['deleteCompany'] as const;
+
+export const getDeleteCompanyMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deleteCompany>>, TError,DeleteCompanyMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof deleteCompany>>, TError,DeleteCompanyMutationVariables, TContext> => {
+
+const mutationKey = getDeleteCompanyMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof deleteCompany>>, DeleteCompanyMutationVariables> = (props) => {
+          const {companyId} = props ?? {};
+
+          return  deleteCompany(companyId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type DeleteCompanyMutationResult = NonNullable<Awaited<ReturnType<typeof deleteCompany>>>
+
+    export type DeleteCompanyMutationError = ErrorType<ErrorBody>
+    export type DeleteCompanyMutationVariables = {companyId: string}
+
+    /** Delete a company that has no condos and no other staff, as its owner. */
+export const useDeleteCompany = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deleteCompany>>, TError,DeleteCompanyMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof deleteCompany>>,
+        TError,
+        DeleteCompanyMutationVariables,
+        TContext
+      > => {
+      return useMutation(getDeleteCompanyMutationOptions(options), queryClient);
+    }
+
+export const createCompanyCondo = (
+    companyId: string,
+    condoInput: CondoInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<CondoDetail>(
+      {url: `/companies/${encodeURIComponent(String(companyId))}/condos`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: condoInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getCreateCompanyCondoMutationKey = () => ['createCompanyCondo'] as const;
+
+export const getCreateCompanyCondoMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createCompanyCondo>>, TError,CreateCompanyCondoMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof createCompanyCondo>>, TError,CreateCompanyCondoMutationVariables, TContext> => {
+
+const mutationKey = getCreateCompanyCondoMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof createCompanyCondo>>, CreateCompanyCondoMutationVariables> = (props) => {
+          const {companyId,data} = props ?? {};
+
+          return  createCompanyCondo(companyId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CreateCompanyCondoMutationResult = NonNullable<Awaited<ReturnType<typeof createCompanyCondo>>>
+    export type CreateCompanyCondoMutationBody = CondoInput
+    export type CreateCompanyCondoMutationError = ErrorType<ErrorBody>
+    export type CreateCompanyCondoMutationVariables = {companyId: string;data: CondoInput}
+
+    export const useCreateCompanyCondo = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createCompanyCondo>>, TError,CreateCompanyCondoMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof createCompanyCondo>>,
+        TError,
+        CreateCompanyCondoMutationVariables,
+        TContext
+      > => {
+      return useMutation(getCreateCompanyCondoMutationOptions(options), queryClient);
+    }
+
+/**
+ * Monthly cost per unit by category, averaged over the last 12 complete months.
+ */
+export const comparePortfolioCosts = (
+    companyId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<PortfolioCostsItems>(
+      {url: `/companies/${encodeURIComponent(String(companyId))}/costs`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getComparePortfolioCostsQueryKey = (companyId: string,) => {
+    const queryKey = [
+    `/companies/${companyId}/costs`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof comparePortfolioCosts>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getComparePortfolioCostsQueryOptions = <TData = Awaited<ReturnType<typeof comparePortfolioCosts>>, TError = ErrorType<ErrorBody>>(companyId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof comparePortfolioCosts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getComparePortfolioCostsQueryKey(companyId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof comparePortfolioCosts>>> = ({ signal }) => comparePortfolioCosts(companyId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: companyId !== null && companyId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof comparePortfolioCosts>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof comparePortfolioCosts>>, TError> }
+}
+
+export type ComparePortfolioCostsQueryResult = NonNullable<Awaited<ReturnType<typeof comparePortfolioCosts>>>
+export type ComparePortfolioCostsQueryError = ErrorType<ErrorBody>
+
+
+/** Monthly cost per unit by category, averaged over the last 12 complete months. */
+export function useComparePortfolioCosts<TData = Awaited<ReturnType<typeof comparePortfolioCosts>>, TError = ErrorType<ErrorBody>>(
+ companyId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof comparePortfolioCosts>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof comparePortfolioCosts>>,
+          TError,
+          Awaited<ReturnType<typeof comparePortfolioCosts>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof comparePortfolioCosts>>, TError> }
+/** Monthly cost per unit by category, averaged over the last 12 complete months. */
+export function useComparePortfolioCosts<TData = Awaited<ReturnType<typeof comparePortfolioCosts>>, TError = ErrorType<ErrorBody>>(
+ companyId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof comparePortfolioCosts>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof comparePortfolioCosts>>,
+          TError,
+          Awaited<ReturnType<typeof comparePortfolioCosts>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof comparePortfolioCosts>>, TError> }
+/** Monthly cost per unit by category, averaged over the last 12 complete months. */
+export function useComparePortfolioCosts<TData = Awaited<ReturnType<typeof comparePortfolioCosts>>, TError = ErrorType<ErrorBody>>(
+ companyId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof comparePortfolioCosts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof comparePortfolioCosts>>, TError> }
+/** Monthly cost per unit by category, averaged over the last 12 complete months. */
+export function useComparePortfolioCosts<TData = Awaited<ReturnType<typeof comparePortfolioCosts>>, TError = ErrorType<ErrorBody>>(
+ companyId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof comparePortfolioCosts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof comparePortfolioCosts>>, TError> } {
+
+  const queryOptions = getComparePortfolioCostsQueryOptions(companyId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof comparePortfolioCosts>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const getCompanyDashboard = (
+    companyId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<CompanyDashboard>(
+      {url: `/companies/${encodeURIComponent(String(companyId))}/dashboard`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetCompanyDashboardQueryKey = (companyId: string,) => {
+    const queryKey = [
+    `/companies/${companyId}/dashboard`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getCompanyDashboard>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetCompanyDashboardQueryOptions = <TData = Awaited<ReturnType<typeof getCompanyDashboard>>, TError = ErrorType<ErrorBody>>(companyId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCompanyDashboard>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetCompanyDashboardQueryKey(companyId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getCompanyDashboard>>> = ({ signal }) => getCompanyDashboard(companyId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: companyId !== null && companyId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getCompanyDashboard>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCompanyDashboard>>, TError> }
+}
+
+export type GetCompanyDashboardQueryResult = NonNullable<Awaited<ReturnType<typeof getCompanyDashboard>>>
+export type GetCompanyDashboardQueryError = ErrorType<ErrorBody>
+
+
+export function useGetCompanyDashboard<TData = Awaited<ReturnType<typeof getCompanyDashboard>>, TError = ErrorType<ErrorBody>>(
+ companyId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCompanyDashboard>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getCompanyDashboard>>,
+          TError,
+          Awaited<ReturnType<typeof getCompanyDashboard>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCompanyDashboard>>, TError> }
+export function useGetCompanyDashboard<TData = Awaited<ReturnType<typeof getCompanyDashboard>>, TError = ErrorType<ErrorBody>>(
+ companyId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCompanyDashboard>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getCompanyDashboard>>,
+          TError,
+          Awaited<ReturnType<typeof getCompanyDashboard>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCompanyDashboard>>, TError> }
+export function useGetCompanyDashboard<TData = Awaited<ReturnType<typeof getCompanyDashboard>>, TError = ErrorType<ErrorBody>>(
+ companyId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCompanyDashboard>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCompanyDashboard>>, TError> }
+export function useGetCompanyDashboard<TData = Awaited<ReturnType<typeof getCompanyDashboard>>, TError = ErrorType<ErrorBody>>(
+ companyId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCompanyDashboard>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCompanyDashboard>>, TError> } {
+
+  const queryOptions = getGetCompanyDashboardQueryOptions(companyId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCompanyDashboard>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const exportCompanyDashboard = (
+    companyId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<Blob>(
+      {url: `/companies/${encodeURIComponent(String(companyId))}/dashboard.csv`, method: 'GET',
+        responseType: 'blob', signal
+    },
+      options);
+    }
+
+
+
+
+export const getExportCompanyDashboardQueryKey = (companyId: string,) => {
+    const queryKey = [
+    `/companies/${companyId}/dashboard.csv`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof exportCompanyDashboard>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getExportCompanyDashboardQueryOptions = <TData = Awaited<ReturnType<typeof exportCompanyDashboard>>, TError = ErrorType<ErrorBody>>(companyId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof exportCompanyDashboard>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getExportCompanyDashboardQueryKey(companyId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof exportCompanyDashboard>>> = ({ signal }) => exportCompanyDashboard(companyId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: companyId !== null && companyId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof exportCompanyDashboard>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportCompanyDashboard>>, TError> }
+}
+
+export type ExportCompanyDashboardQueryResult = NonNullable<Awaited<ReturnType<typeof exportCompanyDashboard>>>
+export type ExportCompanyDashboardQueryError = ErrorType<ErrorBody>
+
+
+export function useExportCompanyDashboard<TData = Awaited<ReturnType<typeof exportCompanyDashboard>>, TError = ErrorType<ErrorBody>>(
+ companyId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof exportCompanyDashboard>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof exportCompanyDashboard>>,
+          TError,
+          Awaited<ReturnType<typeof exportCompanyDashboard>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportCompanyDashboard>>, TError> }
+export function useExportCompanyDashboard<TData = Awaited<ReturnType<typeof exportCompanyDashboard>>, TError = ErrorType<ErrorBody>>(
+ companyId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof exportCompanyDashboard>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof exportCompanyDashboard>>,
+          TError,
+          Awaited<ReturnType<typeof exportCompanyDashboard>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportCompanyDashboard>>, TError> }
+export function useExportCompanyDashboard<TData = Awaited<ReturnType<typeof exportCompanyDashboard>>, TError = ErrorType<ErrorBody>>(
+ companyId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof exportCompanyDashboard>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportCompanyDashboard>>, TError> }
+export function useExportCompanyDashboard<TData = Awaited<ReturnType<typeof exportCompanyDashboard>>, TError = ErrorType<ErrorBody>>(
+ companyId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof exportCompanyDashboard>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportCompanyDashboard>>, TError> } {
+
+  const queryOptions = getExportCompanyDashboardQueryOptions(companyId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof exportCompanyDashboard>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const getBulkFeeDrafts = (
+    companyId: string,
+    params?: GetBulkFeeDraftsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<BulkFeeDrafts>(
+      {url: `/companies/${encodeURIComponent(String(companyId))}/fee-drafts`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetBulkFeeDraftsQueryKey = (companyId: string,
+    params?: GetBulkFeeDraftsParams,) => {
+    const queryKey = [
+    `/companies/${companyId}/fee-drafts`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getBulkFeeDrafts>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetBulkFeeDraftsQueryOptions = <TData = Awaited<ReturnType<typeof getBulkFeeDrafts>>, TError = ErrorType<ErrorBody>>(companyId: string,
+    params?: GetBulkFeeDraftsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBulkFeeDrafts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetBulkFeeDraftsQueryKey(companyId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getBulkFeeDrafts>>> = ({ signal }) => getBulkFeeDrafts(companyId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: companyId !== null && companyId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getBulkFeeDrafts>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBulkFeeDrafts>>, TError> }
+}
+
+export type GetBulkFeeDraftsQueryResult = NonNullable<Awaited<ReturnType<typeof getBulkFeeDrafts>>>
+export type GetBulkFeeDraftsQueryError = ErrorType<ErrorBody>
+
+
+export function useGetBulkFeeDrafts<TData = Awaited<ReturnType<typeof getBulkFeeDrafts>>, TError = ErrorType<ErrorBody>>(
+ companyId: string,
+    params: undefined |  GetBulkFeeDraftsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBulkFeeDrafts>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getBulkFeeDrafts>>,
+          TError,
+          Awaited<ReturnType<typeof getBulkFeeDrafts>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBulkFeeDrafts>>, TError> }
+export function useGetBulkFeeDrafts<TData = Awaited<ReturnType<typeof getBulkFeeDrafts>>, TError = ErrorType<ErrorBody>>(
+ companyId: string,
+    params?: GetBulkFeeDraftsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBulkFeeDrafts>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getBulkFeeDrafts>>,
+          TError,
+          Awaited<ReturnType<typeof getBulkFeeDrafts>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBulkFeeDrafts>>, TError> }
+export function useGetBulkFeeDrafts<TData = Awaited<ReturnType<typeof getBulkFeeDrafts>>, TError = ErrorType<ErrorBody>>(
+ companyId: string,
+    params?: GetBulkFeeDraftsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBulkFeeDrafts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBulkFeeDrafts>>, TError> }
+export function useGetBulkFeeDrafts<TData = Awaited<ReturnType<typeof getBulkFeeDrafts>>, TError = ErrorType<ErrorBody>>(
+ companyId: string,
+    params?: GetBulkFeeDraftsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBulkFeeDrafts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBulkFeeDrafts>>, TError> } {
+
+  const queryOptions = getGetBulkFeeDraftsQueryOptions(companyId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBulkFeeDrafts>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+/**
+ * Issue each run in its own transaction. Repeating the request bills no one twice.
+ */
+export const issueBulkFees = (
+    companyId: string,
+    bulkFeeInput: BulkFeeInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<BulkResultItems>(
+      {url: `/companies/${encodeURIComponent(String(companyId))}/fee-runs`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: bulkFeeInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getIssueBulkFeesMutationKey = () => ['issueBulkFees'] as const;
+
+export const getIssueBulkFeesMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof issueBulkFees>>, TError,IssueBulkFeesMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof issueBulkFees>>, TError,IssueBulkFeesMutationVariables, TContext> => {
+
+const mutationKey = getIssueBulkFeesMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof issueBulkFees>>, IssueBulkFeesMutationVariables> = (props) => {
+          const {companyId,data} = props ?? {};
+
+          return  issueBulkFees(companyId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type IssueBulkFeesMutationResult = NonNullable<Awaited<ReturnType<typeof issueBulkFees>>>
+    export type IssueBulkFeesMutationBody = BulkFeeInput
+    export type IssueBulkFeesMutationError = ErrorType<ErrorBody>
+    export type IssueBulkFeesMutationVariables = {companyId: string;data: BulkFeeInput}
+
+    /** Issue each run in its own transaction. Repeating the request bills no one twice. */
+export const useIssueBulkFees = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof issueBulkFees>>, TError,IssueBulkFeesMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof issueBulkFees>>,
+        TError,
+        IssueBulkFeesMutationVariables,
+        TContext
+      > => {
+      return useMutation(getIssueBulkFeesMutationOptions(options), queryClient);
+    }
+
+export const previewBulkFees = (
+    companyId: string,
+    bulkFeeInput: BulkFeeInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<BulkFeePreviewItems>(
+      {url: `/companies/${encodeURIComponent(String(companyId))}/fee-runs/preview`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: bulkFeeInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getPreviewBulkFeesMutationKey = () => ['previewBulkFees'] as const;
+
+export const getPreviewBulkFeesMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof previewBulkFees>>, TError,PreviewBulkFeesMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof previewBulkFees>>, TError,PreviewBulkFeesMutationVariables, TContext> => {
+
+const mutationKey = getPreviewBulkFeesMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof previewBulkFees>>, PreviewBulkFeesMutationVariables> = (props) => {
+          const {companyId,data} = props ?? {};
+
+          return  previewBulkFees(companyId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type PreviewBulkFeesMutationResult = NonNullable<Awaited<ReturnType<typeof previewBulkFees>>>
+    export type PreviewBulkFeesMutationBody = BulkFeeInput
+    export type PreviewBulkFeesMutationError = ErrorType<ErrorBody>
+    export type PreviewBulkFeesMutationVariables = {companyId: string;data: BulkFeeInput}
+
+    export const usePreviewBulkFees = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof previewBulkFees>>, TError,PreviewBulkFeesMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof previewBulkFees>>,
+        TError,
+        PreviewBulkFeesMutationVariables,
+        TContext
+      > => {
+      return useMutation(getPreviewBulkFeesMutationOptions(options), queryClient);
+    }
+
+export const inviteStaff = (
+    companyId: string,
+    staffInvitationInput: StaffInvitationInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/companies/${encodeURIComponent(String(companyId))}/invitations`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: staffInvitationInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getInviteStaffMutationKey = () => ['inviteStaff'] as const;
+
+export const getInviteStaffMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof inviteStaff>>, TError,InviteStaffMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof inviteStaff>>, TError,InviteStaffMutationVariables, TContext> => {
+
+const mutationKey = getInviteStaffMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof inviteStaff>>, InviteStaffMutationVariables> = (props) => {
+          const {companyId,data} = props ?? {};
+
+          return  inviteStaff(companyId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type InviteStaffMutationResult = NonNullable<Awaited<ReturnType<typeof inviteStaff>>>
+    export type InviteStaffMutationBody = StaffInvitationInput
+    export type InviteStaffMutationError = ErrorType<ErrorBody>
+    export type InviteStaffMutationVariables = {companyId: string;data: StaffInvitationInput}
+
+    export const useInviteStaff = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof inviteStaff>>, TError,InviteStaffMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof inviteStaff>>,
+        TError,
+        InviteStaffMutationVariables,
+        TContext
+      > => {
+      return useMutation(getInviteStaffMutationOptions(options), queryClient);
+    }
+
+export const withdrawStaffInvitation = (
+    companyId: string,
+    invitationId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/companies/${encodeURIComponent(String(companyId))}/invitations/${encodeURIComponent(String(invitationId))}`, method: 'DELETE', signal
+    },
+      options);
+    }
+
+
+
+
+export const getWithdrawStaffInvitationMutationKey = () => ['withdrawStaffInvitation'] as const;
+
+export const getWithdrawStaffInvitationMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof withdrawStaffInvitation>>, TError,WithdrawStaffInvitationMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof withdrawStaffInvitation>>, TError,WithdrawStaffInvitationMutationVariables, TContext> => {
+
+const mutationKey = getWithdrawStaffInvitationMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof withdrawStaffInvitation>>, WithdrawStaffInvitationMutationVariables> = (props) => {
+          const {companyId,invitationId} = props ?? {};
+
+          return  withdrawStaffInvitation(companyId,invitationId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type WithdrawStaffInvitationMutationResult = NonNullable<Awaited<ReturnType<typeof withdrawStaffInvitation>>>
+
+    export type WithdrawStaffInvitationMutationError = ErrorType<ErrorBody>
+    export type WithdrawStaffInvitationMutationVariables = {companyId: string;invitationId: string}
+
+    export const useWithdrawStaffInvitation = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof withdrawStaffInvitation>>, TError,WithdrawStaffInvitationMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof withdrawStaffInvitation>>,
+        TError,
+        WithdrawStaffInvitationMutationVariables,
+        TContext
+      > => {
+      return useMutation(getWithdrawStaffInvitationMutationOptions(options), queryClient);
+    }
+
+export const listLinkRequests = (
+    companyId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<SentLinkRequestItems>(
+      {url: `/companies/${encodeURIComponent(String(companyId))}/link-requests`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getListLinkRequestsQueryKey = (companyId: string,) => {
+    const queryKey = [
+    `/companies/${companyId}/link-requests`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listLinkRequests>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getListLinkRequestsQueryOptions = <TData = Awaited<ReturnType<typeof listLinkRequests>>, TError = ErrorType<ErrorBody>>(companyId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listLinkRequests>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListLinkRequestsQueryKey(companyId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listLinkRequests>>> = ({ signal }) => listLinkRequests(companyId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: companyId !== null && companyId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listLinkRequests>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listLinkRequests>>, TError> }
+}
+
+export type ListLinkRequestsQueryResult = NonNullable<Awaited<ReturnType<typeof listLinkRequests>>>
+export type ListLinkRequestsQueryError = ErrorType<ErrorBody>
+
+
+export function useListLinkRequests<TData = Awaited<ReturnType<typeof listLinkRequests>>, TError = ErrorType<ErrorBody>>(
+ companyId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listLinkRequests>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listLinkRequests>>,
+          TError,
+          Awaited<ReturnType<typeof listLinkRequests>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listLinkRequests>>, TError> }
+export function useListLinkRequests<TData = Awaited<ReturnType<typeof listLinkRequests>>, TError = ErrorType<ErrorBody>>(
+ companyId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listLinkRequests>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listLinkRequests>>,
+          TError,
+          Awaited<ReturnType<typeof listLinkRequests>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listLinkRequests>>, TError> }
+export function useListLinkRequests<TData = Awaited<ReturnType<typeof listLinkRequests>>, TError = ErrorType<ErrorBody>>(
+ companyId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listLinkRequests>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listLinkRequests>>, TError> }
+export function useListLinkRequests<TData = Awaited<ReturnType<typeof listLinkRequests>>, TError = ErrorType<ErrorBody>>(
+ companyId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listLinkRequests>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listLinkRequests>>, TError> } {
+
+  const queryOptions = getListLinkRequestsQueryOptions(companyId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listLinkRequests>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+/**
+ * Ask a condo's managers to link it. Nothing is shared until one of them approves.
+ */
+export const requestLink = (
+    companyId: string,
+    linkRequestInput: LinkRequestInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/companies/${encodeURIComponent(String(companyId))}/link-requests`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: linkRequestInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getRequestLinkMutationKey = () => ['requestLink'] as const;
+
+export const getRequestLinkMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof requestLink>>, TError,RequestLinkMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof requestLink>>, TError,RequestLinkMutationVariables, TContext> => {
+
+const mutationKey = getRequestLinkMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof requestLink>>, RequestLinkMutationVariables> = (props) => {
+          const {companyId,data} = props ?? {};
+
+          return  requestLink(companyId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RequestLinkMutationResult = NonNullable<Awaited<ReturnType<typeof requestLink>>>
+    export type RequestLinkMutationBody = LinkRequestInput
+    export type RequestLinkMutationError = ErrorType<ErrorBody>
+    export type RequestLinkMutationVariables = {companyId: string;data: LinkRequestInput}
+
+    /** Ask a condo's managers to link it. Nothing is shared until one of them approves. */
+export const useRequestLink = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof requestLink>>, TError,RequestLinkMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof requestLink>>,
+        TError,
+        RequestLinkMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRequestLinkMutationOptions(options), queryClient);
+    }
+
+export const withdrawLinkRequest = (
+    companyId: string,
+    requestId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/companies/${encodeURIComponent(String(companyId))}/link-requests/${encodeURIComponent(String(requestId))}`, method: 'DELETE', signal
+    },
+      options);
+    }
+
+
+
+
+export const getWithdrawLinkRequestMutationKey = () => ['withdrawLinkRequest'] as const;
+
+export const getWithdrawLinkRequestMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof withdrawLinkRequest>>, TError,WithdrawLinkRequestMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof withdrawLinkRequest>>, TError,WithdrawLinkRequestMutationVariables, TContext> => {
+
+const mutationKey = getWithdrawLinkRequestMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof withdrawLinkRequest>>, WithdrawLinkRequestMutationVariables> = (props) => {
+          const {companyId,requestId} = props ?? {};
+
+          return  withdrawLinkRequest(companyId,requestId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type WithdrawLinkRequestMutationResult = NonNullable<Awaited<ReturnType<typeof withdrawLinkRequest>>>
+
+    export type WithdrawLinkRequestMutationError = ErrorType<ErrorBody>
+    export type WithdrawLinkRequestMutationVariables = {companyId: string;requestId: string}
+
+    export const useWithdrawLinkRequest = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof withdrawLinkRequest>>, TError,WithdrawLinkRequestMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof withdrawLinkRequest>>,
+        TError,
+        WithdrawLinkRequestMutationVariables,
+        TContext
+      > => {
+      return useMutation(getWithdrawLinkRequestMutationOptions(options), queryClient);
+    }
+
+/**
+ * Publish each condo's report in its own transaction. The request is safe to repeat.
+ */
+export const publishBulkReports = (
+    companyId: string,
+    bulkReportInput: BulkReportInput,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<BulkResultItems>(
+      {url: `/companies/${encodeURIComponent(String(companyId))}/monthly-reports`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: bulkReportInput, signal
+    },
+      options);
+    }
+
+
+
+
+export const getPublishBulkReportsMutationKey = () => ['publishBulkReports'] as const;
+
+export const getPublishBulkReportsMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof publishBulkReports>>, TError,PublishBulkReportsMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof publishBulkReports>>, TError,PublishBulkReportsMutationVariables, TContext> => {
+
+const mutationKey = getPublishBulkReportsMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof publishBulkReports>>, PublishBulkReportsMutationVariables> = (props) => {
+          const {companyId,data} = props ?? {};
+
+          return  publishBulkReports(companyId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type PublishBulkReportsMutationResult = NonNullable<Awaited<ReturnType<typeof publishBulkReports>>>
+    export type PublishBulkReportsMutationBody = BulkReportInput
+    export type PublishBulkReportsMutationError = ErrorType<ErrorBody>
+    export type PublishBulkReportsMutationVariables = {companyId: string;data: BulkReportInput}
+
+    /** Publish each condo's report in its own transaction. The request is safe to repeat. */
+export const usePublishBulkReports = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof publishBulkReports>>, TError,PublishBulkReportsMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof publishBulkReports>>,
+        TError,
+        PublishBulkReportsMutationVariables,
+        TContext
+      > => {
+      return useMutation(getPublishBulkReportsMutationOptions(options), queryClient);
+    }
+
+export const getBulkReportDrafts = (
+    companyId: string,
+    params?: GetBulkReportDraftsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<BulkReportDrafts>(
+      {url: `/companies/${encodeURIComponent(String(companyId))}/report-drafts`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetBulkReportDraftsQueryKey = (companyId: string,
+    params?: GetBulkReportDraftsParams,) => {
+    const queryKey = [
+    `/companies/${companyId}/report-drafts`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getBulkReportDrafts>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetBulkReportDraftsQueryOptions = <TData = Awaited<ReturnType<typeof getBulkReportDrafts>>, TError = ErrorType<ErrorBody>>(companyId: string,
+    params?: GetBulkReportDraftsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBulkReportDrafts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetBulkReportDraftsQueryKey(companyId,params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getBulkReportDrafts>>> = ({ signal }) => getBulkReportDrafts(companyId,params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: companyId !== null && companyId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getBulkReportDrafts>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBulkReportDrafts>>, TError> }
+}
+
+export type GetBulkReportDraftsQueryResult = NonNullable<Awaited<ReturnType<typeof getBulkReportDrafts>>>
+export type GetBulkReportDraftsQueryError = ErrorType<ErrorBody>
+
+
+export function useGetBulkReportDrafts<TData = Awaited<ReturnType<typeof getBulkReportDrafts>>, TError = ErrorType<ErrorBody>>(
+ companyId: string,
+    params: undefined |  GetBulkReportDraftsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBulkReportDrafts>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getBulkReportDrafts>>,
+          TError,
+          Awaited<ReturnType<typeof getBulkReportDrafts>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBulkReportDrafts>>, TError> }
+export function useGetBulkReportDrafts<TData = Awaited<ReturnType<typeof getBulkReportDrafts>>, TError = ErrorType<ErrorBody>>(
+ companyId: string,
+    params?: GetBulkReportDraftsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBulkReportDrafts>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getBulkReportDrafts>>,
+          TError,
+          Awaited<ReturnType<typeof getBulkReportDrafts>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBulkReportDrafts>>, TError> }
+export function useGetBulkReportDrafts<TData = Awaited<ReturnType<typeof getBulkReportDrafts>>, TError = ErrorType<ErrorBody>>(
+ companyId: string,
+    params?: GetBulkReportDraftsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBulkReportDrafts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBulkReportDrafts>>, TError> }
+export function useGetBulkReportDrafts<TData = Awaited<ReturnType<typeof getBulkReportDrafts>>, TError = ErrorType<ErrorBody>>(
+ companyId: string,
+    params?: GetBulkReportDraftsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getBulkReportDrafts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBulkReportDrafts>>, TError> } {
+
+  const queryOptions = getGetBulkReportDraftsQueryOptions(companyId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getBulkReportDrafts>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+export const getCompanyTeam = (
+    companyId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<CompanyTeam>(
+      {url: `/companies/${encodeURIComponent(String(companyId))}/staff`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetCompanyTeamQueryKey = (companyId: string,) => {
+    const queryKey = [
+    `/companies/${companyId}/staff`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getCompanyTeam>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetCompanyTeamQueryOptions = <TData = Awaited<ReturnType<typeof getCompanyTeam>>, TError = ErrorType<ErrorBody>>(companyId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCompanyTeam>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetCompanyTeamQueryKey(companyId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getCompanyTeam>>> = ({ signal }) => getCompanyTeam(companyId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: companyId !== null && companyId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getCompanyTeam>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCompanyTeam>>, TError> }
+}
+
+export type GetCompanyTeamQueryResult = NonNullable<Awaited<ReturnType<typeof getCompanyTeam>>>
+export type GetCompanyTeamQueryError = ErrorType<ErrorBody>
+
+
+export function useGetCompanyTeam<TData = Awaited<ReturnType<typeof getCompanyTeam>>, TError = ErrorType<ErrorBody>>(
+ companyId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCompanyTeam>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getCompanyTeam>>,
+          TError,
+          Awaited<ReturnType<typeof getCompanyTeam>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCompanyTeam>>, TError> }
+export function useGetCompanyTeam<TData = Awaited<ReturnType<typeof getCompanyTeam>>, TError = ErrorType<ErrorBody>>(
+ companyId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCompanyTeam>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getCompanyTeam>>,
+          TError,
+          Awaited<ReturnType<typeof getCompanyTeam>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCompanyTeam>>, TError> }
+export function useGetCompanyTeam<TData = Awaited<ReturnType<typeof getCompanyTeam>>, TError = ErrorType<ErrorBody>>(
+ companyId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCompanyTeam>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCompanyTeam>>, TError> }
+export function useGetCompanyTeam<TData = Awaited<ReturnType<typeof getCompanyTeam>>, TError = ErrorType<ErrorBody>>(
+ companyId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCompanyTeam>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCompanyTeam>>, TError> } {
+
+  const queryOptions = getGetCompanyTeamQueryOptions(companyId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCompanyTeam>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+/**
+ * Remove someone as the owner, or leave. Their access to the condos ends at once.
+ */
+export const removeStaff = (
+    companyId: string,
+    userId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/companies/${encodeURIComponent(String(companyId))}/staff/${encodeURIComponent(String(userId))}`, method: 'DELETE', signal
+    },
+      options);
+    }
+
+
+
+
+export const getRemoveStaffMutationKey = () => ['removeStaff'] as const;
+
+export const getRemoveStaffMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof removeStaff>>, TError,RemoveStaffMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof removeStaff>>, TError,RemoveStaffMutationVariables, TContext> => {
+
+const mutationKey = getRemoveStaffMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof removeStaff>>, RemoveStaffMutationVariables> = (props) => {
+          const {companyId,userId} = props ?? {};
+
+          return  removeStaff(companyId,userId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RemoveStaffMutationResult = NonNullable<Awaited<ReturnType<typeof removeStaff>>>
+
+    export type RemoveStaffMutationError = ErrorType<ErrorBody>
+    export type RemoveStaffMutationVariables = {companyId: string;userId: string}
+
+    /** Remove someone as the owner, or leave. Their access to the condos ends at once. */
+export const useRemoveStaff = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof removeStaff>>, TError,RemoveStaffMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof removeStaff>>,
+        TError,
+        RemoveStaffMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRemoveStaffMutationOptions(options), queryClient);
+    }
+
 export const createCondo = (
     condoInput: CondoInput,
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
@@ -7225,6 +8884,153 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       > => {
       return useMutation(getChargeUnitMutationOptions(options), queryClient);
     }
+
+export const unlinkCompany = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/company`, method: 'DELETE', signal
+    },
+      options);
+    }
+
+
+
+
+export const getUnlinkCompanyMutationKey = () => ['unlinkCompany'] as const;
+
+export const getUnlinkCompanyMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof unlinkCompany>>, TError,UnlinkCompanyMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof unlinkCompany>>, TError,UnlinkCompanyMutationVariables, TContext> => {
+
+const mutationKey = getUnlinkCompanyMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof unlinkCompany>>, UnlinkCompanyMutationVariables> = (props) => {
+          const {condoId} = props ?? {};
+
+          return  unlinkCompany(condoId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type UnlinkCompanyMutationResult = NonNullable<Awaited<ReturnType<typeof unlinkCompany>>>
+
+    export type UnlinkCompanyMutationError = ErrorType<ErrorBody>
+    export type UnlinkCompanyMutationVariables = {condoId: string}
+
+    export const useUnlinkCompany = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof unlinkCompany>>, TError,UnlinkCompanyMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof unlinkCompany>>,
+        TError,
+        UnlinkCompanyMutationVariables,
+        TContext
+      > => {
+      return useMutation(getUnlinkCompanyMutationOptions(options), queryClient);
+    }
+
+export const getCompanyLink = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<CompanyLink>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/company`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetCompanyLinkQueryKey = (condoId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}/company`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getCompanyLink>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetCompanyLinkQueryOptions = <TData = Awaited<ReturnType<typeof getCompanyLink>>, TError = ErrorType<ErrorBody>>(condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCompanyLink>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetCompanyLinkQueryKey(condoId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getCompanyLink>>> = ({ signal }) => getCompanyLink(condoId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getCompanyLink>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCompanyLink>>, TError> }
+}
+
+export type GetCompanyLinkQueryResult = NonNullable<Awaited<ReturnType<typeof getCompanyLink>>>
+export type GetCompanyLinkQueryError = ErrorType<ErrorBody>
+
+
+export function useGetCompanyLink<TData = Awaited<ReturnType<typeof getCompanyLink>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCompanyLink>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getCompanyLink>>,
+          TError,
+          Awaited<ReturnType<typeof getCompanyLink>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCompanyLink>>, TError> }
+export function useGetCompanyLink<TData = Awaited<ReturnType<typeof getCompanyLink>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCompanyLink>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getCompanyLink>>,
+          TError,
+          Awaited<ReturnType<typeof getCompanyLink>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCompanyLink>>, TError> }
+export function useGetCompanyLink<TData = Awaited<ReturnType<typeof getCompanyLink>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCompanyLink>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCompanyLink>>, TError> }
+export function useGetCompanyLink<TData = Awaited<ReturnType<typeof getCompanyLink>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCompanyLink>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCompanyLink>>, TError> } {
+
+  const queryOptions = getGetCompanyLinkQueryOptions(condoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getCompanyLink>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
 
 export const listChatContacts = (
     condoId: string,
@@ -12153,6 +13959,100 @@ export function useListOverdueUnits<TData = Awaited<ReturnType<typeof listOverdu
   const queryOptions = getListOverdueUnitsQueryOptions(condoId,params,options)
 
   const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listOverdueUnits>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+/**
+ * What needs a manager's action today, and the set-up checklist.
+ */
+export const getOverview = (
+    condoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<ManagerOverview>(
+      {url: `/condos/${encodeURIComponent(String(condoId))}/overview`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetOverviewQueryKey = (condoId: string,) => {
+    const queryKey = [
+    `/condos/${condoId}/overview`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getOverview>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetOverviewQueryOptions = <TData = Awaited<ReturnType<typeof getOverview>>, TError = ErrorType<ErrorBody>>(condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getOverview>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetOverviewQueryKey(condoId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getOverview>>> = ({ signal }) => getOverview(condoId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: condoId !== null && condoId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getOverview>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOverview>>, TError> }
+}
+
+export type GetOverviewQueryResult = NonNullable<Awaited<ReturnType<typeof getOverview>>>
+export type GetOverviewQueryError = ErrorType<ErrorBody>
+
+
+/** What needs a manager's action today, and the set-up checklist. */
+export function useGetOverview<TData = Awaited<ReturnType<typeof getOverview>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getOverview>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getOverview>>,
+          TError,
+          Awaited<ReturnType<typeof getOverview>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOverview>>, TError> }
+/** What needs a manager's action today, and the set-up checklist. */
+export function useGetOverview<TData = Awaited<ReturnType<typeof getOverview>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getOverview>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getOverview>>,
+          TError,
+          Awaited<ReturnType<typeof getOverview>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOverview>>, TError> }
+/** What needs a manager's action today, and the set-up checklist. */
+export function useGetOverview<TData = Awaited<ReturnType<typeof getOverview>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getOverview>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOverview>>, TError> }
+/** What needs a manager's action today, and the set-up checklist. */
+export function useGetOverview<TData = Awaited<ReturnType<typeof getOverview>>, TError = ErrorType<ErrorBody>>(
+ condoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getOverview>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOverview>>, TError> } {
+
+  const queryOptions = getGetOverviewQueryOptions(condoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOverview>>, TError> };
 
   return withQueryKey(query, queryOptions.queryKey);
 }
@@ -18548,6 +20448,126 @@ export function useGetInvite<TData = Awaited<ReturnType<typeof getInvite>>, TErr
 
 
 
+export const approveLinkRequest = (
+    requestId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/link-requests/${encodeURIComponent(String(requestId))}/approve`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getApproveLinkRequestMutationKey = () => ['approveLinkRequest'] as const;
+
+export const getApproveLinkRequestMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof approveLinkRequest>>, TError,ApproveLinkRequestMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof approveLinkRequest>>, TError,ApproveLinkRequestMutationVariables, TContext> => {
+
+const mutationKey = getApproveLinkRequestMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof approveLinkRequest>>, ApproveLinkRequestMutationVariables> = (props) => {
+          const {requestId} = props ?? {};
+
+          return  approveLinkRequest(requestId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ApproveLinkRequestMutationResult = NonNullable<Awaited<ReturnType<typeof approveLinkRequest>>>
+
+    export type ApproveLinkRequestMutationError = ErrorType<ErrorBody>
+    export type ApproveLinkRequestMutationVariables = {requestId: string}
+
+    export const useApproveLinkRequest = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof approveLinkRequest>>, TError,ApproveLinkRequestMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof approveLinkRequest>>,
+        TError,
+        ApproveLinkRequestMutationVariables,
+        TContext
+      > => {
+      return useMutation(getApproveLinkRequestMutationOptions(options), queryClient);
+    }
+
+export const declineLinkRequest = (
+    requestId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/link-requests/${encodeURIComponent(String(requestId))}/decline`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDeclineLinkRequestMutationKey = () => ['declineLinkRequest'] as const;
+
+export const getDeclineLinkRequestMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof declineLinkRequest>>, TError,DeclineLinkRequestMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof declineLinkRequest>>, TError,DeclineLinkRequestMutationVariables, TContext> => {
+
+const mutationKey = getDeclineLinkRequestMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof declineLinkRequest>>, DeclineLinkRequestMutationVariables> = (props) => {
+          const {requestId} = props ?? {};
+
+          return  declineLinkRequest(requestId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type DeclineLinkRequestMutationResult = NonNullable<Awaited<ReturnType<typeof declineLinkRequest>>>
+
+    export type DeclineLinkRequestMutationError = ErrorType<ErrorBody>
+    export type DeclineLinkRequestMutationVariables = {requestId: string}
+
+    export const useDeclineLinkRequest = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof declineLinkRequest>>, TError,DeclineLinkRequestMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof declineLinkRequest>>,
+        TError,
+        DeclineLinkRequestMutationVariables,
+        TContext
+      > => {
+      return useMutation(getDeclineLinkRequestMutationOptions(options), queryClient);
+    }
+
 export const deleteAccount = (
 
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
@@ -18756,6 +20776,100 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       > => {
       return useMutation(getUpdateProfileMutationOptions(options), queryClient);
     }
+
+/**
+ * The caller's company, or else the staff invitations addressed to them.
+ */
+export const getOwnCompany = (
+
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<OwnCompany>(
+      {url: `/me/company`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetOwnCompanyQueryKey = () => {
+    const queryKey = [
+    `/me/company`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getOwnCompany>>, ErrorType<ErrorBody>>;
+    }
+
+
+export const getGetOwnCompanyQueryOptions = <TData = Awaited<ReturnType<typeof getOwnCompany>>, TError = ErrorType<ErrorBody>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getOwnCompany>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetOwnCompanyQueryKey();
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getOwnCompany>>> = ({ signal }) => getOwnCompany(requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getOwnCompany>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOwnCompany>>, TError> }
+}
+
+export type GetOwnCompanyQueryResult = NonNullable<Awaited<ReturnType<typeof getOwnCompany>>>
+export type GetOwnCompanyQueryError = ErrorType<ErrorBody>
+
+
+/** The caller's company, or else the staff invitations addressed to them. */
+export function useGetOwnCompany<TData = Awaited<ReturnType<typeof getOwnCompany>>, TError = ErrorType<ErrorBody>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getOwnCompany>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getOwnCompany>>,
+          TError,
+          Awaited<ReturnType<typeof getOwnCompany>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOwnCompany>>, TError> }
+/** The caller's company, or else the staff invitations addressed to them. */
+export function useGetOwnCompany<TData = Awaited<ReturnType<typeof getOwnCompany>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getOwnCompany>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getOwnCompany>>,
+          TError,
+          Awaited<ReturnType<typeof getOwnCompany>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOwnCompany>>, TError> }
+/** The caller's company, or else the staff invitations addressed to them. */
+export function useGetOwnCompany<TData = Awaited<ReturnType<typeof getOwnCompany>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getOwnCompany>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOwnCompany>>, TError> }
+/** The caller's company, or else the staff invitations addressed to them. */
+export function useGetOwnCompany<TData = Awaited<ReturnType<typeof getOwnCompany>>, TError = ErrorType<ErrorBody>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getOwnCompany>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOwnCompany>>, TError> } {
+
+  const queryOptions = getGetOwnCompanyQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getOwnCompany>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
 
 export const registerDevice = (
     deviceInput: DeviceInput,
@@ -23599,6 +25713,126 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
         TContext
       > => {
       return useMutation(getResolveSpendingAlertMutationOptions(options), queryClient);
+    }
+
+export const acceptStaffInvitation = (
+    invitationId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/staff-invitations/${encodeURIComponent(String(invitationId))}/accept`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getAcceptStaffInvitationMutationKey = () => ['acceptStaffInvitation'] as const;
+
+export const getAcceptStaffInvitationMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof acceptStaffInvitation>>, TError,AcceptStaffInvitationMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof acceptStaffInvitation>>, TError,AcceptStaffInvitationMutationVariables, TContext> => {
+
+const mutationKey = getAcceptStaffInvitationMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof acceptStaffInvitation>>, AcceptStaffInvitationMutationVariables> = (props) => {
+          const {invitationId} = props ?? {};
+
+          return  acceptStaffInvitation(invitationId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type AcceptStaffInvitationMutationResult = NonNullable<Awaited<ReturnType<typeof acceptStaffInvitation>>>
+
+    export type AcceptStaffInvitationMutationError = ErrorType<ErrorBody>
+    export type AcceptStaffInvitationMutationVariables = {invitationId: string}
+
+    export const useAcceptStaffInvitation = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof acceptStaffInvitation>>, TError,AcceptStaffInvitationMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof acceptStaffInvitation>>,
+        TError,
+        AcceptStaffInvitationMutationVariables,
+        TContext
+      > => {
+      return useMutation(getAcceptStaffInvitationMutationOptions(options), queryClient);
+    }
+
+export const declineStaffInvitation = (
+    invitationId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/staff-invitations/${encodeURIComponent(String(invitationId))}/decline`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDeclineStaffInvitationMutationKey = () => ['declineStaffInvitation'] as const;
+
+export const getDeclineStaffInvitationMutationOptions = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof declineStaffInvitation>>, TError,DeclineStaffInvitationMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof declineStaffInvitation>>, TError,DeclineStaffInvitationMutationVariables, TContext> => {
+
+const mutationKey = getDeclineStaffInvitationMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof declineStaffInvitation>>, DeclineStaffInvitationMutationVariables> = (props) => {
+          const {invitationId} = props ?? {};
+
+          return  declineStaffInvitation(invitationId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type DeclineStaffInvitationMutationResult = NonNullable<Awaited<ReturnType<typeof declineStaffInvitation>>>
+
+    export type DeclineStaffInvitationMutationError = ErrorType<ErrorBody>
+    export type DeclineStaffInvitationMutationVariables = {invitationId: string}
+
+    export const useDeclineStaffInvitation = <TError = ErrorType<ErrorBody>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof declineStaffInvitation>>, TError,DeclineStaffInvitationMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof declineStaffInvitation>>,
+        TError,
+        DeclineStaffInvitationMutationVariables,
+        TContext
+      > => {
+      return useMutation(getDeclineStaffInvitationMutationOptions(options), queryClient);
     }
 
 export const getTender = (

@@ -158,6 +158,143 @@ export const WaiveLateFeeBody = zod.object({
 })
 
 
+export const createCompanyBodyNameMin = 1;
+export const createCompanyBodyNameMax = 120;
+
+export const createCompanyBodyTaxIdMin = 1;
+export const createCompanyBodyTaxIdMax = 30;
+
+
+
+export const CreateCompanyBody = zod.object({
+  "name": zod.string().min(createCompanyBodyNameMin).max(createCompanyBodyNameMax),
+  "taxId": zod.string().min(createCompanyBodyTaxIdMin).max(createCompanyBodyTaxIdMax)
+}).describe('`taxId` is a numeric or alphanumeric CNPJ, with or without punctuation.')
+
+
+export const createCompanyCondoBodyUnitsItemIdDefault = null;
+export const createCompanyCondoBodyUnitsItemBlockDefault = ``;
+export const createCompanyCondoBodyUnitsItemBlockMax = 40;
+
+export const createCompanyCondoBodyUnitsItemNumberMin = 1;
+export const createCompanyCondoBodyUnitsItemNumberMax = 40;
+
+export const createCompanyCondoBodyUnitsItemFractionOneMax = 40;
+
+export const createCompanyCondoBodyUnitsItemFractionDefault = null;
+export const createCompanyCondoBodyUnitsMin = 1;
+export const createCompanyCondoBodyUnitsMax = 5000;
+
+export const createCompanyCondoBodyNameMin = 1;
+export const createCompanyCondoBodyNameMax = 120;
+
+export const createCompanyCondoBodyCityMin = 1;
+export const createCompanyCondoBodyCityMax = 120;
+
+export const createCompanyCondoBodyTimeZoneDefault = null;
+
+export const CreateCompanyCondoBody = zod.object({
+  "units": zod.array(zod.object({
+  "id": zod.union([zod.uuid(),zod.null()]).default(createCompanyCondoBodyUnitsItemIdDefault),
+  "block": zod.string().max(createCompanyCondoBodyUnitsItemBlockMax).default(createCompanyCondoBodyUnitsItemBlockDefault),
+  "number": zod.string().min(createCompanyCondoBodyUnitsItemNumberMin).max(createCompanyCondoBodyUnitsItemNumberMax),
+  "fraction": zod.union([zod.string().max(createCompanyCondoBodyUnitsItemFractionOneMax),zod.null()]).default(createCompanyCondoBodyUnitsItemFractionDefault)
+}).describe('`fraction` is a decimal, a percentage or a ratio. Omit it everywhere for equal shares.')).min(createCompanyCondoBodyUnitsMin).max(createCompanyCondoBodyUnitsMax),
+  "name": zod.string().min(createCompanyCondoBodyNameMin).max(createCompanyCondoBodyNameMax),
+  "city": zod.string().min(createCompanyCondoBodyCityMin).max(createCompanyCondoBodyCityMax),
+  "state": zod.enum(['AC', 'AL', 'AM', 'AP', 'BA', 'CE', 'DF', 'ES', 'GO', 'MA', 'MG', 'MS', 'MT', 'PA', 'PB', 'PE', 'PI', 'PR', 'RJ', 'RN', 'RO', 'RR', 'RS', 'SC', 'SE', 'SP', 'TO']),
+  "timeZone": zod.union([zod.enum(['America/Noronha', 'America/Sao_Paulo', 'America/Manaus', 'America/Rio_Branco']).describe('One IANA zone for each of Brazil\'s four offsets.'),zod.null()]).default(createCompanyCondoBodyTimeZoneDefault)
+})
+
+
+/**
+ * Issue each run in its own transaction. Repeating the request bills no one twice.
+ */
+export const issueBulkFeesBodyRunsItemReferenceMonthRegExp = new RegExp('^\\d{4}-(0[1-9]|1[0-2])$');
+export const issueBulkFeesBodyRunsItemTotalCentsMin = 1;
+export const issueBulkFeesBodyRunsItemTotalCentsMax = 99999999999;
+
+export const issueBulkFeesBodyRunsItemReserveCentsDefault = 0;
+export const issueBulkFeesBodyRunsItemReserveCentsMin = 0;
+export const issueBulkFeesBodyRunsItemReserveCentsMax = 99999999999;
+
+export const issueBulkFeesBodyRunsMin = 1;
+export const issueBulkFeesBodyRunsMax = 100;
+
+
+
+export const IssueBulkFeesBody = zod.object({
+  "runs": zod.array(zod.object({
+  "referenceMonth": zod.string().regex(issueBulkFeesBodyRunsItemReferenceMonthRegExp),
+  "dueDate": zod.iso.date(),
+  "totalCents": zod.int().min(issueBulkFeesBodyRunsItemTotalCentsMin).max(issueBulkFeesBodyRunsItemTotalCentsMax),
+  "reserveCents": zod.int().min(issueBulkFeesBodyRunsItemReserveCentsMin).max(issueBulkFeesBodyRunsItemReserveCentsMax).default(issueBulkFeesBodyRunsItemReserveCentsDefault),
+  "condoId": zod.uuid()
+})).min(issueBulkFeesBodyRunsMin).max(issueBulkFeesBodyRunsMax)
+})
+
+
+export const previewBulkFeesBodyRunsItemReferenceMonthRegExp = new RegExp('^\\d{4}-(0[1-9]|1[0-2])$');
+export const previewBulkFeesBodyRunsItemTotalCentsMin = 1;
+export const previewBulkFeesBodyRunsItemTotalCentsMax = 99999999999;
+
+export const previewBulkFeesBodyRunsItemReserveCentsDefault = 0;
+export const previewBulkFeesBodyRunsItemReserveCentsMin = 0;
+export const previewBulkFeesBodyRunsItemReserveCentsMax = 99999999999;
+
+export const previewBulkFeesBodyRunsMin = 1;
+export const previewBulkFeesBodyRunsMax = 100;
+
+
+
+export const PreviewBulkFeesBody = zod.object({
+  "runs": zod.array(zod.object({
+  "referenceMonth": zod.string().regex(previewBulkFeesBodyRunsItemReferenceMonthRegExp),
+  "dueDate": zod.iso.date(),
+  "totalCents": zod.int().min(previewBulkFeesBodyRunsItemTotalCentsMin).max(previewBulkFeesBodyRunsItemTotalCentsMax),
+  "reserveCents": zod.int().min(previewBulkFeesBodyRunsItemReserveCentsMin).max(previewBulkFeesBodyRunsItemReserveCentsMax).default(previewBulkFeesBodyRunsItemReserveCentsDefault),
+  "condoId": zod.uuid()
+})).min(previewBulkFeesBodyRunsMin).max(previewBulkFeesBodyRunsMax)
+})
+
+
+export const InviteStaffBody = zod.object({
+  "email": zod.email()
+})
+
+
+/**
+ * Ask a condo's managers to link it. Nothing is shared until one of them approves.
+ */
+export const requestLinkBodyInviteCodeMin = 1;
+export const requestLinkBodyInviteCodeMax = 40;
+
+
+
+export const RequestLinkBody = zod.object({
+  "inviteCode": zod.string().min(requestLinkBodyInviteCodeMin).max(requestLinkBodyInviteCodeMax)
+})
+
+
+/**
+ * Publish each condo's report in its own transaction. The request is safe to repeat.
+ */
+export const publishBulkReportsBodyMonthRegExp = new RegExp('^\\d{4}-(0[1-9]|1[0-2])$');
+export const publishBulkReportsBodyNoteDefault = ``;
+export const publishBulkReportsBodyNoteMax = 1000;
+
+export const publishBulkReportsBodyCondoIdsMin = 1;
+export const publishBulkReportsBodyCondoIdsMax = 100;
+
+
+
+export const PublishBulkReportsBody = zod.object({
+  "month": zod.string().regex(publishBulkReportsBodyMonthRegExp),
+  "note": zod.string().max(publishBulkReportsBodyNoteMax).default(publishBulkReportsBodyNoteDefault),
+  "condoIds": zod.array(zod.uuid()).min(publishBulkReportsBodyCondoIdsMin).max(publishBulkReportsBodyCondoIdsMax)
+})
+
+
 export const createCondoBodyUnitsItemIdDefault = null;
 export const createCondoBodyUnitsItemBlockDefault = ``;
 export const createCondoBodyUnitsItemBlockMax = 40;
