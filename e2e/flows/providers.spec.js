@@ -11,6 +11,7 @@ test("an invited provider's price appears as a bid", async ({ api, openApp }) =>
   await tap(page, 'Invite providers');
   await tap(page, 'Bombas Aurora');
   await tap(page, 'Send invitations');
+  await expect(findText(page, 'Awaiting price')).toBeVisible();
 
   const providerPage = await openApp(provider);
   await tap(providerPage, 'Pump maintenance');

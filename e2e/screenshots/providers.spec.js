@@ -12,6 +12,11 @@ defineScreenshots('providers', async ({ api, signIn, open, capture, pick }) => {
   await tap(page, pick('My quotes', 'Meus orçamentos'));
   await capture(page, '02-my-quotes');
   await capture(page, '03-provider', `/providers/${offered.providerId}`);
+  await page
+    .getByText(/Recomendo/)
+    .first()
+    .scrollIntoViewIfNeeded();
+  await capture(page, '03-reviews');
   await capture(page, '04-request', `/quotes/new?providerId=${offered.providerId}`);
   await capture(page, '05-quote', `/quotes/${offered.id}`);
   await page.goto(`/quotes/${completed.id}`);
@@ -30,4 +35,7 @@ defineScreenshots('providers', async ({ api, signIn, open, capture, pick }) => {
   const managerPage = await open(manager, `/bids/${tenderId}`);
   await tap(managerPage, pick('Invite providers', 'Convidar prestadores'));
   await capture(managerPage, '10-invite');
+  await managerPage.goBack();
+  await managerPage.getByText('Altura Elevadores').first().scrollIntoViewIfNeeded();
+  await capture(managerPage, '11-invited');
 });

@@ -21,4 +21,14 @@ defineScreenshots('requests', async ({ signIn, open, capture, pick }) => {
   const managerPage = await open(await signIn('manager'), getPath('in_progress'));
   await tap(managerPage, pick('Assignee', 'Responsável'));
   await capture(managerPage, '6-assignee');
+  await managerPage.goto(getPath('in_progress'));
+  await tap(managerPage, pick('Record expense', 'Lançar despesa'));
+  await capture(managerPage, '7-expense');
+  await managerPage.getByRole('textbox', { name: pick('Amount', 'Valor') }).fill('38000');
+  await tap(managerPage, pick('Save expense', 'Salvar despesa'));
+  await managerPage
+    .getByText(/380[.,]00/)
+    .first()
+    .scrollIntoViewIfNeeded();
+  await capture(managerPage, '8-cost');
 });

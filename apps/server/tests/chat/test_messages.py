@@ -103,3 +103,11 @@ def test_delivery_of_the_last_message_cancels_the_push(
     clock.advance(timedelta(seconds=5))
 
     assert len(get_pushes(neighbor)) == push_count
+
+
+def test_deleting_an_account_erases_its_messages(resident, neighbor, sender, emit_event, thread_id):
+    emit_event(sender, "message", text="Hi")
+
+    resident.delete("/me")
+
+    assert list_texts(neighbor, thread_id) == [""]

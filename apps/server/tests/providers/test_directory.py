@@ -87,3 +87,15 @@ def test_review_shows_only_a_first_name(resident, provider, complete_job):
     (review,) = provider.get("/me/provider/reviews")["items"]
 
     assert (review["firstName"], review["review"]) == ("User", "Tidy.")
+
+
+def test_search_matches_a_category_name(provider, add_provider, list_names):
+    add_provider("Cores", categories=["painting"])
+
+    assert list_names(search="paint") == ["Cores"]
+
+
+def test_deleted_account_leaves_the_directory(provider, list_names):
+    provider.delete("/me")
+
+    assert list_names() == []

@@ -114,3 +114,33 @@ def test_simultaneous_ratings_all_count(resident, provider, complete_job):
     )
 
     assert get_rating(provider) == (3.67, 6)
+
+
+@pytest.mark.parametrize("is_provider_deleted", [True, False])
+def test_deleting_an_account_declines_its_undecided_quotes(
+    resident, provider, offered_path, is_provider_deleted
+):
+    deleted, remaining = (provider, resident) if is_provider_deleted else (resident, provider)
+
+    deleted.delete("/me")
+
+    assert remaining.get(offered_path)["status"] == "declined"
+
+
+def test_deleting_an_account_closes_its_threads(resident, provider, complete_job):
+    thread_id = resident.get(complete_job())["threadId"]
+
+    provider.delete("/me")
+
+    assert resident.get(f"/threads/{thread_id}")["state"] == "closed"
+
+
+def test_deleting_an_account_erases_its_text_and_keeps_its_rating(resident, provider, complete_job):
+    path = complete_job()
+    resident.post(f"{path}/rating", {"rating": 4, "review": "Tidy."})
+
+    resident.delete("/me")
+
+    quote = provider.get(path)
+    assert (quote["text"], quote["review"], quote["rating"]) == ("", None, 4)
+    assert provider.get(f"/threads/{quote['threadId']}")["subject"] is None

@@ -1,5 +1,6 @@
 """Creates threads and decides who may use them."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
@@ -97,6 +98,10 @@ def create_quote_thread(quote_id: UUID, user_ids: tuple[UUID, UUID], text: str) 
 
 def close_quote_thread(quote_id: UUID) -> None:
     session.execute(update(Thread).where(Thread.quote_id == quote_id).values(is_closed=True))
+
+
+def erase_quote_subjects(quote_ids: Collection[UUID]) -> None:
+    session.execute(update(Thread).where(Thread.quote_id.in_(quote_ids)).values(subject=None))
 
 
 def set_blocking(user_id: UUID, thread_id: UUID, *, is_blocking: bool) -> None:

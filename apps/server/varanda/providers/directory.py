@@ -4,13 +4,14 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, literal, select
+from sqlalchemy import ColumnElement, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from varanda.audit.models import AuditArea
 from varanda.audit.service import record_audit
 from varanda.core.database import AnySelect, fetch_all, get_columns, get_row, session
 from varanda.core.errors import NotFoundError
+from varanda.core.i18n import Language
 from varanda.core.pagination import Page, PageQuery, fetch_page
 from varanda.core.search import fold_text, match_search
 from varanda.files.schemas import bundle_person
@@ -62,6 +63,13 @@ def save_profile(user_id: UUID, details: ProviderInput) -> UUID:
     return session.scalars(upsert.returning(Provider.id)).one()
 
 
+def erase_profile(user_id: UUID) -> None:
+    """Remove the profile from every directory. The row stays, because quotes reference it."""
+    if provider := find_provider(user_id):
+        provider.description = ""
+        provider.serves_cities, provider.city_keys, provider.photo_ids = [], [], []
+
+
 def count_quotes_by(column: Any, *conditions: Any) -> dict[Any, int]:
     statement = select(column, func.count()).where(*conditions).group_by(column)
     return {row[0]: row[1] for row in session.execute(statement)}
@@ -101,11 +109,21 @@ def select_city_providers(condo_id: UUID) -> AnySelect:
     )
 
 
+def match_categories(search: str, language: Language) -> ColumnElement[bool]:
+    categories = [
+        category.value
+        for category, name in texts.CATEGORY_NAMES.items()
+        if fold_text(search) in fold_text(name.get(language))
+    ]
+    return Provider.categories.bool_op("&&")(categories)
+
+
 def list_providers(member: Member, query: ProviderQuery) -> Page[ProviderLine]:
     """List vetted providers first, then by rating."""
     statement = select_city_providers(member.condo_id).where(
         IS_HIDDEN if query.hidden and member.is_manager else ~IS_HIDDEN,
-        match_search(query.search, User.name, Provider.description),
+        match_search(query.search, User.name, Provider.description)
+        | match_categories(query.search, member.language),
     )
     if query.category:
         statement = statement.where(Provider.categories.contains([query.category.value]))

@@ -4,9 +4,9 @@ from collections.abc import Collection, Sequence
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 
-from varanda.chat.threads import close_quote_thread, create_quote_thread
+from varanda.chat.threads import close_quote_thread, create_quote_thread, erase_quote_subjects
 from varanda.core.clock import get_now
 from varanda.core.database import get_row, insert_row, lock_row, session
 from varanda.core.errors import ConflictError, ForbiddenError, InvalidInputError
@@ -84,13 +84,18 @@ def invite_to_tender(manager: Member, tender_id: UUID, provider_ids: Collection[
     )
 
 
+def lock_quote_scope(quote: Quote) -> None:
+    """Lock the tender and the group of `quote`, and reload it."""
+    if quote.tender_id:
+        lock_row(Tender, quote.tender_id)
+    lock_group(quote.group_id)
+
+
 def lock_quote(caller: Caller, quote_id: UUID, action: QuoteAction) -> Quote:
     quote, party = get_own_quote(caller.user_id, quote_id)
     if action not in ALLOWED_STATUSES[party]:
         raise ForbiddenError("quote_action_forbidden", f"A {party} cannot {action} a quote")
-    if quote.tender_id:
-        lock_row(Tender, quote.tender_id)
-    lock_group(quote.group_id)
+    lock_quote_scope(quote)
     if action == QuoteAction.RATE and quote.rating:
         raise ConflictError("quote_already_rated", f"Quote {quote_id} has rating {quote.rating}")
     if action not in list_quote_actions(quote, party):
@@ -132,6 +137,30 @@ def decline_quote(caller: Caller, quote_id: UUID) -> None:
     apply_status(quote, caller.user_id, QuoteStatus.DECLINED)
     if quote.bid_id:
         withdraw_bid(quote.bid_id)
+
+
+def decline_undecided_quotes(caller: Caller) -> None:
+    """Decline the caller's undecided quotes, except invitations sent on behalf of a condo."""
+    is_own_request = (Quote.requester_id == caller.user_id) & Quote.tender_id.is_(None)
+    statement = (
+        select(Quote)
+        .join(Provider)
+        .where(is_own_request | (Provider.user_id == caller.user_id))
+        .where(Quote.status.in_(UNDECIDED_STATUSES))
+        .order_by(Quote.group_id)
+    )
+    for quote in session.scalars(statement).all():
+        lock_quote_scope(quote)
+        if quote.status in UNDECIDED_STATUSES:
+            decline_quote(caller, quote.id)
+
+
+def erase_requests(user_id: UUID) -> None:
+    """Erase the text, photos and review of the user's quotes. Their ratings still count."""
+    is_own = Quote.requester_id == user_id
+    session.execute(update(Quote).where(is_own).values(review=None))
+    statement = update(Quote).where(is_own, Quote.tender_id.is_(None)).values(text="", photo_ids=[])
+    erase_quote_subjects(session.scalars(statement.returning(Quote.id)).all())
 
 
 def complete_quote(caller: Caller, quote_id: UUID) -> None:

@@ -1,5 +1,5 @@
 from varanda.core.i18n import Text
-from varanda.providers.models import ListingStatus, QuoteStatus
+from varanda.providers.models import ListingStatus, ProviderCategory, QuoteStatus
 
 STATUS_TITLES = {
     QuoteStatus.REQUESTED: Text("New quote request", "Novo pedido de orçamento"),
@@ -15,4 +15,18 @@ AUDIT_LISTING = {
     ListingStatus.LISTED: Text("Listed provider {provider}", "Listou o prestador {provider}"),
     ListingStatus.VETTED: Text("Vetted provider {provider}", "Verificou o prestador {provider}"),
     ListingStatus.HIDDEN: Text("Hid provider {provider}", "Ocultou o prestador {provider}"),
+}
+CATEGORY_NAMES = {
+    ProviderCategory.PLUMBING: Text("Plumbing", "Hidráulica"),
+    ProviderCategory.ELECTRICAL: Text("Electrical", "Elétrica"),
+    ProviderCategory.PAINTING: Text("Painting", "Pintura"),
+    ProviderCategory.CLEANING: Text("Cleaning", "Limpeza"),
+    ProviderCategory.RENOVATION: Text("Renovation", "Reformas"),
+    ProviderCategory.LOCKSMITH: Text("Locksmith", "Chaveiro"),
+    ProviderCategory.AIR_CONDITIONING: Text("Air conditioning", "Ar-condicionado"),
+    ProviderCategory.GARDENING: Text("Gardening", "Jardinagem"),
+    ProviderCategory.ELEVATORS: Text("Elevators", "Elevadores"),
+    ProviderCategory.SECURITY: Text("Security", "Segurança"),
+    ProviderCategory.MOVING: Text("Moving", "Mudanças"),
+    ProviderCategory.OTHER: Text("Other", "Outros"),
 }

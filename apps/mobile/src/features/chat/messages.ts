@@ -18,6 +18,7 @@ export const t = defineMessages({
   today: ['Today', 'Hoje'],
   yesterday: ['Yesterday', 'Ontem'],
   typing: ['{{name}} is typing…', '{{name}} está digitando…'],
+  erased: ['Message deleted', 'Mensagem apagada'],
   sending: ['sending', 'enviando'],
   notSent: ['Not sent', 'Não enviada'],
   block: ['Block messages', 'Bloquear mensagens'],

@@ -36,7 +36,7 @@ export function buildMessageRows(
     const previous = messages[index + 1];
     const isFirstOfDay = !previous || !isSameDay(previous.sentAt, sentAt);
     const dayLabel = isFirstOfDay ? formatDayLabel(sentAt) : undefined;
-    return { key: id, text, isOwn: senderId === userId, sentAt, dayLabel };
+    return { key: id, text: text || t('erased'), isOwn: senderId === userId, sentAt, dayLabel };
   });
   return [...pendingRows, ...storedRows];
 }

@@ -129,7 +129,11 @@ function QuoteContent({ quote }: { quote: QuoteDetail }) {
           </ListGroup>
         </Section>
       )}
-      <PhotoGrid photos={quote.photos} />
+      {quote.photos.length > 0 && (
+        <Section title={tQuote('photos')}>
+          <PhotoGrid photos={quote.photos} />
+        </Section>
+      )}
       {sheet}
     </Screen>
   );

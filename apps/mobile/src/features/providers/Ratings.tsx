@@ -68,7 +68,7 @@ export function RatingLine(rated: { ratingAvg: number; ratingCount: number }) {
         </>
       )}
       <Text variant="caption" color="textMuted">
-        {count > 0 ? t('ratingCount', { count }) : t('unrated')}
+        {count > 0 ? `· ${t('ratingCount', { count })}` : t('unrated')}
       </Text>
     </Row>
   );

@@ -1,30 +1,31 @@
 import { useInviteToTender, useListTenderInvitations } from '@varanda/api';
 import { InviteToTenderBody } from '@varanda/api/validation';
-import { ListGroup, ListRow, Section } from '@varanda/ui';
-import { router } from 'expo-router';
+import { Callout, ListGroup, ListRow, Section } from '@varanda/ui';
+import { router, useLocalSearchParams } from 'expo-router';
+import { FormScreen } from '@/components/form/FormScreen';
 import { useAppForm } from '@/components/form/useAppForm';
 import { QueryBoundary } from '@/components/QueryBoundary';
-import { ConfirmSheet, useSheet } from '@/components/sheets';
+import { goBack } from '@/components/ScreenHeader';
 import { useAccount } from '@/session/AccountProvider';
 import { FormProviders } from './FormProviders';
 import { tQuote } from './messages';
 import { OfferRow } from './QuoteList';
 
-function InvitationSheet({ tenderId, onClose }: { tenderId: string; onClose: () => void }) {
-  const { control, handleSubmit } = useAppForm(InviteToTenderBody, { providerIds: [] });
-  const invite = useInviteToTender({ mutation: { onSuccess: onClose } });
+export function InviteProvidersScreen() {
+  const { tenderId } = useLocalSearchParams<{ tenderId: string }>();
+  const form = useAppForm(InviteToTenderBody, { providerIds: [] });
+  const invite = useInviteToTender({ mutation: { onSuccess: goBack } });
   return (
-    <ConfirmSheet
-      isOpen
-      onClose={onClose}
+    <FormScreen
       title={tQuote('invite')}
-      text={tQuote('inviteText')}
-      confirmLabel={tQuote('sendInvitations')}
+      form={form}
       mutation={invite}
-      onConfirm={handleSubmit((data) => invite.mutate({ tenderId, data }))}
+      submitLabel={tQuote('sendInvitations')}
+      onSubmit={(data) => invite.mutate({ tenderId, data })}
     >
-      <FormProviders control={control} name="providerIds" />
-    </ConfirmSheet>
+      <Callout text={tQuote('inviteText')} />
+      <FormProviders control={form.control} name="providerIds" />
+    </FormScreen>
   );
 }
 
@@ -32,7 +33,6 @@ function InvitationSheet({ tenderId, onClose }: { tenderId: string; onClose: () 
 export function TenderInvitations({ tenderId }: { tenderId: string }) {
   const userId = useAccount().profile.id;
   const query = useListTenderInvitations(tenderId);
-  const sheet = useSheet();
   return (
     <Section title={tQuote('invited')}>
       <QueryBoundary query={query}>
@@ -50,11 +50,14 @@ export function TenderInvitations({ tenderId }: { tenderId: string }) {
                 }
               />
             ))}
-            <ListRow icon="person-add" title={tQuote('invite')} onPress={sheet.open} />
+            <ListRow
+              icon="person-add"
+              title={tQuote('invite')}
+              onPress={() => router.push(`/bids/invite?tenderId=${tenderId}`)}
+            />
           </ListGroup>
         )}
       </QueryBoundary>
-      {sheet.isOpen && <InvitationSheet tenderId={tenderId} onClose={sheet.onClose} />}
     </Section>
   );
 }

@@ -42,7 +42,14 @@ PROFILES = (
     ("Carreto Relâmpago", "moving", "Mudanças e pequenos fretes.", (1,)),
 )
 REVIEWS = {
-    5: ("Pontual, caprichoso e deixou tudo limpo.", "Resolveu no mesmo dia. Recomendo!", None),
+    5: (
+        "Pontual, caprichoso e deixou tudo limpo.",
+        "Resolveu no mesmo dia. Recomendo!",
+        None,
+        "Explicou o problema e cobrou o combinado.",
+        "Já é a segunda vez que chamo.",
+        None,
+    ),
     4: ("Bom serviço e preço justo. Atrasou um pouco.", "Trabalho bem feito."),
     3: ("Resolveu, mas precisou voltar duas vezes.",),
     1: ("Riscou o elevador e não avisou a portaria.",),
