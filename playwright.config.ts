@@ -24,7 +24,8 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'flows', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'flows', testDir: 'e2e', testIgnore: ['screenshots/**', 'benchmarks/**'] },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 600_000 },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000 },
   ],
 });

@@ -1,4 +1,4 @@
-import { expect, findText, tap, test } from '../support/fixtures';
+import { expect, findText, payByCard, tap, test } from '../support/fixtures';
 
 async function openCharge(api, openApp) {
   const building = await api.createBuilding();
@@ -8,16 +8,6 @@ async function openCharge(api, openApp) {
   const page = await openApp(resident, '/finance');
   await tap(page, 'Pay R$250.00');
   return page;
-}
-
-async function payByCard(page, cardNumber) {
-  const [checkout] = await Promise.all([
-    page.context().waitForEvent('page'),
-    tap(page, 'Pay by card'),
-  ]);
-  await expect(findText(page, 'Processing')).toBeVisible();
-  await checkout.getByLabel('Card number').fill(cardNumber);
-  await checkout.getByRole('button', { name: 'Pay' }).click();
 }
 
 test('a confirmed card payment shows as paid with its time', async ({ api, openApp }) => {

@@ -1,4 +1,4 @@
-import { expect, findField, findText, tap, test } from '../support/fixtures';
+import { expect, findField, findText, payByCard, tap, test } from '../support/fixtures';
 
 function openCampaign({ manager, path }) {
   const deadline = new Date(Date.now() + 2 * 86_400_000).toISOString();
@@ -25,16 +25,6 @@ async function launchTieredCampaign(page) {
   await findField(page, 'Tier price').fill('2000');
   await tap(page, 'Open and notify neighbors');
   await expect(findText(page, '4 more to make it happen')).toBeVisible();
-}
-
-async function payByCard(page) {
-  const [checkout] = await Promise.all([
-    page.context().waitForEvent('page'),
-    tap(page, 'Pay by card'),
-  ]);
-  await checkout.getByLabel('Card number').fill('4242 4242 4242 4242');
-  await checkout.getByRole('button', { name: 'Pay' }).click();
-  await expect(findText(page, 'Paid at')).toBeVisible();
 }
 
 async function recordShortDelivery(page) {
@@ -68,7 +58,8 @@ test('a tiered campaign runs from proposal to pickup', async ({ api, openApp }) 
   await api.setClock(purchase.deadline);
   await api.runJobs();
   await tap(page, 'Pay R$100.00');
-  await payByCard(page);
+  await payByCard(page, '4242 4242 4242 4242');
+  await expect(findText(page, 'Paid at')).toBeVisible();
   await recordShortDelivery(managerPage);
   await api.runJobs();
 

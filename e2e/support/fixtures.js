@@ -85,3 +85,14 @@ export async function chooseFile(page, name, file) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, name)]);
   await chooser.setFiles(file);
 }
+
+/** Pays the charge on screen at the fake gateway's card page. */
+export async function payByCard(page, cardNumber) {
+  const [checkout] = await Promise.all([
+    page.context().waitForEvent('page'),
+    tap(page, 'Pay by card'),
+  ]);
+  await expect(findText(page, 'Processing')).toBeVisible();
+  await checkout.getByLabel('Card number').fill(cardNumber);
+  await checkout.getByRole('button', { name: 'Pay' }).click();
+}

@@ -1,5 +1,5 @@
 import { Column, createStyles, Icon, Row, sizes, spacing, Text } from '@varanda/ui';
-import { type ReactNode, useState } from 'react';
+import { createContext, type ReactNode, use, useState } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,9 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 /** Space under scrolling content that keeps its end clear of a floating button. */
 export const CONTENT_BOTTOM_PADDING = 96;
 const KEYBOARD_CLEARANCE = 120;
+
+/** True above a visible tab bar, which already covers the bottom safe area. */
+export const HasTabBarContext = createContext(false);
 
 export interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
@@ -41,6 +44,7 @@ function OfflineBanner() {
 export function ScreenFrame({ children, footer, floatingButton, isWide, ...header }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomInset = use(HasTabBarContext) ? 0 : insets.bottom;
   const width = [styles.centered, isWide && styles.wide];
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -49,14 +53,12 @@ export function ScreenFrame({ children, footer, floatingButton, isWide, ...heade
         <ScreenHeader {...header} />
         {children}
         {floatingButton && (
-          <View style={[styles.floating, !header.isTab && { marginBottom: insets.bottom }]}>
-            {floatingButton}
-          </View>
+          <View style={[styles.floating, { marginBottom: bottomInset }]}>{floatingButton}</View>
         )}
       </View>
       {footer && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View style={[styles.footer, { paddingBottom: header.isTab ? 0 : insets.bottom }]}>
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
+          <View style={[styles.footer, { paddingBottom: bottomInset }]}>
             <Column gap="sm" style={[width, styles.footerContent]}>
               {footer}
             </Column>

@@ -1,7 +1,7 @@
 import { Column, Icon, IconButton, Row, sizes, spacing, Text, Touchable } from '@varanda/ui';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { router, useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { tCommon } from '@/i18n/common';
 
 export interface ScreenHeaderProps {
@@ -19,6 +19,20 @@ export interface ScreenHeaderProps {
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
+}
+
+/** Makes Android's back button do what the header's does. */
+function useHardwareBack(onBack: (() => void) | undefined): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (!onBack || Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
 }
 
 function Eyebrow({ label, onPress }: NonNullable<ScreenHeaderProps['eyebrow']>) {
@@ -42,6 +56,7 @@ function Eyebrow({ label, onPress }: NonNullable<ScreenHeaderProps['eyebrow']>) 
 }
 
 export function ScreenHeader({ title, isTab, eyebrow, actions, onBack }: ScreenHeaderProps) {
+  useHardwareBack(onBack);
   return (
     <Row gap="sm" style={styles.header}>
       {!isTab && (

@@ -13,6 +13,7 @@ import {
 import { Tabs } from 'expo-router/js-tabs';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HasTabBarContext } from '@/components/Screen';
 
 export interface TabDefinition {
   /** The route file's name. */
@@ -69,22 +70,24 @@ function TabBar({ tabs, selectedName, onSelect }: TabBarProps) {
 
 export function AppTabs({ tabs, isBarHidden }: { tabs: TabDefinition[]; isBarHidden?: boolean }) {
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={({ state, navigation }) =>
-        !isBarHidden && (
-          <TabBar
-            tabs={tabs}
-            selectedName={state.routes[state.index]?.name}
-            onSelect={(name) => navigation.navigate(name)}
-          />
-        )
-      }
-    >
-      {tabs.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
-      ))}
-    </Tabs>
+    <HasTabBarContext value={!isBarHidden}>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        tabBar={({ state, navigation }) =>
+          !isBarHidden && (
+            <TabBar
+              tabs={tabs}
+              selectedName={state.routes[state.index]?.name}
+              onSelect={(name) => navigation.navigate(name)}
+            />
+          )
+        }
+      >
+        {tabs.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+    </HasTabBarContext>
   );
 }
 
