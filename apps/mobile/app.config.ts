@@ -5,6 +5,7 @@ export default function buildConfig({ config }: ConfigContext): Partial<ExpoConf
   const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
   return {
     ...config,
+    ios: { ...config.ios, appleTeamId: process.env.APPLE_TEAM_ID },
     android: { ...config.android, googleServicesFile: process.env.GOOGLE_SERVICES_JSON },
     plugins: [...(config.plugins ?? []), ['react-native-maps', { androidGoogleMapsApiKey }]],
   };
