@@ -1,4 +1,5 @@
 import { expect, findField, findText, selectOption, tap, test } from '../support/fixtures';
+import { openWatch } from '../support/watch';
 
 test('a logged package is collected once by scanning its QR code', async ({ api, openApp }) => {
   const building = await api.createBuilding();
@@ -16,12 +17,16 @@ test('a logged package is collected once by scanning its QR code', async ({ api,
   const page = await openApp(resident, (await findPush()).data.path);
   await expect(page.getByRole('img', { name: 'Pickup QR code' })).toBeVisible();
   const code = await page.getByTestId('pickup-code').textContent();
+  const watch = await openWatch(page);
+  await expect(findText(watch, 'Correios')).toBeVisible();
 
   await tap(desk, 'Scan code');
   await findField(desk, 'QR content').fill(code);
   await tap(desk, 'Simulate scan');
   await expect(findText(desk, 'Hand it to A-101')).toBeVisible();
   await expect(findText(page, 'Collected')).toBeVisible();
+  await expect(findText(watch, 'No packages waiting')).toBeVisible();
+  await expect(watch.getByText('Correios')).toHaveCount(0);
   expect((await resident.get(`${building.path}/my-packages`)).items).toEqual([]);
 
   await tap(desk, 'Next pickup');

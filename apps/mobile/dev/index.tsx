@@ -2,5 +2,8 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { createRoot } from '../src/Root';
 import { previewServices } from './services';
+import { WatchView } from './watch/WatchView';
 
-registerRootComponent(createRoot(previewServices));
+const isWatchTab = location.pathname === '/preview/watch';
+
+registerRootComponent(isWatchTab ? WatchView : createRoot(previewServices));

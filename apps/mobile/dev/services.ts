@@ -2,6 +2,7 @@ import type { FileService, PushService, Services } from '../src/platform/service
 import { PreviewDatePicker } from './DatePicker';
 import { PreviewLocationMap } from './LocationMap';
 import { PreviewQrScanner } from './QrScanner';
+import { previewWatch } from './watch/bridge';
 
 const PERMISSION_KEY = 'preview.pushPermission';
 
@@ -42,6 +43,7 @@ export const previewServices: Services = {
   },
   push,
   files,
+  watch: previewWatch,
   DatePicker: PreviewDatePicker,
   LocationMap: PreviewLocationMap,
   QrScanner: PreviewQrScanner,

@@ -60,6 +60,7 @@ function createServices(token, overrides) {
       shareFile: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
     },
+    watch: null,
     DatePicker: () => null,
     LocationMap: () => null,
     QrScanner: () => null,

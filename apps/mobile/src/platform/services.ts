@@ -1,5 +1,6 @@
 import type { DevicePlatform, MapPin } from '@varanda/api';
 import { type ComponentType, createContext, use } from 'react';
+import type { WatchBridge } from './watch';
 
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
@@ -69,6 +70,8 @@ export interface Services {
   secureStorage: SecureStorage;
   push: PushService;
   files: FileService;
+  /** Null where the native module is absent, as in Expo Go. */
+  watch: WatchBridge | null;
   DatePicker: ComponentType<DatePickerProps>;
   /** Fills its parent. */
   LocationMap: ComponentType<LocationMapProps>;

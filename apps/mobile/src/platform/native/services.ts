@@ -5,6 +5,7 @@ import { nativeFiles } from './files';
 import { NativeLocationMap } from './LocationMap';
 import { nativePush } from './push';
 import { NativeQrScanner } from './QrScanner';
+import { nativeWatch } from './watch';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was bundled');
@@ -18,6 +19,7 @@ export const nativeServices: Services = {
   },
   push: nativePush,
   files: nativeFiles,
+  watch: nativeWatch,
   DatePicker: NativeDatePicker,
   LocationMap: NativeLocationMap,
   QrScanner: NativeQrScanner,
