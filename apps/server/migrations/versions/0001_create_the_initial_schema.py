@@ -39,6 +39,15 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "name_key",
+            sa.Text(),
+            sa.Computed(
+                "lower(translate(name, 'áàâãäéèêëíìîïóòôõöúùûüçñÁÀÂÃÄÉÈÊËÍÌÎÏÓÒÔÕÖÚÙÛÜÇÑ', 'aaaaaeeeeiiiiooooouuuucnaaaaaeeeeiiiiooooouuuucn'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("photo_id", sa.Uuid(), nullable=True),
         sa.Column(
             "role_default",
@@ -505,6 +514,7 @@ def upgrade() -> None:
         sa.Column("due_date", sa.Date(), nullable=False),
         sa.Column("total_cents", sa.BigInteger(), nullable=False),
         sa.Column("reserve_cents", sa.BigInteger(), nullable=False),
+        sa.Column("charge_count", sa.Integer(), nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_successor_reminded", sa.Boolean(), server_default="false", nullable=False),
@@ -913,6 +923,9 @@ def upgrade() -> None:
             name=op.f("uq_units_condo_id_block_number"),
         ),
     )
+    op.create_index(
+        op.f("ix_units_condo_id_position"), "units", ["condo_id", "position"], unique=False
+    )
     op.create_table(
         "amenity_blocks",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1027,6 +1040,14 @@ def upgrade() -> None:
         ["condo_id", "status"],
         unique=False,
         postgresql_where=sa.text("status IN ('open', 'overdue')"),
+    )
+    op.create_index(
+        op.f("ix_charges_fee_run_id"),
+        "charges",
+        ["fee_run_id"],
+        unique=False,
+        postgresql_include=["status", "cancel_reason", "amount_cents"],
+        postgresql_where=sa.text("status != 'paid'"),
     )
     op.create_index(
         op.f("ix_charges_payer_id"),

@@ -69,4 +69,4 @@ def test_every_column_that_may_hold_a_file_id_is_recognized(app):
         and not column.name.endswith(FILE_COLUMN_SUFFIXES)
     }
 
-    assert unrecognized == {"spending_alerts.expense_ids"}
+    assert unrecognized == {"messages.client_id", "quotes.group_id", "spending_alerts.expense_ids"}

@@ -1,15 +1,14 @@
 """Two server processes that share PostgreSQL and a Redis server of the test's own."""
 
-import json
 import resource
 import subprocess
-from contextlib import ExitStack, closing
+from contextlib import ExitStack
 from uuid import UUID, uuid4
 
 import pytest
-import websocket
 
 from dev.processes import find_free_port, wait_until
+from dev.sockets import DISCONNECT, SocketClient
 from tests.support.faults import send_request
 from varanda.core.database import insert_rows, session
 from varanda.identity.models import Membership, User, UserSession
@@ -29,24 +28,6 @@ def start_pair(start_server):
         redis.terminate()
 
 
-def open_socket(server, token):
-    """Perform the Engine.IO and Socket.IO handshakes on a bare WebSocket."""
-    url = f"ws://127.0.0.1:{server.port}/socket.io/?EIO=4&transport=websocket"
-    connection = websocket.create_connection(url, timeout=40)
-    connection.recv()
-    connection.send("40" + json.dumps({"token": token}))
-    assert connection.recv().startswith("40")
-    return closing(connection)
-
-
-def receive_event(connection, name):
-    while not (packet := connection.recv()).startswith(f'42["{name}"'):
-        assert packet, "The server closed the socket"
-        if packet == "2":
-            connection.send("3")
-    return json.loads(packet[2:])[1]
-
-
 def add_residents(app, building, count):
     """Return the tokens of `count` new members."""
     ids = [uuid4() for _ in range(count)]
@@ -64,22 +45,22 @@ def test_thousand_sockets_on_two_processes_hear_of_a_notice(app, building, start
     notice = {"title": "Water", "text": "Off", "urgent": True}
     with ExitStack() as stack:
         connections = [
-            stack.enter_context(open_socket(servers[index % 2], token))
+            stack.enter_context(SocketClient(servers[index % 2], token))
             for index, token in enumerate(tokens)
         ]
 
         send_request(servers[0], building.manager, "POST", f"{building.path}/notices", notice)
 
-        topics = [receive_event(connection, "notification")["topic"] for connection in connections]
+        topics = [connection.receive_event("notification")["topic"] for connection in connections]
     assert topics == ["urgent_notices"] * SOCKET_COUNT
 
 
 def test_revocation_closes_a_socket_on_the_other_process(resident, start_pair):
     first, second = start_pair()
-    with open_socket(first, resident.token) as connection:
+    with SocketClient(first, resident.token) as connection:
         send_request(second, resident, "POST", "/auth/sign-out")
 
-        assert connection.recv() == "41"
+        assert connection.receive_packet(DISCONNECT) == DISCONNECT
 
 
 def test_job_running_in_both_processes_takes_effect_once(building, resident, database, start_pair):
@@ -91,3 +72,15 @@ def test_job_running_in_both_processes_takes_effect_once(building, resident, dat
 
     wait_until(lambda: database.count("charges WHERE status = 'overdue'") == 4)
     assert database.count("notifications WHERE title->>'en' = 'Charge overdue'") == 1
+
+
+def test_chat_crosses_between_processes(resident, neighbor, start_pair):
+    thread = resident.post("/threads", {"userId": str(neighbor.user_id)})
+    first, second = start_pair()
+    with (
+        SocketClient(first, resident.token) as sender,
+        SocketClient(second, neighbor.token) as recipient,
+    ):
+        sender.emit("message", {"threadId": thread["id"], "text": "Olá"})
+
+        assert recipient.receive_event("message")["text"] == "Olá"

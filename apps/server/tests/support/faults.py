@@ -20,6 +20,9 @@ INVARIANTS = {
         SELECT WHERE (SELECT count(*) FROM charges WHERE kind = 'purchase') !=
           (SELECT count(*) FROM commitments c JOIN group_purchases p ON p.id = c.purchase_id
            WHERE p.status = 'succeeded')""",
+    "a thread's messages have no gap or repeat": """
+        SELECT FROM threads t
+        WHERE last_sequence != (SELECT count(*) FROM messages WHERE thread_id = t.id)""",
     "confirmed bookings fit the capacity": """
         SELECT FROM bookings b JOIN amenities a ON a.id = b.amenity_id
         WHERE status = 'confirmed' GROUP BY a.id, b.start HAVING count(*) > a.capacity""",

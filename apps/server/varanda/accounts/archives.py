@@ -20,7 +20,7 @@ from varanda.files.models import PDF, StoredFile
 from varanda.files.service import read_file
 
 BATCH_SIZE = 2000
-SECRET_COLUMNS = {"pickup_token", "checkout_url", "pix_payload", "invite_code"}
+OMITTED_COLUMNS = {"pickup_token", "checkout_url", "pix_payload", "invite_code", "name_key"}
 FILE_COLUMN_SUFFIXES = ("photo_id", "photo_ids", "file_id", "file_ids", "proof_id")
 BYTE_ORDER_MARK = "\ufeff".encode()
 
@@ -36,7 +36,7 @@ def convert_value(value: Any) -> CsvValue:
 
 
 def read_batches(table: Table, condition: ColumnElement[bool]) -> Iterator[Sequence[Any]]:
-    columns = [column for column in table.c if column.name not in SECRET_COLUMNS]
+    columns = [column for column in table.c if column.name not in OMITTED_COLUMNS]
     first_batch = select(*columns).where(condition).order_by(*table.primary_key).limit(BATCH_SIZE)
     statement = first_batch
     while rows := session.execute(statement).mappings().all():
@@ -64,7 +64,7 @@ def build_archive(conditions: Mapping[Table, ColumnElement[bool]]) -> IO[bytes]:
     with ZipFile(archive_file, "w", ZIP_DEFLATED) as archive:
         for table, condition in conditions.items():
             with archive.open(f"{table.name}.csv", "w") as output:
-                header = [column.name for column in table.c if column.name not in SECRET_COLUMNS]
+                header = [column.name for column in table.c if column.name not in OMITTED_COLUMNS]
                 output.write(build_csv([header], Language.EN))
                 for rows in read_batches(table, condition):
                     run_in_thread(partial(write_rows, output, rows))

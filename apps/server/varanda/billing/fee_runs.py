@@ -5,7 +5,7 @@ from datetime import date
 from itertools import accumulate, pairwise
 from uuid import UUID
 
-from sqlalchemy import Select, exists, func, select, true
+from sqlalchemy import Select, exists, func, literal_column, select, true
 from uuid_utils.compat import uuid7
 
 from varanda.audit.models import AuditArea
@@ -152,6 +152,7 @@ def issue_charges(
         for (charge_id, share), reserve_cents in zip(billed.items(), reserves, strict=True)
     ]
     insert_rows(Charge, rows)
+    run.charge_count = len(rows)
 
     title, day = get_run_title(run), format_day(run.due_date)
     user_ids_by_unit = group_member_ids_by_unit(run.condo_id, owners_only=is_owner_only)
@@ -213,15 +214,18 @@ def cancel_fee_run(manager: Member, fee_run_id: UUID, note: str) -> None:
 
 
 def select_run_summaries() -> AnySelect:
+    """Derive what was collected from what was not, so that paid charges are never read."""
+    is_unsettled = Charge.cancel_reason.is_distinct_from(CancelReason.SETTLED_OUTSIDE)
     totals = (
         select(
-            func.count().label("charge_count"),
-            func.count().filter(IS_COLLECTED).label("collected_count"),
-            sum_amounts(IS_COLLECTED).label("collected_cents"),
+            (FeeRun.charge_count - func.count().filter(is_unsettled)).label("collected_count"),
+            (FeeRun.total_cents - sum_amounts(is_unsettled)).label("collected_cents"),
             sum_amounts(Charge.status == ChargeStatus.OPEN).label("open_cents"),
             sum_amounts(Charge.status == ChargeStatus.OVERDUE).label("overdue_cents"),
         )
-        .where(Charge.fee_run_id == FeeRun.id)
+        # A literal, so that a prepared statement can use the partial index.
+        .where(Charge.fee_run_id == FeeRun.id, Charge.status != literal_column("'paid'"))
+        .correlate(FeeRun)
         .lateral()
     )
     return select(*get_columns(FeeRun, FeeRunSummary), totals).join_from(FeeRun, totals, true())

@@ -81,6 +81,7 @@ class FeeRun(CondoEntity):
     due_date: Mapped[date]
     total_cents: Mapped[Cents]
     reserve_cents: Mapped[Cents]
+    charge_count: Mapped[int] = mapped_column(default=0)
     created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     cancelled_at: Mapped[datetime | None]
     # Whether the managers were reminded to issue the following month's run.
@@ -91,6 +92,12 @@ class Charge(CondoEntity):
     __tablename__ = "charges"
     __table_args__ = (
         UniqueConstraint("fee_run_id", "unit_id"),
+        Index(
+            None,
+            "fee_run_id",
+            postgresql_include=["status", "cancel_reason", "amount_cents"],
+            postgresql_where=text("status != 'paid'"),
+        ),
         Index(None, "unit_id", "due_date", "id"),
         Index(None, "condo_id", "due_date", "id"),
         Index(None, "payer_id", postgresql_where=text("payer_id IS NOT NULL")),

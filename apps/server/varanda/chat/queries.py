@@ -7,7 +7,7 @@ from varanda.chat.schemas import ChatContact, ChatMessage, ThreadDetail, ThreadL
 from varanda.chat.threads import get_thread_state, load_participation
 from varanda.core.database import get_columns, session
 from varanda.core.pagination import Page, PageQuery, SearchQuery, fetch_page
-from varanda.core.search import fold_column, match_search
+from varanda.core.search import match_search
 from varanda.files.schemas import bundle_person
 from varanda.identity.callers import Member
 from varanda.identity.directory import IS_ACTIVE, select_unit_label
@@ -69,7 +69,7 @@ def list_contacts(member: Member, query: SearchQuery) -> Page[ChatContact]:
             User.photo_id.label("photo"),
             select_unit_label(User.id, member.condo_id),
             is_manager.label("is_manager"),
-            fold_column(User.name).cast(User.name.type).label("name_key"),
+            User.name_key,
         )
         .where(is_member, User.id != member.user_id)
         .subquery()

@@ -15,7 +15,7 @@ from varanda.core.clock import get_now
 from varanda.core.database import get_columns, get_row, insert_row, lock_row, session
 from varanda.core.errors import ConflictError, InvalidInputError, NotFoundError
 from varanda.core.pagination import Page, fetch_page
-from varanda.core.search import fold_column, match_search
+from varanda.core.search import match_search
 from varanda.files.schemas import bundle_person
 from varanda.identity.access import MANAGERS, load_member
 from varanda.identity.callers import Caller, Member
@@ -45,7 +45,7 @@ def list_members(member: Member, query: MemberQuery) -> Page[MemberLine]:
             match_search(query.search, User.name, User.email, Unit.label),
         )
     )
-    order_by = (fold_column(User.name), Membership.id)
+    order_by = (User.name_key, Membership.id)
     return fetch_page(statement, MemberLine, query, order_by, descending=False)
 
 

@@ -5,11 +5,21 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Numeric, UniqueConstraint, text
+from sqlalchemy import (
+    CheckConstraint,
+    Computed,
+    ForeignKey,
+    Index,
+    Numeric,
+    UniqueConstraint,
+    column,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from varanda.core.database import CondoEntity, Entity
 from varanda.core.i18n import Language
+from varanda.core.search import fold_column
 
 
 class AccountRole(StrEnum):
@@ -47,6 +57,8 @@ class User(Entity):
 
     email: Mapped[str] = mapped_column(unique=True)
     name: Mapped[str] = mapped_column(default="")
+    # `name` in lower case and without accents, for sorting.
+    name_key: Mapped[str] = mapped_column(Computed(fold_column(column("name")), persisted=True))
     photo_id: Mapped[UUID | None]
     role_default: Mapped[AccountRole | None]
     language: Mapped[Language] = mapped_column(default=Language.PT)
@@ -86,6 +98,7 @@ class Unit(CondoEntity):
     __table_args__ = (
         # Deferred so that one transaction can swap the numbers of two units.
         UniqueConstraint("condo_id", "block", "number", deferrable=True, initially="DEFERRED"),
+        Index(None, "condo_id", "position"),
         CheckConstraint("fraction > 0", name="positive_fraction"),
     )
 

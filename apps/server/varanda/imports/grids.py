@@ -53,7 +53,7 @@ def clean_cell(value: object) -> Cell:
 
 def split_text(text: str) -> Iterator[Grid]:
     """Yield one grid per possible delimiter; the table reader picks the one with a header."""
-    for delimiter in DELIMITERS:
+    for delimiter in [candidate for candidate in DELIMITERS if candidate in text] or [";"]:
         reader = csv.reader(StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
         try:
             rows = list(islice(reader, MAX_GRID_ROW_COUNT + 1))

@@ -23,15 +23,17 @@ interface ChipProps {
   label: string;
   icon?: IconName;
   isSelected: boolean;
+  /** Announces the chip as a checkbox. */
+  isMultiple?: boolean;
   onPress: () => void;
 }
 
-export function Chip({ label, icon, isSelected, onPress }: ChipProps) {
+export function Chip({ label, icon, isSelected, isMultiple, onPress }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'surface' : 'text';
   return (
     <Touchable
-      role="radio"
+      role={isMultiple ? 'checkbox' : 'radio'}
       aria-checked={isSelected}
       style={[styles.chip, isSelected && styles.selectedChip]}
       onPress={() => {
