@@ -12,7 +12,6 @@ export const t = defineMessages({
   community: ['Community', 'Comunidade'],
   management: ['Management', 'Administração'],
   overview: ['Today', 'Hoje'],
-  overviewText: ['What needs your action', 'O que precisa de você'],
   fees: ['Fees', 'Taxas condominiais'],
   overdue: ['Overdue units', 'Inadimplência'],
   units: ['Unit directory', 'Cadastro de unidades'],

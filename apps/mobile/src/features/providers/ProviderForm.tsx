@@ -67,6 +67,7 @@ export function ProviderForm({ profile, onSaved, children }: ProviderFormProps) 
               key={value}
               {...option}
               isSelected={selected.includes(value)}
+              isMultiple
               onPress={() => categories.onChange(toggleValue(selected, value))}
             />
           ))}
