@@ -7,9 +7,11 @@ INVITATION_BODY = Text(
 )
 INVITATION_MAIL = Text(
     "{name} invited you to the staff of {company}.\n\n"
-    "To accept, sign in to the Varanda app with this address and open the company dashboard.",
+    "To accept, sign in to the Varanda app with this address "
+    "and choose the administration company profile.",
     "{name} convidou você para a equipe de {company}.\n\n"
-    "Para aceitar, entre no aplicativo Varanda com este e-mail e abra o painel da administradora.",
+    "Para aceitar, entre no aplicativo Varanda com este e-mail "
+    "e escolha o perfil de administradora.",
 )
 REQUESTED_TITLE = Text("{company} asks to run {condo}", "{company} pede para administrar {condo}")
 REQUESTED_BODY = Text("It gets access only if you agree.", "Ela só terá acesso se você autorizar.")

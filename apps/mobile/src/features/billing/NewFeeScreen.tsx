@@ -18,7 +18,7 @@ import { useCondo } from '@/session/AccountProvider';
 import { FeeReview } from './FeeReview';
 import { t } from './messages';
 
-const FeeForm = IssueFeeRunBody.refine(
+export const FeeForm = IssueFeeRunBody.refine(
   ({ totalCents, reserveCents }) => reserveCents <= totalCents,
   {
     path: ['reserveCents'],

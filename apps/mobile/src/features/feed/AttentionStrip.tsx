@@ -1,4 +1,4 @@
-import { useGetChargeBalance, useListMembers, useListMyWaitingPackages } from '@varanda/api';
+import { useGetChargeBalance, useGetOverview, useListMyWaitingPackages } from '@varanda/api';
 import {
   Icon,
   type IconName,
@@ -27,11 +27,7 @@ function useReminders(): Reminder[] {
   const { id, isManager } = useCondo();
   const balance = useGetChargeBalance(id).data;
   const [firstPackage, ...otherPackages] = useListMyWaitingPackages(id).data?.items ?? [];
-  const applicants = useListMembers(
-    id,
-    { status: 'pending', limit: 99 },
-    { query: { enabled: isManager } },
-  ).data;
+  const overview = useGetOverview(id, { query: { enabled: isManager } }).data;
   const reminders: Reminder[] = [];
 
   if (balance?.overdueCents) {
@@ -58,14 +54,9 @@ function useReminders(): Reminder[] {
       tone: 'warning',
     });
   }
-  if (isManager && applicants?.items.length) {
-    const label = t('membersWaiting', { count: applicants.items.length });
-    reminders.push({
-      label,
-      route: '/members?status=pending',
-      icon: 'person-add',
-      tone: 'success',
-    });
+  if (isManager && overview?.tasks.length) {
+    const label = t('tasksWaiting', { count: overview.tasks.length });
+    reminders.unshift({ label, route: '/overview', icon: 'today', tone: 'success' });
   }
   return reminders;
 }

@@ -89,8 +89,6 @@ export const t = defineMessages({
   feeOverdue: ['{{amount}} overdue', '{{amount}} em atraso'],
   packagesWaiting_one: ['{{count}} package waiting', '{{count}} encomenda esperando'],
   packagesWaiting_other: ['{{count}} packages waiting', '{{count}} encomendas esperando'],
-  membersWaiting_one: ['{{count}} member to approve', '{{count}} pedido de entrada'],
-  membersWaiting_other: ['{{count}} members to approve', '{{count}} pedidos de entrada'],
   tasksWaiting_one: ['{{count}} thing to do today', '{{count}} pendência hoje'],
   tasksWaiting_other: ['{{count}} things to do today', '{{count}} pendências hoje'],
 });

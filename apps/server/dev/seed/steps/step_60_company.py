@@ -30,7 +30,7 @@ from varanda.reports.service import publish_report
 from varanda.spending.budgets import save_budget
 from varanda.spending.summary_schemas import BudgetInput
 
-FEE_CENTS_PER_UNIT = 78_750
+FEE_CENTS_PER_UNIT = (71_400, 74_550, 78_750, 81_900, 86_100)
 BUDGET_PERCENTS = {"staff": 58, "water": 15, "energy": 9, "maintenance": 12, "administration": 9}
 REQUESTS = (
     ("elevator", "Elevador social", "Está parando desnivelado no térreo."),
@@ -105,7 +105,7 @@ def seed_client(world: World, company: Company, client: Client) -> None:
         condo = links.create_condo(company, details)
     staff = sign_in_member(company.owner_user_id, condo.id)
     resident = add_residents(world, client, condo)
-    total_cents = len(units) * FEE_CENTS_PER_UNIT
+    total_cents = len(units) * world.random.choice(FEE_CENTS_PER_UNIT)
     seed_fees(world, client, staff, total_cents)
     seed_expenses(world, staff, len(units), world.months[-3:])
     if not client.has_fee:
