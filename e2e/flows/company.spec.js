@@ -31,6 +31,14 @@ async function linkBuilding(api, office, name) {
   return building;
 }
 
+async function openDashboard(page) {
+  await tap(page, 'More');
+  await page
+    .getByRole('button', { name: /^\W*Administration company/ })
+    .first()
+    .click();
+}
+
 test('staff issue fees, follow up an overdue unit and publish reports', async ({
   api,
   openApp,
@@ -65,11 +73,7 @@ test('staff issue fees, follow up an overdue unit and publish reports', async ({
   expect(units.filter((unit) => unit.remindedOn)).toHaveLength(1);
 
   for (let depth = 0; depth < 3; depth++) await tap(page, 'Back');
-  await tap(page, 'More');
-  await page
-    .getByRole('button', { name: /^\W*Administration company/ })
-    .first()
-    .click();
+  await openDashboard(page);
   await tap(page, 'Publish reports');
   await tap(page, 'Publish 3 reports');
   await tap(page, 'Close and publish');
@@ -131,4 +135,40 @@ test("a new condo's checklist leads to its screens", async ({ api, openApp }) =>
   await tap(page, 'Issue the first fee');
 
   await expect(findField(page, 'Total to split')).toBeVisible();
+});
+
+test('switching condos leaves nothing of the previous one', async ({ api, openApp }) => {
+  const office = await createOffice(api);
+  const { manager, path } = await linkBuilding(api, office, 'Edifício Aurora');
+  await linkBuilding(api, office, 'Villa Toscana');
+  await manager.post(`${path}/requests`, {
+    category: 'other',
+    text: 'Broken gate',
+    location: 'Garage',
+  });
+  const page = await openApp(office.owner);
+  await tap(page, 'Edifício Aurora');
+  await tap(page, /things to do today/);
+  await tap(page, '1 open request');
+  await expect(findText(page, 'Broken gate')).toBeVisible();
+
+  await openDashboard(page);
+  await tap(page, 'Search');
+  await findField(page, 'Find a condo').fill('toscana');
+  await tap(page, 'Villa Toscana');
+  await tap(page, 'Requests');
+
+  await expect(page.getByText('Broken gate')).toHaveCount(0);
+});
+
+test('staff export the dashboard', async ({ api, openApp }) => {
+  const office = await createOffice(api);
+  await linkBuilding(api, office, 'Edifício Aurora');
+  const page = await openApp(office.owner);
+  await expect(findText(page, '1 condo')).toBeVisible();
+  await tap(page, 'More actions');
+
+  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Export as CSV')]);
+
+  expect(download.suggestedFilename()).toBe('condos.csv');
 });
