@@ -18,6 +18,8 @@ defineScreenshots('amenities', async ({ signIn, open, capture, pick }) => {
   await page.getByRole('radio').nth(1).click();
   await capture(page, '3-shared-calendar');
   await capture(page, '4-booking', `/bookings/${bookings.items.find((item) => item.chargeId).id}`);
+  await tap(page, pick('Cancel booking', 'Cancelar reserva'));
+  await capture(page, '4-cancel-sheet');
   await page.goto('/bookings');
   await tap(page, pick('Past', 'Anteriores'));
   await capture(page, '5-past-bookings');
@@ -25,6 +27,8 @@ defineScreenshots('amenities', async ({ signIn, open, capture, pick }) => {
   const managerPage = await open(await signIn('manager'), '/amenities');
   await capture(managerPage, '6-manager-list');
   await capture(managerPage, '7-approvals', '/bookings/approvals');
+  await tap(managerPage, pick('Decline', 'Recusar'));
+  await capture(managerPage, '7-decline-sheet');
   await capture(managerPage, '8-agenda', '/bookings/agenda');
   await capture(managerPage, '9-edit', `${getPath('party_room')}/edit`);
   await capture(managerPage, '10-blocks', `${getPath('court')}/blocks`);

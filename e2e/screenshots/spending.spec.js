@@ -43,6 +43,8 @@ defineScreenshots('spending', async ({ signIn, open, capture, pick }) => {
   await chooseFile(managerPage, pick('Choose file', 'Escolher arquivo'), file);
   await findText(managerPage, 'Dedetização').waitFor();
   await capture(managerPage, '14-import-review');
+  await capture(managerPage, '15-reports', '/reports');
+  await capture(managerPage, '16-edit-budget', `/spending/edit-budget?year=${month.slice(0, 4)}`);
 });
 
 defineScreenshots('savings', async ({ signIn, open, capture }) => {
@@ -59,8 +61,14 @@ defineScreenshots('savings', async ({ signIn, open, capture }) => {
   await capture(page, '4-comparison', '/savings/comparison');
   await capture(page, '5-ideas', '/savings/ideas');
 
-  const managerPage = await open(await signIn('manager'), '/contracts');
+  const manager = await signIn('manager');
+  const [contract] = (await manager.get(`/condos/${condoId}/contracts`)).items;
+  const managerPage = await open(manager, '/contracts');
   await capture(managerPage, '6-contracts');
   await capture(managerPage, '7-alert', `/savings/alerts/${findAlert('consumption_spike').id}`);
   await capture(managerPage, '8-bids', `/bids/${findAlert('contract_renewal').tenderId}`);
+  await capture(managerPage, '9-contract', `/contracts/${contract.id}`);
+  await capture(managerPage, '10-edit-contract', `/contracts/edit?id=${contract.id}`);
+  await capture(managerPage, '11-alerts', '/savings/alerts');
+  await capture(managerPage, '12-tenders', '/bids');
 });
