@@ -72,25 +72,27 @@ export function MyCharges({ header }: { header: ReactNode }) {
         <>
           {header}
           {balance && condo.units.length > 0 && <BalanceCard balance={balance} />}
-          <ListGroup>
-            {condo.isManager && (
-              <ListRow
-                icon="receipt"
-                title={t('fees')}
-                subtitle={t('feesText')}
-                onPress={() => router.push('/fees')}
-              />
-            )}
-            {condo.units.map(({ id, label }) => (
-              <ListRow
-                key={id}
-                icon="document-text"
-                tone="info"
-                title={t('unitStatement', { unit: label })}
-                onPress={() => router.push(`/units/${id}`)}
-              />
-            ))}
-          </ListGroup>
+          {(condo.isManager || condo.units.length > 0) && (
+            <ListGroup>
+              {condo.isManager && (
+                <ListRow
+                  icon="receipt"
+                  title={t('fees')}
+                  subtitle={t('feesText')}
+                  onPress={() => router.push('/fees')}
+                />
+              )}
+              {condo.units.map(({ id, label }) => (
+                <ListRow
+                  key={id}
+                  icon="document-text"
+                  tone="info"
+                  title={t('unitStatement', { unit: label })}
+                  onPress={() => router.push(`/units/${id}`)}
+                />
+              ))}
+            </ListGroup>
+          )}
           <ChipGroup options={STATUS_FILTERS} value={status} onChange={setStatus} />
         </>
       }

@@ -6,14 +6,20 @@ import { PersonAvatar } from '@/components/PersonAvatar';
 import { ScreenFrame } from '@/components/Screen';
 import { PAGED, SKIP_REFETCH } from '@/data/queryClient';
 import { useSearch } from '@/data/useSearch';
+import { t as tCondos } from '@/features/condos/messages';
 import { tCommon } from '@/i18n/common';
 import { useCondo } from '@/session/AccountProvider';
 import { t } from './messages';
 
 export function ContactsScreen() {
+  const condo = useCondo();
   const [search, onChangeText] = useSearch();
-  const query = useListChatContactsInfinite(useCondo().id, { search }, PAGED);
+  const query = useListChatContactsInfinite(condo.id, { search }, PAGED);
   const openThread = useOpenDirectThread(SKIP_REFETCH);
+
+  const inviteAction = condo.isManager
+    ? { label: tCondos('inviteTitle'), onPress: () => router.push('/invite') }
+    : undefined;
 
   function openChat(userId: string) {
     openThread.mutate(
@@ -36,7 +42,11 @@ export function ContactsScreen() {
             onPress={() => openChat(contact.id)}
           />
         )}
-        empty={search ? NO_SEARCH_RESULTS : { icon: 'people', title: t('noContacts') }}
+        empty={
+          search
+            ? NO_SEARCH_RESULTS
+            : { icon: 'people', title: t('noContacts'), action: inviteAction }
+        }
       />
     </ScreenFrame>
   );

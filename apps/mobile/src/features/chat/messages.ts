@@ -4,7 +4,7 @@ export const t = defineMessages({
   title: ['Messages', 'Mensagens'],
   newChat: ['New chat', 'Nova conversa'],
   findContact: ['Name or unit', 'Nome ou unidade'],
-  noContacts: ['Nobody else has joined yet', 'Ninguém mais entrou ainda'],
+  noContacts: ['Nobody else has joined yet', 'Nenhum vizinho por aqui ainda'],
   noThreads: ['No messages yet', 'Nenhuma mensagem ainda'],
   noThreadsText: [
     'Your chats, and the chat of each quote, appear here.',

@@ -14,7 +14,7 @@ export const t = defineMessages({
   noOverdue: ['Nobody is overdue', 'Ninguém em atraso'],
   noOverdueText: [
     'Moving from another system? Bring its debts with you.',
-    'Vindo de outro sistema? Traga os débitos de lá.',
+    'Usava outro sistema? Importe os débitos em aberto.',
   ],
 
   directory: ['Unit directory', 'Cadastro de unidades'],

@@ -108,6 +108,6 @@ export const t = defineMessages({
     'Your future bookings and open group purchases here are cancelled. To come back you need a new approval.',
     'Suas reservas futuras e compras coletivas abertas aqui são canceladas. Para voltar, será preciso nova aprovação.',
   ],
-  myRoles: ['In {{name}}', 'Em {{name}}'],
+  myRoles: ['In {{name}}', 'Seus vínculos: {{name}}'],
   addMyUnit: ['Add my unit', 'Adicionar minha unidade'],
 });

@@ -2,7 +2,7 @@ import { defineMessages } from '@/i18n/messages';
 
 export const t = defineMessages({
   greeting: ['Hi, {{name}}', 'Olá, {{name}}'],
-  empty: ['No posts yet — say hello', 'Nenhuma publicação ainda — diga olá'],
+  empty: ['No posts yet — say hello', 'Nenhuma publicação ainda. Dê um oi!'],
   writePost: ['Write a post', 'Escrever publicação'],
   post: ['Post', 'Publicar'],
   postingOffline: [

@@ -18,7 +18,7 @@ export const getCategoryLabel = defineMessages({
 export const t = defineMessages({
   providers: ['Providers', 'Prestadores'],
   provider: ['Provider', 'Prestador'],
-  directory: ['Directory', 'Diretório'],
+  directory: ['Directory', 'Profissionais'],
   readReviews: ['Read all', 'Ler todas'],
   findProvider: ['Name or service', 'Nome ou serviço'],
   noProviders: ['No providers here yet', 'Nenhum prestador por aqui'],

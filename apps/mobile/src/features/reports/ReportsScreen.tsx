@@ -1,5 +1,5 @@
 import { useListMonthlyReportsInfinite } from '@varanda/api';
-import { Button, ListRow } from '@varanda/ui';
+import { Button, ListRow, Text } from '@varanda/ui';
 import { router } from 'expo-router';
 import { shiftMonth } from '@/components/MonthStepper';
 import { PagedList } from '@/components/PagedList';
@@ -34,6 +34,11 @@ export function ReportsScreen() {
             title={capitalize(formatDate(month, 'monthYear'))}
             subtitle={t('publishedOn', { day: formatDate(createdAt, 'day') })}
             value={formatRoundMoney(expenseCents)}
+            trailing={
+              <Text variant="caption" color="textMuted">
+                {t('spentCaption')}
+              </Text>
+            }
             onPress={() => router.push(`/reports/${month}`)}
           />
         )}

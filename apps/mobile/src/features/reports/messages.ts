@@ -8,6 +8,7 @@ export const t = defineMessages({
     'Quando o síndico fechar um mês, as contas aparecem aqui.',
   ],
   closeMonth: ['Close a month', 'Fechar um mês'],
+  spentCaption: ['spent', 'em despesas'],
   publishedOn: ['Published {{day}}', 'Publicada em {{day}}'],
   report: ['Monthly report', 'Prestação de contas'],
   published: ['Published', 'Publicada'],

@@ -42,7 +42,7 @@ export const tContract = defineMessages({
   currentCost: ['Monthly cost today', 'Custo mensal hoje'],
   currentCostHint: [
     'Savings are measured against it. Leave it empty for a one-off job.',
-    'A economia é medida contra ele. Deixe vazio para um serviço avulso.',
+    'É a base para medir a economia. Deixe em branco se for um serviço avulso.',
   ],
   todayYearly: ['Today, per year', 'Hoje, por ano'],
   bestEstimate: ['Estimated saving', 'Economia estimada'],

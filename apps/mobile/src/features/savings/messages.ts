@@ -21,13 +21,16 @@ export const t = defineMessages({
   nothingMeasured: ['No saving measured yet', 'Nenhuma economia medida ainda'],
   nothingMeasuredText: [
     'Compare bids or adopt an idea. The bills that follow will show what it saved.',
-    'Faça uma cotação ou adote uma ideia. As próximas contas mostram quanto rendeu.',
+    'Depois de uma cotação ou de uma ideia adotada, as contas mostram quanto economizamos.',
   ],
   worthALook: ['Worth a look', 'Vale conferir'],
   openCount_one: ['{{count}} open', '{{count}} aberto'],
   openCount_other: ['{{count}} open', '{{count}} abertos'],
   pastAlerts: ['Past alerts', 'Alertas anteriores'],
-  noAlerts: ['Nothing unusual in the recent expenses.', 'Nada fora do comum nas últimas despesas.'],
+  noAlerts: [
+    'No open alerts. Each new expense is checked.',
+    'Nenhum alerta aberto. Cada nova despesa é conferida.',
+  ],
   alreadySaving: ['Already saving', 'Já economizando'],
   cutCosts: ['Cut costs together', 'Cortar custos juntos'],
   aMonth: ['a month', 'por mês'],
@@ -117,7 +120,7 @@ export const t = defineMessages({
   opted_out: ['This building doesn’t take part', 'Este prédio não participa'],
   opted_outText: [
     'When the manager opts in, you see how your costs compare. No building is ever identified.',
-    'Quando o síndico aderir, você vê como os custos se comparam. Nenhum prédio é identificado.',
+    'Com a adesão do síndico, dá para comparar os custos. Nenhum prédio é identificado.',
   ],
   too_little_history: ['Too early to compare', 'Ainda é cedo para comparar'],
   too_little_historyText: [

@@ -142,7 +142,7 @@ function BudgetForm({ budget: { year, totalCents, lines } }: { budget: AnnualBud
 }
 
 export function EditBudgetScreen() {
-  const year = Number(useLocalSearchParams<{ year: string }>().year);
+  const year = Number(useLocalSearchParams<{ year?: string }>().year) || new Date().getFullYear();
   const query = useGetBudget(useCondo().id, { year });
   return (
     <QueryScreen title={t('editBudget')} query={query}>

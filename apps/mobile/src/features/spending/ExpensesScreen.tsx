@@ -1,6 +1,6 @@
 import { type ExpenseCategory, useGetExpenseTotal, useListExpensesInfinite } from '@varanda/api';
 import { Card, Column, IconButton, Row, SearchField, Stat } from '@varanda/ui';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { PagedList } from '@/components/PagedList';
 import { ScreenFrame } from '@/components/Screen';
@@ -12,6 +12,7 @@ import { useCondo } from '@/session/AccountProvider';
 import { ActiveFilters, FilterSheet } from './ExpenseFilters';
 import { ExpenseRow } from './ExpenseRow';
 import { ExportButton } from './ExportButton';
+import { tForm } from './formMessages';
 import { t } from './messages';
 import type { ExpenseFilter } from './navigation';
 import { useShare } from './share';
@@ -29,15 +30,17 @@ function useLinkedFilter(): ExpenseFilter {
 }
 
 export function ExpensesScreen() {
-  const condoId = useCondo().id;
+  const { id: condoId, isManager } = useCondo();
   const share = useShare();
   const sheet = useSheet();
   const [search, changeSearch] = useSearch();
   const [choices, setChoices] = useState(useLinkedFilter());
   const filter = { ...choices, search };
+  const isFiltered = Object.values(filter).some(Boolean);
   const changeFilter = (change: ExpenseFilter) => setChoices({ ...choices, ...change });
   const query = useListExpensesInfinite(condoId, filter, PAGED);
   const total = useGetExpenseTotal(condoId, filter).data;
+  const addExpense = { label: tForm('addExpense'), onPress: () => router.push('/expenses/new') };
   return (
     <ScreenFrame title={t('expenses')} actions={<ExportButton filter={filter} />}>
       <PagedList
@@ -76,7 +79,16 @@ export function ExpensesScreen() {
           </>
         }
         renderItem={(expense) => <ExpenseRow expense={expense} />}
-        empty={{ icon: 'search', tone: 'neutral', title: t('noMatch'), text: t('noMatchText') }}
+        empty={
+          isFiltered
+            ? { icon: 'search', tone: 'neutral', title: t('noMatch'), text: t('noMatchText') }
+            : {
+                icon: 'stats-chart',
+                title: t('noExpenses'),
+                text: t('noExpensesText'),
+                action: isManager ? addExpense : undefined,
+              }
+        }
       />
       <FilterSheet {...sheet} filter={filter} onChange={changeFilter} />
     </ScreenFrame>

@@ -35,6 +35,17 @@ export function FundsScreen() {
         {({ funds, otherIncome, openingBalances, isLocked }) => (
           <>
             <BalanceCard funds={funds} />
+            {condo.isManager &&
+              funds.every((fund) => fund.openingCents === 0 && fund.closingCents === 0) && (
+                <ListGroup>
+                  <ListRow
+                    icon="flag"
+                    title={t('openingBalances')}
+                    subtitle={t('openingText')}
+                    onPress={openingSheet.open}
+                  />
+                </ListGroup>
+              )}
             <FundCards funds={funds} />
             {otherIncome.length > 0 && (
               <Section title={t('otherIncome')}>

@@ -50,7 +50,7 @@ export const t = defineMessages({
   ],
   latest: ['Latest expenses', 'Últimas despesas'],
   seeAll: ['See all', 'Ver todas'],
-  accounts: ['The accounts', 'As contas'],
+  accounts: ['The accounts', 'Contas do condomínio'],
   reports: ['Monthly reports', 'Prestações de contas'],
   funds: ['Income and balances', 'Receitas e saldos'],
   annualBudget: ['Annual budget', 'Orçamento anual'],
@@ -182,7 +182,7 @@ export const t = defineMessages({
   ],
   setBudget: ['Set the budget', 'Definir orçamento'],
   editBudget: ['Edit budget', 'Editar orçamento'],
-  lastYear: ['Last year: {{amount}}', 'Ano passado: {{amount}}'],
+  lastYear: ['Last year: {{amount}}', 'Ano anterior: {{amount}}'],
 
   monthBalance: ['Balance of the month', 'Resultado do mês'],
   opening: ['Opening balance', 'Saldo anterior'],

@@ -31,7 +31,9 @@ export function ShareRow({ cents, isMonthly }: { cents: number; isMonthly?: bool
   return (
     <Row gap="sm" accessible style={styles.row}>
       <Icon name="home" size={16} color="primary" />
-      <Text fill>{share.label}</Text>
+      <Text variant="caption" fill>
+        {share.label}
+      </Text>
       <Text variant="label" numeric>
         {isMonthly ? t('aMonth', { amount }) : amount}
       </Text>

@@ -1,5 +1,14 @@
 import { previewUnitFile, type UnitInput, type UnitPreview } from '@varanda/api';
-import { Button, Callout, ListGroup, ListRow, Row, SearchField, Skeleton, Text } from '@varanda/ui';
+import {
+  Callout,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Row,
+  SearchField,
+  Skeleton,
+  Text,
+} from '@varanda/ui';
 import { type ReactNode, useState } from 'react';
 import { InlineError } from '@/components/errors';
 import { useFileImport } from '@/components/files/transfers';
@@ -112,7 +121,7 @@ export function UnitEditor({ drafts, header }: { drafts: UnitDrafts; header: Rea
                 <Text variant="heading" fill>
                   {tCommon('unitCount', { count: units.length })}
                 </Text>
-                <Button compact variant="soft" label={t('addUnit')} onPress={addUnit} />
+                <IconButton icon="add" label={t('addUnit')} onPress={addUnit} />
                 <ActionMenu title={t('replaceList')} actions={[...sources, splitEqually]} />
               </Row>
             )}

@@ -6,7 +6,7 @@ export const tJoint = defineMessages({
   empty: ['Buy with other buildings', 'Compre com outros prédios'],
   emptyText: [
     'Pool gas, tank cleaning or extinguisher refills, and lower the condo fee.',
-    'Junte pedidos de gás, limpeza de caixa d’água ou recarga de extintores e baixe a taxa.',
+    'Junte pedidos de gás, limpeza de caixa d’água ou recarga de extintores e pague menos.',
   ],
   create: ['New purchase', 'Abrir compra'],
   createTitle: ['New joint purchase', 'Nova compra conjunta'],
