@@ -2,7 +2,7 @@ import { defineMessages } from '@/i18n/messages';
 
 export const t = defineMessages({
   greeting: ['Hi, {{name}}', 'Olá, {{name}}'],
-  empty: ['No posts yet — say hello', 'Nenhuma publicação ainda. Dê um oi!'],
+  empty: ['No posts yet — say hello', 'Seja o primeiro a publicar'],
   writePost: ['Write a post', 'Escrever publicação'],
   post: ['Post', 'Publicar'],
   postingOffline: [
