@@ -33,10 +33,7 @@ async function linkBuilding(api, office, name) {
 
 async function openDashboard(page) {
   await tap(page, 'More');
-  await page
-    .getByRole('button', { name: /^\W*Administration company/ })
-    .first()
-    .click();
+  await tap(page, 'Company dashboard');
 }
 
 test('staff issue fees, follow up an overdue unit and publish reports', async ({

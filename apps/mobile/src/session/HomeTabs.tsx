@@ -25,7 +25,13 @@ const TABS: TabDefinition[] = [
     selectedIcon: 'construct',
   },
   { name: 'finance', label: tTabs('finance'), icon: 'wallet-outline', selectedIcon: 'wallet' },
-  { name: 'more', label: tTabs('more'), icon: 'grid-outline', selectedIcon: 'grid' },
+  {
+    name: 'more',
+    childName: 'company',
+    label: tTabs('more'),
+    icon: 'grid-outline',
+    selectedIcon: 'grid',
+  },
 ];
 
 export function HomeTabs() {

@@ -18,6 +18,8 @@ import { HasTabBarContext } from '@/components/Screen';
 export interface TabDefinition {
   /** The route file's name. */
   name: string;
+  /** A route without a tab of its own, on which this tab is shown as selected. */
+  childName?: string;
   label: string;
   icon: IconName;
   selectedIcon: IconName;
@@ -36,7 +38,7 @@ function TabBar({ tabs, selectedName, onSelect }: TabBarProps) {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom }]}>
       {tabs.map((tab) => {
-        const isSelected = tab.name === selectedName;
+        const isSelected = tab.name === selectedName || tab.childName === selectedName;
         const color = isSelected ? 'primary' : 'textMuted';
         return (
           <Touchable

@@ -39,3 +39,11 @@ def test_code_is_not_sent_in_clear_when_starttls_is_unavailable(anonymous, use_s
         anonymous.post("/auth/request-code", REQUEST, expect=503)
 
     assert mailbox.messages == []
+
+
+def test_line_break_in_a_subject_adds_no_header(adapters, use_smtp):
+    with run_smtp_server() as mailbox:
+        use_smtp(mailbox.port)
+        adapters.mail.send("ana@varanda.example", "Join\nBcc: x@varanda.example", "Body")
+
+    assert mailbox.messages[0]["Subject"] == "Join Bcc: x@varanda.example"

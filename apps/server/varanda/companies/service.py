@@ -92,7 +92,7 @@ def invite_staff(caller: Caller, company: Company, email: str) -> None:
         raise ConflictError("already_staff", f"email {email!r} is already on the staff")
     statement = insert(StaffInvitation).values(company_id=company.id, email=email)
     is_new = session.scalar(statement.on_conflict_do_nothing().returning(StaffInvitation.id))
-    title = texts.INVITATION_TITLE.format(company=" ".join(company.name.split()))
+    title = texts.INVITATION_TITLE.format(company=company.name)
     if invitee and is_new:
         content = NotificationContent(
             Topic.MEMBERSHIP, None, title, texts.INVITATION_BODY, "/company"

@@ -71,13 +71,6 @@ def list_fund_balances(condo_id: UUID, month: date) -> list[FundBalance]:
     return [get_fund_balance(condo_id, fund, month, initial_cents[fund]) for fund in Fund]
 
 
-def get_monthly_balance(condo_id: UUID, month: date) -> int:
-    """Return the income received minus the expenses of `month`, in cents, over both funds."""
-    return sum(
-        fund.income_cents - fund.expense_cents for fund in list_fund_balances(condo_id, month)
-    )
-
-
 def get_statement(condo_id: UUID, month: date) -> FundStatement:
     other_income = (
         select(*get_columns(IncomeEntry, OtherIncome))

@@ -60,7 +60,7 @@ export function MoreScreen() {
           subtitle={condo?.memberships.map(describeMembership).join('\n') ?? profile.email}
           onPress={() => router.push('/profile')}
         />
-        {isCompanyUser && renderEntry([t('company'), '/company', 'business', 'info'])}
+        {isCompanyUser && renderEntry([t('companyDashboard'), '/company', 'business', 'info'])}
       </ListGroup>
       {condo?.isManager && (
         <Section title={t('management')}>

@@ -21,6 +21,7 @@ export const t = defineMessages({
   auditLog: ['Audit log', 'Registro de atividades'],
   condoSettings: ['Condo settings', 'Dados do condomínio'],
   company: ['Administration company', 'Administradora'],
+  companyDashboard: ['Company dashboard', 'Painel da administradora'],
   you: ['You', 'Você'],
   condos: ['Switch condo', 'Trocar de condomínio'],
   notificationSettings: ['Notification settings', 'Notificações'],
