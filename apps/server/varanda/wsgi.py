@@ -1,5 +1,6 @@
 """The production entry: `gunicorn varanda.wsgi:app`, configured by gunicorn.conf.py."""
 
+import gc
 from pkgutil import resolve_name
 
 from varanda.adapters.mail import SmtpMailSender
@@ -31,3 +32,6 @@ settings = ProductionSettings()
 app = create_app(settings, build_adapters(settings))
 enable_request_log(app)
 scheduler = start_scheduler(app)
+# Stop the collector from rescanning the modules and schemas, which live as long as the process.
+gc.freeze()
+gc.set_threshold(10_000)

@@ -1,6 +1,7 @@
 from collections.abc import Callable, Sequence
 from datetime import datetime
 from enum import Enum
+from functools import cache
 from typing import Annotated, Any, ClassVar, TypeVar
 from uuid import UUID
 
@@ -8,7 +9,7 @@ import sqlalchemy as sa
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
 from flask_sqlalchemy.session import Session
-from pydantic import BaseModel
+from pydantic import BaseModel, TypeAdapter
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 from uuid_utils.compat import uuid7
@@ -84,6 +85,8 @@ def connect_database(app: Flask, settings: Settings) -> None:
         return {
             "url": settings.database_url,
             "pool_size": settings.database_pool_size,
+            # Overflow connections are closed after each use, which loses prepared statements.
+            "max_overflow": 0,
             "pool_timeout": 10,
             "hide_parameters": True,
             "connect_args": {
@@ -148,15 +151,18 @@ def get_columns(model: type[Base], schema: type[BaseModel]) -> list[Any]:
     return [getattr(model, name) for name in schema.model_fields if name in model.__table__.c]
 
 
+@cache
+def get_list_adapter(schema: type[BaseModel]) -> TypeAdapter[list[Any]]:
+    return TypeAdapter(list[schema])  # type: ignore[valid-type]
+
+
 def convert_rows(
     rows: Sequence[sa.Row[*tuple[Any, ...]]], schema: type[AnySchema]
 ) -> list[AnySchema]:
     # Dictionaries keyed by field name validate several times faster than row attributes.
     names = rows[0]._fields if rows else ()
-    return [
-        schema.model_validate(dict(zip(names, row, strict=True)), by_alias=False, by_name=True)
-        for row in rows
-    ]
+    values = [dict(zip(names, row, strict=True)) for row in rows]
+    return get_list_adapter(schema).validate_python(values, by_alias=False, by_name=True)
 
 
 def fetch_all(statement: AnySelect, schema: type[AnySchema]) -> list[AnySchema]:

@@ -66,6 +66,6 @@ DecimalString = Annotated[
 Month = Annotated[
     CalendarDate,
     BeforeValidator(expand_month),
-    PlainSerializer(lambda value: f"{value:%Y-%m}", str, when_used="json"),
+    PlainSerializer(lambda value: value.isoformat()[:7], str, when_used="json"),
     WithJsonSchema({"type": "string", "pattern": r"^\d{4}-(0[1-9]|1[0-2])$"}),
 ]
