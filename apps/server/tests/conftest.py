@@ -113,6 +113,15 @@ def get_pushes(adapters, run_jobs):
 
 
 @pytest.fixture
+def list_refunds(adapters, run_jobs):
+    def list_refunds():
+        run_jobs()
+        return [amount_cents for _, amount_cents in adapters.gateway.refunds.values()]
+
+    return list_refunds
+
+
+@pytest.fixture
 def count_statements(app):
     """Return the number of SQL statements that calling `action` executes."""
 

@@ -11,7 +11,6 @@ export const tCommon = defineMessages({
   decrease: ['Decrease', 'Diminuir'],
   delete: ['Delete', 'Excluir'],
   done: ['Done', 'Concluir'],
-  edit: ['Edit', 'Editar'],
   increase: ['Increase', 'Aumentar'],
   loading: ['Loading', 'Carregando'],
   moreActions: ['More actions', 'Mais ações'],

@@ -33,15 +33,6 @@ def get_income(app):
     return get_income
 
 
-@pytest.fixture
-def list_refunds(adapters, run_jobs):
-    def list_refunds():
-        run_jobs()
-        return [amount_cents for _, amount_cents in adapters.gateway.refunds.values()]
-
-    return list_refunds
-
-
 def test_charge_stays_open_until_the_callback(resident, charge_path, attempt):
     charge = resident.get(charge_path)
 

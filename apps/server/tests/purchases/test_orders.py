@@ -23,15 +23,6 @@ def deliver_short(manager, path):
     return deliver_short
 
 
-@pytest.fixture
-def list_refunds(adapters, run_jobs):
-    def list_refunds():
-        run_jobs()
-        return [amount_cents for _, amount_cents in adapters.gateway.refunds.values()]
-
-    return list_refunds
-
-
 def test_only_managers_see_who_has_paid(manager, resident, path):
     [unpaid] = manager.get(f"{path}/orders", payment="unpaid")["items"]
 

@@ -5,19 +5,10 @@ import {
   useGetFeeRun,
   useListChargesInfinite,
 } from '@varanda/api';
-import {
-  Amount,
-  Card,
-  ChipGroup,
-  Column,
-  ProgressBar,
-  Row,
-  SearchField,
-  Stat,
-  Text,
-} from '@varanda/ui';
+import { ChipGroup, SearchField, Stat } from '@varanda/ui';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { CollectionCard } from '@/components/CollectionCard';
 import { NoteSheet } from '@/components/NoteSheet';
 import { NO_SEARCH_RESULTS, PagedList } from '@/components/PagedList';
 import { QueryScreen } from '@/components/QueryScreen';
@@ -32,33 +23,22 @@ import { ChargeRow } from './ChargeRow';
 import { getFeeTitle, STATUS_FILTERS } from './chargeDisplay';
 import { t } from './messages';
 
-function CollectionCard({ run }: { run: FeeRunSummary }) {
+function RunTotalsCard({ run }: { run: FeeRunSummary }) {
   return (
-    <Card variant="summary">
-      <Column gap="none">
-        <Text variant="caption" color="onSummaryMuted">
-          {t(run.cancelledAt ? 'cancelled' : 'collected')}
-        </Text>
-        <Amount value={formatMoney(run.collectedCents)} color="onSummary" />
-        <Text variant="caption" color="onSummaryMuted">
-          {t('ofTotal', { amount: formatMoney(run.totalCents) })}
-        </Text>
-      </Column>
-      <ProgressBar
-        ratio={run.collectedCents / run.totalCents}
-        color="summaryAccent"
-        trackColor="summaryTrack"
+    <CollectionCard
+      label={t(run.cancelledAt ? 'cancelled' : 'collected')}
+      totalLabel={t('ofTotal', { amount: formatMoney(run.totalCents) })}
+      collectedCents={run.collectedCents}
+      totalCents={run.totalCents}
+    >
+      <Stat color="onSummary" label={t('open')} value={formatRoundMoney(run.openCents)} />
+      <Stat color="onSummary" label={t('overdue')} value={formatRoundMoney(run.overdueCents)} />
+      <Stat
+        color="onSummary"
+        label={t('unitsPaid')}
+        value={`${run.collectedCount}/${run.chargeCount}`}
       />
-      <Row>
-        <Stat color="onSummary" label={t('open')} value={formatRoundMoney(run.openCents)} />
-        <Stat color="onSummary" label={t('overdue')} value={formatRoundMoney(run.overdueCents)} />
-        <Stat
-          color="onSummary"
-          label={t('unitsPaid')}
-          value={`${run.collectedCount}/${run.chargeCount}`}
-        />
-      </Row>
-    </Card>
+    </CollectionCard>
   );
 }
 
@@ -89,7 +69,7 @@ function FeeRun({ run }: { run: FeeRunSummary }) {
         query={charges}
         header={
           <>
-            <CollectionCard run={run} />
+            <RunTotalsCard run={run} />
             <SearchField label={tCommon('findUnit')} onChangeText={onSearch} />
             <ChipGroup options={STATUS_FILTERS} value={status} onChange={setStatus} />
           </>

@@ -5,21 +5,10 @@ import {
   useListPurchaseOrdersInfinite,
   useRemindUnpaidBuyers,
 } from '@varanda/api';
-import {
-  Amount,
-  Button,
-  Card,
-  ChipGroup,
-  Column,
-  IconButton,
-  ProgressBar,
-  Row,
-  SearchField,
-  Stat,
-  Text,
-} from '@varanda/ui';
+import { Button, ChipGroup, IconButton, SearchField, Stat } from '@varanda/ui';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { CollectionCard } from '@/components/CollectionCard';
 import { useShareFile } from '@/components/files/transfers';
 import { NO_SEARCH_RESULTS, PagedList } from '@/components/PagedList';
 import { ScreenFrame } from '@/components/Screen';
@@ -42,33 +31,22 @@ const PAYMENT_FILTERS = [
 function TotalsCard({ totals, isDelivered }: { totals: OrderTotals; isDelivered: boolean }) {
   const formatShare = (count: number) => `${count}/${totals.orderCount}`;
   return (
-    <Card variant="summary">
-      <Column gap="none">
-        <Text variant="caption" color="onSummaryMuted">
-          {t('paidSoFar')}
-        </Text>
-        <Amount value={formatMoney(totals.paidCents)} color="onSummary" />
-        <Text variant="caption" color="onSummaryMuted">
-          {t('ofTotal', { amount: formatMoney(totals.totalCents) })}
-        </Text>
-      </Column>
-      <ProgressBar
-        ratio={totals.paidCents / totals.totalCents}
-        color="summaryAccent"
-        trackColor="summaryTrack"
-      />
-      <Row>
-        <Stat color="onSummary" label={t('quantity')} value={formatNumber(totals.qty)} />
-        <Stat color="onSummary" label={t('buyersPaid')} value={formatShare(totals.paidCount)} />
-        {isDelivered && (
-          <Stat
-            color="onSummary"
-            label={t('buyersCollected')}
-            value={formatShare(totals.collectedCount)}
-          />
-        )}
-      </Row>
-    </Card>
+    <CollectionCard
+      label={t('paidSoFar')}
+      totalLabel={t('ofTotal', { amount: formatMoney(totals.totalCents) })}
+      collectedCents={totals.paidCents}
+      totalCents={totals.totalCents}
+    >
+      <Stat color="onSummary" label={t('quantity')} value={formatNumber(totals.qty)} />
+      <Stat color="onSummary" label={t('buyersPaid')} value={formatShare(totals.paidCount)} />
+      {isDelivered && (
+        <Stat
+          color="onSummary"
+          label={t('buyersCollected')}
+          value={formatShare(totals.collectedCount)}
+        />
+      )}
+    </CollectionCard>
   );
 }
 
