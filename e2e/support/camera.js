@@ -1,10 +1,17 @@
 import { test as base, expect } from './fixtures';
+import { applyFontScale } from './fontScale';
 
 /** `VARIANTS=light-en,dark-pt` selects what `npm run screenshots` captures. */
 const VARIANTS = {
   'light-en': { locale: 'en-US', colorScheme: 'light', viewport: { width: 390, height: 844 } },
   'dark-pt': { locale: 'pt-BR', colorScheme: 'dark', viewport: { width: 360, height: 780 } },
   tablet: { locale: 'pt-BR', colorScheme: 'light', viewport: { width: 1024, height: 1180 } },
+  'large-text': {
+    locale: 'pt-BR',
+    colorScheme: 'light',
+    viewport: { width: 390, height: 844 },
+    fontScale: 2,
+  },
 };
 const variantNames = (process.env.VARIANTS ?? 'light-en,dark-pt').split(',');
 
@@ -27,7 +34,7 @@ export function defineScreenshots(feature, scenario) {
   base.use({ isSeeded: true });
   for (const variant of variantNames) {
     base(`${feature} ${variant}`, async ({ api, openApp }) => {
-      const options = VARIANTS[variant];
+      const { fontScale, ...options } = VARIANTS[variant];
       await scenario({
         api,
         signIn: (login) => api.signIn(`${login}@varanda.example`),
@@ -36,6 +43,10 @@ export function defineScreenshots(feature, scenario) {
         async capture(page, name, path, { isLoading } = {}) {
           if (path) await page.goto(path);
           await (isLoading ? page.waitForTimeout(1500) : waitUntilSettled(page));
+          if (fontScale) {
+            await applyFontScale(page, fontScale);
+            await page.waitForTimeout(400);
+          }
           await page.screenshot({ path: `screenshots/${variant}/${feature}/${name}.png` });
         },
       });
