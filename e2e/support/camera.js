@@ -34,7 +34,7 @@ export function defineScreenshots(feature, scenario) {
   base.use({ isSeeded: true });
   for (const variant of variantNames) {
     base(`${feature} ${variant}`, async ({ api, openApp }) => {
-      const { fontScale, ...options } = VARIANTS[variant];
+      const options = VARIANTS[variant];
       await scenario({
         api,
         signIn: (login) => api.signIn(`${login}@varanda.example`),
@@ -43,8 +43,8 @@ export function defineScreenshots(feature, scenario) {
         async capture(page, name, path, { isLoading } = {}) {
           if (path) await page.goto(path);
           await (isLoading ? page.waitForTimeout(1500) : waitUntilSettled(page));
-          if (fontScale) {
-            await applyFontScale(page, fontScale);
+          if (options.fontScale) {
+            await applyFontScale(page, options.fontScale);
             await page.waitForTimeout(400);
           }
           await page.screenshot({ path: `screenshots/${variant}/${feature}/${name}.png` });

@@ -28,8 +28,9 @@ export const test = base.extend({
   openApp: async ({ browser, server }, use) => {
     const contexts = [];
     const pageErrors = [];
-    await use(async (user, path = '/', contextOptions = {}) => {
+    await use(async (user, path = '/', { fontScale, ...contextOptions } = {}) => {
       const localStorage = [{ name: 'preview.apiUrl', value: server.url }];
+      if (fontScale) localStorage.push({ name: 'preview.fontScale', value: String(fontScale) });
       if (user) localStorage.push({ name: 'varanda.token', value: user.token });
       const context = await browser.newContext({
         baseURL: server.previewUrl,

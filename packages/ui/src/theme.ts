@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { type Colors, palettes } from './tokens';
 
 export const fontAssets = {
@@ -11,6 +11,15 @@ export const fontAssets = {
   PlusJakartaSans_800ExtraBold,
   ...Ionicons.font,
 };
+
+/** The narrowest window, in points at a font scale of 1, that fits two columns of text. */
+const MIN_TWO_COLUMN_WIDTH = 290;
+
+/** True when the system font size leaves room for only one column of text. */
+export function useIsLargeText(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_TWO_COLUMN_WIDTH;
+}
 
 function useScheme(): 'light' | 'dark' {
   return useColorScheme() === 'dark' ? 'dark' : 'light';

@@ -71,7 +71,7 @@ export type Tone = 'primary' | 'success' | 'warning' | 'info' | 'danger' | 'neut
 export const spacing = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
 export type Spacing = keyof typeof spacing;
 
-export const radius = { card: 24, button: 18, input: 16, tile: 14, pill: 999 };
+export const radius = { card: 24, floating: 20, button: 18, input: 16, tile: 14, pill: 999 };
 
 export const sizes = { touchTarget: 44, button: 52, screenMargin: 20, content: 640, wide: 960 };
 
@@ -93,4 +93,4 @@ export const typography = {
 };
 export type TextVariant = keyof typeof typography;
 
-export const maxFontScale = { content: 2, control: 1.35 };
+export const maxFontScale = { content: 2, display: 1.5, control: 1.35 };

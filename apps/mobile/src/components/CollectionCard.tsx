@@ -36,7 +36,7 @@ export function CollectionCard({
         color="summaryAccent"
         trackColor="summaryTrack"
       />
-      <Row>{children}</Row>
+      <Row stack>{children}</Row>
     </Card>
   );
 }

@@ -28,7 +28,7 @@ function OfflineBanner() {
   const styles = useStyles();
   if (useIsOnline()) return null;
   return (
-    <Row gap="sm" justify="center" role="alert" style={styles.banner}>
+    <Row gap="sm" justify="center" wrap role="alert" style={styles.banner}>
       <Icon name="cloud-offline" size={16} color="warning" />
       <Text variant="captionBold" color="warning">
         {tCommon('offline')}
@@ -106,7 +106,7 @@ const useStyles = createStyles((colors) => ({
   wide: { maxWidth: sizes.wide },
   body: { flex: 1 },
   content: { paddingHorizontal: sizes.screenMargin, paddingBottom: CONTENT_BOTTOM_PADDING },
-  banner: { padding: spacing.sm, backgroundColor: colors.warningTint },
+  banner: { rowGap: 0, padding: spacing.sm, backgroundColor: colors.warningTint },
   floating: { position: 'absolute', right: sizes.screenMargin, bottom: spacing.lg },
   footer: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   footerContent: { paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.lg },

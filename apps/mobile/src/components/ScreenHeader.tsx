@@ -1,4 +1,14 @@
-import { Column, Icon, IconButton, Row, sizes, spacing, Text, Touchable } from '@varanda/ui';
+import {
+  Column,
+  Icon,
+  IconButton,
+  maxFontScale,
+  Row,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+} from '@varanda/ui';
 import { router, useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
@@ -37,7 +47,12 @@ function useHardwareBack(onBack: (() => void) | undefined): void {
 
 function Eyebrow({ label, onPress }: NonNullable<ScreenHeaderProps['eyebrow']>) {
   const text = (
-    <Text variant="label" color="primary" numberOfLines={1}>
+    <Text
+      variant="label"
+      color="primary"
+      numberOfLines={1}
+      maxFontSizeMultiplier={maxFontScale.control}
+    >
       {label}
     </Text>
   );
@@ -70,6 +85,7 @@ export function ScreenHeader({ title, isTab, eyebrow, actions, onBack }: ScreenH
           align={isTab ? undefined : 'center'}
           numberOfLines={isTab ? 1 : 2}
           adjustsFontSizeToFit={isTab}
+          maxFontSizeMultiplier={maxFontScale.control}
         >
           {title}
         </Text>

@@ -56,6 +56,7 @@ function TabBar({ tabs, selectedName, onSelect }: TabBarProps) {
               variant={isSelected ? 'captionBold' : 'caption'}
               color={color}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={maxFontScale.control}
             >
               {tab.label}
@@ -102,6 +103,13 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, maxWidth: 128, minHeight: sizes.touchTarget, alignItems: 'center', gap: 2 },
+  tab: {
+    flex: 1,
+    maxWidth: 128,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 2,
+    alignItems: 'center',
+    gap: 2,
+  },
   count: { position: 'absolute', top: -spacing.xs, left: '54%' },
 }));

@@ -65,6 +65,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    maxWidth: '100%',
   },
   compact: { minHeight: sizes.touchTarget, borderRadius: radius.input },
   fill: { flex: 1, paddingHorizontal: spacing.sm },

@@ -101,6 +101,8 @@ export function SegmentedControl<Value>({ options, value, onChange }: ChoiceProp
             variant="label"
             color={option.value === value ? 'text' : 'textMuted'}
             align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={maxFontScale.control}
           >
             {option.label}
@@ -118,6 +120,7 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
+    maxWidth: '100%',
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.border,
@@ -132,6 +135,13 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.input,
     backgroundColor: colors.neutralTint,
   },
-  segment: { flex: 1, minHeight: 36, justifyContent: 'center', borderRadius: 12 },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: 36,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: 12,
+  },
   selectedSegment: { backgroundColor: colors.surface, boxShadow: '0 1px 3px #16222F1F' },
 }));

@@ -17,6 +17,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
   return (
     <ListRow
       {...row}
+      isTrailingFixed
       trailing={
         <Switch
           aria-label={row.title}

@@ -47,7 +47,7 @@ export function Input({ hasError, large, style, onFocus, onBlur, ...props }: Inp
     <TextInput
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
-      maxFontSizeMultiplier={maxFontScale.content}
+      maxFontSizeMultiplier={large ? maxFontScale.display : maxFontScale.content}
       onFocus={(event) => {
         setIsFocused(true);
         onFocus?.(event);
@@ -115,6 +115,7 @@ export function SearchField({ label, ...input }: { label: string } & TextInputPr
         aria-label={label}
         placeholder={label}
         placeholderTextColor={useColors().textMuted}
+        maxFontSizeMultiplier={maxFontScale.content}
         autoCorrect={false}
         returnKeyType="search"
         clearButtonMode="while-editing"
@@ -128,6 +129,7 @@ export function SearchField({ label, ...input }: { label: string } & TextInputPr
 const useStyles = createStyles((colors) => ({
   box: {
     minHeight: sizes.button,
+    paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.input,
     borderWidth: 1,

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../theme';
 import type { ColorName } from '../tokens';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -8,22 +10,23 @@ interface FigureProps {
   color?: ColorName;
 }
 
-/** A label with its value on the right. */
+/** A label with its value on the right, or under it at large text. */
 export function DetailRow({ label, value, color }: FigureProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <Row justify="space-between" align="flex-start">
+    <Row justify="space-between" align="flex-start" wrap={isLargeText} style={styles.line}>
       <Text color="textMuted">{label}</Text>
-      <Text variant="label" color={color} align="right" numeric>
+      <Text variant="label" color={color} align={isLargeText ? undefined : 'right'} numeric>
         {value}
       </Text>
     </Row>
   );
 }
 
-/** A caption over a value. Several share a `Row` equally. */
+/** A caption over a value. Several share a `<Row stack>` equally. */
 export function Stat({ label, value, color }: FigureProps) {
   return (
-    <Column gap="none" fill>
+    <Column gap="none" fill accessible>
       <Text variant="caption" color={color === 'onSummary' ? 'onSummaryMuted' : 'textMuted'}>
         {label}
       </Text>
@@ -33,3 +36,5 @@ export function Stat({ label, value, color }: FigureProps) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ line: { rowGap: 0 } });

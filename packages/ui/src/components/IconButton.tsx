@@ -35,15 +35,18 @@ export function IconButton({ icon, label, count, color, plain, ...props }: IconB
 }
 
 export function FloatingButton({ icon, label, onPress, disabled }: IconButtonProps) {
+  const styles = useStyles();
   return (
-    <Touchable
-      aria-label={label}
-      style={useStyles().floating}
-      disabled={disabled}
-      onPress={() => onPress()}
-    >
-      <Icon name={icon} size={26} color="onPrimary" />
-    </Touchable>
+    <View style={styles.backing}>
+      <Touchable
+        aria-label={label}
+        style={styles.floating}
+        disabled={disabled}
+        onPress={() => onPress()}
+      >
+        <Icon name={icon} size={26} color="onPrimary" />
+      </Touchable>
+    </View>
   );
 }
 
@@ -61,13 +64,18 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
   },
   count: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
+  // A dimmed button shows this opaque backing, not the content under it.
+  backing: {
+    borderRadius: radius.floating,
+    backgroundColor: colors.background,
+    boxShadow: '0 6px 16px #16222F40',
+  },
   floating: {
     width: 56,
     height: 56,
-    borderRadius: 20,
+    borderRadius: radius.floating,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.primary,
-    boxShadow: '0 6px 16px #16222F40',
   },
 }));

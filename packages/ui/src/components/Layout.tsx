@@ -1,5 +1,6 @@
+import { Children } from 'react';
 import { type FlexStyle, StyleSheet, View, type ViewProps } from 'react-native';
-import { createStyles } from '../theme';
+import { createStyles, useIsLargeText } from '../theme';
 import { type Spacing, spacing } from '../tokens';
 
 interface LayoutProps extends ViewProps {
@@ -10,17 +11,32 @@ interface LayoutProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', align, justify, fill, style, ...props }: LayoutProps) {
-  const layout = { gap: spacing[gap], alignItems: align, justifyContent: justify };
+  const layout = {
+    rowGap: spacing[gap],
+    columnGap: spacing[gap],
+    alignItems: align,
+    justifyContent: justify,
+  };
   return <View style={[layout, fill && styles.fill, style]} {...props} />;
 }
 
-export function Row({
-  gap = 'md',
-  align = 'center',
-  wrap,
-  style,
-  ...props
-}: LayoutProps & { wrap?: boolean }) {
+interface RowProps extends LayoutProps {
+  wrap?: boolean;
+  /** At large text, gives each child a line of its own. For stats, buttons and fields side by side. */
+  stack?: boolean;
+}
+
+function StackableRow({ children, ...props }: LayoutProps) {
+  if (!useIsLargeText()) return <Row {...props}>{children}</Row>;
+  return (
+    <Column {...props} gap="sm" align="stretch">
+      {Children.map(children, (child) => child && <Row>{child}</Row>)}
+    </Column>
+  );
+}
+
+export function Row({ gap = 'md', align = 'center', wrap, stack, style, ...props }: RowProps) {
+  if (stack) return <StackableRow gap={gap} align={align} style={style} {...props} />;
   return (
     <Column gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} {...props} />
   );

@@ -1,9 +1,9 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles } from '../theme';
+import { createStyles, useIsLargeText } from '../theme';
 import { radius, spacing, type Tone } from '../tokens';
 import { Icon, type IconName, IconTile } from './Icon';
-import { Column, Divider } from './Layout';
+import { Column, Divider, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -17,6 +17,8 @@ export interface ListRowProps {
   /** A bold figure on the right, above `trailing`. */
   value?: string;
   trailing?: ReactNode;
+  /** Keeps a switch or icon on the right at large text, when `value` and `trailing` move below. */
+  isTrailingFixed?: boolean;
   /** Extra content under the subtitle. */
   children?: ReactNode;
   /** Makes the row one of a set of radio buttons. */
@@ -32,7 +34,20 @@ export function ListRow({ title, subtitle, icon, value, trailing, ...props }: Li
   const isChoice = isChecked !== undefined;
   const choiceRole = props.isMultiple ? 'checkbox' : 'radio';
   const Container = props.onPress ? Touchable : View;
+  const isLargeText = useIsLargeText();
   const hasEnd = Boolean(value || trailing);
+  const isEndBelow = isLargeText && !props.isTrailingFixed;
+  const isEndBeside = hasEnd && !isEndBelow;
+  const end = (
+    <>
+      {value ? (
+        <Text variant="label" numeric>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+    </>
+  );
   return (
     <Container
       style={styles.row}
@@ -42,7 +57,7 @@ export function ListRow({ title, subtitle, icon, value, trailing, ...props }: Li
     >
       {props.leading ?? (icon && <IconTile icon={icon} tone={props.tone} />)}
       <Column gap="none" fill>
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={isLargeText ? undefined : 2}>
           {title}
         </Text>
         {subtitle ? (
@@ -51,15 +66,15 @@ export function ListRow({ title, subtitle, icon, value, trailing, ...props }: Li
           </Text>
         ) : null}
         {props.children}
+        {hasEnd && isEndBelow && (
+          <Row gap="sm" wrap style={styles.below}>
+            {end}
+          </Row>
+        )}
       </Column>
-      {hasEnd && (
+      {isEndBeside && (
         <Column gap="xs" align="flex-end" style={styles.end}>
-          {value ? (
-            <Text variant="label" numeric>
-              {value}
-            </Text>
-          ) : null}
-          {trailing}
+          {end}
         </Column>
       )}
       {isChoice && (
@@ -115,6 +130,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.md,
   },
+  below: { marginTop: spacing.xs },
   end: { maxWidth: '50%' },
   slice: {
     paddingHorizontal: spacing.lg,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../theme';
 import { sizes, spacing } from '../tokens';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -14,12 +15,12 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps) {
   return (
     <Column gap="xs" style={!children && styles.bare}>
-      <Row style={styles.header}>
-        <Text variant="subheading" role="heading" fill>
+      <Row wrap={useIsLargeText()} justify="space-between" style={styles.header}>
+        <Text variant="subheading" role="heading">
           {title}
         </Text>
         {action && (
-          <Touchable style={styles.header} onPress={() => action.onPress()}>
+          <Touchable style={styles.action} onPress={() => action.onPress()}>
             <Text variant="label" color="primary">
               {action.label}
             </Text>
@@ -34,5 +35,12 @@ export function Section({ title, action, children }: SectionProps) {
 const styles = StyleSheet.create({
   // Heads a virtualized list, which adds its own gap.
   bare: { marginBottom: -spacing.sm },
-  header: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  header: { minHeight: sizes.touchTarget, rowGap: 0, alignContent: 'center' },
+  action: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
 });

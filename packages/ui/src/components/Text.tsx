@@ -2,6 +2,9 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 import { useColors } from '../theme';
 import { type ColorName, maxFontScale, type TextVariant, typography } from '../tokens';
 
+/** Type that is already large grows less, as it does on iOS and Android. */
+const DISPLAY_VARIANTS: TextVariant[] = ['amount', 'title', 'heading'];
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -24,7 +27,9 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScale.content}
+      maxFontSizeMultiplier={
+        maxFontScale[DISPLAY_VARIANTS.includes(variant) ? 'display' : 'content']
+      }
       style={[
         typography[variant],
         styles.base,
