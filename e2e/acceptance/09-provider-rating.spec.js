@@ -1,4 +1,4 @@
-import { expect, findField, findText, tap, test } from '../support/fixtures';
+import { expect, findField, findText, selectOption, tap, test } from '../support/fixtures';
 
 test('a completed job is rated 4, once, and the average updates', async ({ api, openApp }) => {
   const building = await api.createBuilding({ city: 'Ribeirão Preto' });
@@ -8,7 +8,10 @@ test('a completed job is rated 4, once, and the average updates', async ({ api, 
   const providerPage = await openApp(provider);
   await tap(providerPage, 'Plumbing');
   await findField(providerPage, 'About your work').fill('Leaks and heaters.');
-  await findField(providerPage, 'Cities that you serve').fill('Franca, ribeirao preto');
+  await findField(providerPage, 'City').fill('Franca');
+  await selectOption(providerPage, 'State', 'SP');
+  await tap(providerPage, 'Add a city');
+  await findField(providerPage, 'City').fill('ribeirao preto');
   await tap(providerPage, 'Publish profile');
   await expect(findText(providerPage, 'No quotes here')).toBeVisible();
 

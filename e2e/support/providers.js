@@ -4,7 +4,7 @@ export async function createPlumber(api, name) {
   const { profile } = await user.put('/me/provider', {
     categories: ['plumbing'],
     description: 'Leaks and heaters.',
-    servesCities: ['São Paulo'],
+    servesCities: [{ name: 'São Paulo', state: 'SP' }],
   });
   return Object.assign(user, { providerId: profile.id });
 }

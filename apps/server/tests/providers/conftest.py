@@ -2,7 +2,11 @@ import pytest
 
 from tests.support.client import sign_in
 
-PROFILE = {"categories": ["plumbing"], "description": "Leaks.", "servesCities": ["São Paulo"]}
+PROFILE = {
+    "categories": ["plumbing"],
+    "description": "Leaks.",
+    "servesCities": [{"name": "São Paulo", "state": "SP"}],
+}
 
 
 @pytest.fixture

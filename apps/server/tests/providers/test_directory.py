@@ -18,11 +18,30 @@ def set_listing(building, manager, provider):
     return lambda status: manager.put(path, {"status": status})
 
 
+def build_cities(*names, state="SP"):
+    return [{"name": name, "state": state} for name in names]
+
+
 def test_city_matches_whatever_the_accents_or_case(add_provider, list_names):
-    add_provider("Local", servesCities=["Osasco", "SAO  paulo"])
-    add_provider("Distant", servesCities=["São Paulo de Olivença"])
+    add_provider("Local", servesCities=build_cities("Osasco", "SAO  paulo"))
+    add_provider("Distant", servesCities=build_cities("São Paulo de Olivença"))
 
     assert list_names() == ["Local"]
+
+
+def test_city_of_the_same_name_in_another_state_does_not_match(app, add_provider):
+    add_provider(servesCities=build_cities("Bom Jesus", state="PI"))
+    buildings = [Building(app, city="Bom Jesus", state=state) for state in ("PI", "RS")]
+
+    assert [len(b.manager.get(f"{b.path}/providers")["items"]) for b in buildings] == [1, 0]
+
+
+def test_profile_lists_each_city_once_as_first_typed(add_provider):
+    provider = add_provider(servesCities=build_cities("Poá", "poa", "Embu/Taboão"))
+
+    profile = provider.get("/me/provider")["profile"]
+
+    assert profile["servesCities"] == build_cities("Poá", "Embu/Taboão")
 
 
 def test_filters_by_category(provider, add_provider, list_names):

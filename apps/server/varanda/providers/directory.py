@@ -4,11 +4,12 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, literal, select
+from sqlalchemy import ColumnElement, Row, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from varanda.audit.models import AuditArea
 from varanda.audit.service import record_audit
+from varanda.condos.states import State
 from varanda.core.database import AnySelect, fetch_all, get_columns, get_row, session
 from varanda.core.errors import NotFoundError
 from varanda.core.i18n import Language
@@ -29,6 +30,7 @@ from varanda.providers.schemas import (
     ProviderQuery,
     ProviderReview,
     ProviderSummary,
+    ServedCity,
 )
 
 PROVIDER_SUMMARIES = select(
@@ -38,6 +40,16 @@ PROFILE_COLUMNS = (Provider.serves_cities, Provider.photo_ids.label("photos"))
 LISTING_STATUS = func.coalesce(ProviderListing.status, ListingStatus.LISTED)
 IS_HIDDEN = LISTING_STATUS == ListingStatus.HIDDEN
 IS_RATED = Quote.rating > 0
+
+
+def format_city(name: str, state: str) -> str:
+    """Return the form in which `Provider.serves_cities` stores a city, such as "Osasco/SP"."""
+    return f"{name}/{state}"
+
+
+def parse_city(stored: str) -> ServedCity:
+    name, _, state = stored.rpartition("/")
+    return ServedCity(name=name, state=State(state))
 
 
 def find_provider(user_id: UUID) -> Provider | None:
@@ -50,7 +62,8 @@ def save_profile(user_id: UUID, details: ProviderInput) -> UUID:
     require_own_files(user_id, details.photo_ids, already_attached=attached_ids)
     cities_by_key: dict[str, str] = {}
     for city in details.serves_cities:
-        cities_by_key.setdefault(fold_text(city), city)
+        stored = format_city(city.name, city.state)
+        cities_by_key.setdefault(fold_text(stored), stored)
     values = {
         "categories": [category.value for category in dict.fromkeys(details.categories)],
         "description": details.description,
@@ -75,9 +88,13 @@ def count_quotes_by(column: Any, *conditions: Any) -> dict[Any, int]:
     return {row[0]: row[1] for row in session.execute(statement)}
 
 
-def count_stars(provider_id: UUID) -> list[int]:
-    counts = count_quotes_by(Quote.rating, Quote.provider_id == provider_id, IS_RATED)
-    return [counts.get(rating, 0) for rating in range(1, 6)]
+def build_profile_fields(row: Row[Any]) -> dict[str, Any]:
+    """Complete a `row` that includes `PROFILE_COLUMNS` into the fields of a `ProviderProfile`."""
+    counts = count_quotes_by(Quote.rating, Quote.provider_id == row.id, IS_RATED)
+    return row._asdict() | {
+        "serves_cities": [parse_city(stored) for stored in row.serves_cities],
+        "star_counts": [counts.get(rating, 0) for rating in range(1, 6)],
+    }
 
 
 def get_own_provider(user_id: UUID) -> OwnProvider:
@@ -85,7 +102,7 @@ def get_own_provider(user_id: UUID) -> OwnProvider:
     row = session.execute(statement).first()
     counts = count_quotes_by(Quote.status, Quote.provider_id == row.id) if row else {}
     return OwnProvider(
-        profile=ProviderProfile(**row._asdict(), star_counts=count_stars(row.id)) if row else None,
+        profile=ProviderProfile(**build_profile_fields(row)) if row else None,
         requested_count=counts.get(QuoteStatus.REQUESTED, 0),
         accepted_count=counts.get(QuoteStatus.ACCEPTED, 0),
         completed_count=counts.get(QuoteStatus.COMPLETED, 0),
@@ -99,13 +116,14 @@ def select_city_providers(condo_id: UUID) -> AnySelect:
         Quote.status == QuoteStatus.COMPLETED,
         Quote.condo_id == condo_id,
     )
+    condo = get_row(Condo, condo_id)
     is_own_listing = ProviderListing.condo_id == condo_id
     return (
         PROVIDER_SUMMARIES.add_columns(
             LISTING_STATUS.label("listing_status"), job_count.label("condo_job_count")
         )
         .outerjoin(ProviderListing, (ProviderListing.provider_id == Provider.id) & is_own_listing)
-        .where(Provider.city_keys.contains([fold_text(get_row(Condo, condo_id).city)]))
+        .where(Provider.city_keys.contains([fold_text(format_city(condo.city, condo.state))]))
     )
 
 
@@ -137,7 +155,7 @@ def get_provider(member: Member, provider_id: UUID) -> ProviderDetail:
     row = session.execute(statement.where(Provider.id == provider_id)).first()
     if row is None or (row.listing_status == ListingStatus.HIDDEN and not member.is_manager):
         raise NotFoundError(f"Provider {provider_id} is not in the condo's directory")
-    return ProviderDetail(**row._asdict(), star_counts=count_stars(provider_id))
+    return ProviderDetail(**build_profile_fields(row))
 
 
 def get_listed_providers(condo_id: UUID, provider_ids: Collection[UUID]) -> list[ProviderLine]:

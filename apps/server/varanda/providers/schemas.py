@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
+from varanda.condos.states import State
 from varanda.core.pagination import PageQuery, SearchQuery
 from varanda.core.schemas import Name, Note, PositiveCents, Schema
 from varanda.files.schemas import FileIds, Person, Photo
@@ -13,10 +14,17 @@ from varanda.providers.workflow import QuoteAction, QuoteParty
 ProviderIds = Annotated[list[UUID], Field(min_length=1, max_length=5)]
 
 
+class ServedCity(Schema):
+    """Cities in different states may share a name."""
+
+    name: Name
+    state: State
+
+
 class ProviderInput(Schema):
     categories: list[ProviderCategory] = Field(min_length=1, max_length=len(ProviderCategory))
     description: Note
-    serves_cities: list[Name] = Field(min_length=1, max_length=20)
+    serves_cities: list[ServedCity] = Field(min_length=1, max_length=20)
     photo_ids: FileIds = Field(default_factory=list)
 
 
@@ -43,7 +51,7 @@ class ProviderLine(ProviderSummary):
 
 
 class ProviderProfile(ProviderSummary):
-    serves_cities: list[str]
+    serves_cities: list[ServedCity]
     photos: list[Photo]
     # The number of ratings with 1, 2, 3, 4 and 5 stars.
     star_counts: list[int]

@@ -10,7 +10,7 @@ STATUS_TITLES = {
 }
 RATING_TITLE = Text("New rating: {rating} of 5", "Nova avaliação: {rating} de 5")
 QUOTE_BODY = Text("Open the quote for details.", "Abra o orçamento para ver os detalhes.")
-BID_NOTES = Text("Sent through the provider directory.", "Enviada pelo diretório de prestadores.")
+BID_NOTES = Text("Sent through the provider directory.", "Enviada pelo prestador, no Varanda.")
 AUDIT_LISTING = {
     ListingStatus.LISTED: Text("Listed provider {provider}", "Listou o prestador {provider}"),
     ListingStatus.VETTED: Text("Vetted provider {provider}", "Verificou o prestador {provider}"),

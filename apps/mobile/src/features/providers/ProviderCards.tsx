@@ -58,7 +58,7 @@ export function ProfileCard(props: { provider: ProviderProfile; children: ReactN
       <Row gap="xs">
         <Icon name="location" size={14} color="textMuted" />
         <Text variant="caption" color="textMuted">
-          {provider.servesCities.join(', ')}
+          {provider.servesCities.map(({ name, state }) => `${name}/${state}`).join(', ')}
         </Text>
       </Row>
       {children}

@@ -7,7 +7,6 @@ import {
 import { SaveOwnProviderBody } from '@varanda/api/validation';
 import { Callout, Chip, Field, Row } from '@varanda/ui';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
 import { FormAttachments } from '@/components/files/AttachmentField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormText, useField } from '@/components/form/fields';
@@ -15,22 +14,9 @@ import { useAppForm } from '@/components/form/useAppForm';
 import { QueryScreen } from '@/components/QueryScreen';
 import { goBack } from '@/components/ScreenHeader';
 import { tCommon } from '@/i18n/common';
+import { CitiesField } from './CitiesField';
 import { CATEGORY_OPTIONS, toggleValue } from './display';
 import { t } from './messages';
-
-function splitCities(text: string): string[] {
-  return text.split(',').flatMap((city) => city.trim() || []);
-}
-
-const ProfileSchema = SaveOwnProviderBody.extend({
-  servesCities: z
-    .string()
-    .transform(splitCities)
-    .refine(
-      (cities) => SaveOwnProviderBody.shape.servesCities.safeParse(cities).success,
-      t('citiesInvalid'),
-    ),
-});
 
 interface ProviderFormProps {
   /** Null during set-up, when the form is the provider's first screen. */
@@ -40,10 +26,10 @@ interface ProviderFormProps {
 }
 
 export function ProviderForm({ profile, onSaved, children }: ProviderFormProps) {
-  const form = useAppForm(ProfileSchema, {
+  const form = useAppForm(SaveOwnProviderBody, {
     categories: profile?.categories ?? [],
     description: profile?.description ?? '',
-    servesCities: profile?.servesCities.join(', ') ?? '',
+    servesCities: profile?.servesCities ?? [{ name: '' }],
     photoIds: profile?.photos.map(({ id }) => id) ?? [],
   });
   const { control } = form;
@@ -59,7 +45,7 @@ export function ProviderForm({ profile, onSaved, children }: ProviderFormProps) 
       submitLabel={profile ? tCommon('save') : t('publish')}
       onSubmit={(data) => save.mutate({ data })}
     >
-      {!profile && <Callout tone="primary" text={t('setupText')} />}
+      {!profile && <Callout tone="info" icon="location" text={t('setupText')} />}
       <Field label={t('categories')} error={categories.error && t('chooseCategory')}>
         <Row gap="sm" wrap>
           {CATEGORY_OPTIONS.map(({ value, ...option }) => (
@@ -74,14 +60,7 @@ export function ProviderForm({ profile, onSaved, children }: ProviderFormProps) 
         </Row>
       </Field>
       <FormText control={control} name="description" label={t('description')} multiline />
-      <FormText
-        control={control}
-        name="servesCities"
-        label={t('cities')}
-        hint={t('citiesHint')}
-        placeholder={t('citiesExample')}
-        autoCapitalize="words"
-      />
+      <CitiesField form={form} />
       <FormAttachments
         control={control}
         name="photoIds"

@@ -18,6 +18,12 @@ function renderQuote(changes: object) {
   renderApp('/quotes/quote-1');
 }
 
+function renderSetUp() {
+  api.onGet('/me/provider').reply(200, { profile: null });
+  api.onGet('/quotes').reply(200, buildPage([]));
+  renderApp('/', { profile: { ...buildProfile(null), roleDefault: 'provider' } });
+}
+
 test('accepting sends the price that the sheet shows', async () => {
   api.onPost('/quotes/quote-1/accept').reply(204);
   renderQuote({ status: 'offered', actions: ['accept', 'decline'] });
@@ -39,10 +45,19 @@ test('a rating needs a number of stars', async () => {
 });
 
 test('a provider without a profile starts at its set-up', async () => {
-  api.onGet('/me/provider').reply(200, { profile: null });
-  api.onGet('/quotes').reply(200, buildPage([]));
-
-  renderApp('/', { profile: { ...buildProfile(), memberships: [], roleDefault: 'provider' } });
+  renderSetUp();
 
   expect(await screen.findByText('Publish profile')).toBeOnTheScreen();
+});
+
+test('a city needs its state', async () => {
+  renderSetUp();
+  fireEvent.press(await screen.findByText('Plumbing'));
+  fireEvent.changeText(screen.getByLabelText('About your work'), 'Leaks.');
+  fireEvent.changeText(screen.getByLabelText('City'), 'Bom Jesus');
+
+  fireEvent.press(screen.getByText('Publish profile'));
+
+  expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
+  expect(api.history.put).toHaveLength(0);
 });

@@ -63,7 +63,7 @@ def add_provider(world: World, name: str, categories: str, description: str) -> 
     details = {
         "categories": categories.split(),
         "description": description,
-        "serves_cities": ["São Paulo", "Santo André"],
+        "serves_cities": [{"name": city, "state": "SP"} for city in ("São Paulo", "Santo André")],
         "photo_ids": [world.store_image(user.id, render_picture(scene)) for scene in scenes],
     }
     provider_id = directory.save_profile(user.id, ProviderInput.model_validate(details))
