@@ -90,3 +90,21 @@ def test_contacts_are_found_by_unit(building, resident, neighbor):
     contacts = resident.get(f"{building.path}/contacts", search="a-102")["items"]
 
     assert [contact["id"] for contact in contacts] == [str(neighbor.user_id)]
+
+
+def test_contacts_list_the_staff_first_with_their_roles(building, resident, neighbor):
+    building.add_member("concierge")
+
+    contacts = resident.get(f"{building.path}/contacts")["items"]
+
+    assert [contact["role"] for contact in contacts] == ["manager", "concierge", "resident"]
+
+
+def test_manager_who_is_also_a_resident_is_one_contact(building, manager, resident):
+    home = {"unitId": building.unit_ids["B-101"], "occupancy": "owner"}
+    membership = manager.post("/memberships", {"inviteCode": building.invite_code, **home})
+    manager.send("POST", f"/memberships/{membership['id']}/approve")
+
+    contacts = resident.get(f"{building.path}/contacts")["items"]
+
+    assert [(item["role"], item["unitLabel"]) for item in contacts] == [("manager", "B-101")]

@@ -8,6 +8,7 @@ from pydantic import Field, StringConstraints
 from varanda.core.openapi import EVENT_SCHEMAS
 from varanda.core.schemas import Schema
 from varanda.files.schemas import Person
+from varanda.identity.models import Role
 from varanda.realtime.server import ServerEvent
 
 MessageText = Annotated[
@@ -55,7 +56,7 @@ class UnreadMessages(Schema):
 
 class ChatContact(Person):
     unit_label: str | None
-    is_manager: bool
+    role: Role
 
 
 class ChatMessage(ServerEvent):

@@ -38,7 +38,11 @@ export function ContactsScreen() {
             leading={<PersonAvatar person={contact} />}
             title={contact.name}
             subtitle={contact.unitLabel}
-            trailing={contact.isManager && <Badge tone="info" label={tCommon('role_manager')} />}
+            trailing={
+              contact.role !== 'resident' && (
+                <Badge tone="info" label={tCommon(`role_${contact.role}`)} />
+              )
+            }
             onPress={() => openChat(contact.id)}
           />
         )}

@@ -13,31 +13,31 @@ from varanda.core.database import session
 from varanda.providers.models import Quote, QuoteStatus
 
 # Age in hours, whether the resident wrote it, text.
-Script = tuple[tuple[float, bool, str], ...]
-NEIGHBOR_SCRIPT: Script = (
+Conversation = tuple[tuple[float, bool, str], ...]
+NEIGHBOR_CONVERSATION: Conversation = (
     (27, True, "Oi! Você ainda tem aquela escada alta?"),
     (26.9, False, "Tenho sim. Pode passar aqui depois das 18h."),
     (26.8, True, "Perfeito, obrigada!"),
     (0.7, True, "Deixei a escada na sua porta, com um pedaço de bolo."),
     (0.4, False, "Que delícia, obrigado!"),
-    (0.3, False, "Vai no mutirão do jardim no sábado?"),
+    (0.3, False, "Vai no mutirão da horta no sábado?"),
 )
-MANAGER_SCRIPT: Script = (
+MANAGER_CONVERSATION: Conversation = (
     (75, True, "Marcos, posso receber um sofá no sábado de manhã?"),
     (74, False, "Pode, das 8h às 13h. Aviso a portaria para forrar o elevador."),
     (73.9, True, "Combinado."),
 )
-QUOTE_SCRIPT: Script = (
+QUOTE_CONVERSATION: Conversation = (
     (28, False, "Olá, Ana. Pela foto é o sifão. O valor já inclui a peça."),
     (27.5, True, "Ótimo. Quando você consegue vir?"),
     (3, False, "Tenho horário amanhã às 9h ou às 14h."),
 )
 
 
-def play_script(world: World, thread_id: UUID, script: Script) -> None:
+def send_conversation(world: World, thread_id: UUID, conversation: Conversation) -> None:
     resident_id = world.resident.user_id
     peer_id = load_participation(resident_id, thread_id).peer.user_id
-    for hours, is_resident, text in script:
+    for hours, is_resident, text in conversation:
         sender_id = resident_id if is_resident else peer_id
         with world.travel_to(world.get_past(hours=hours)):
             mark_read(sender_id, ReceiptPayload(thread_id=thread_id))
@@ -46,8 +46,11 @@ def play_script(world: World, thread_id: UUID, script: Script) -> None:
 
 def seed(world: World) -> None:
     resident_id = world.resident.user_id
-    for peer, script in ((world.neighbors[1], NEIGHBOR_SCRIPT), (world.manager, MANAGER_SCRIPT)):
-        play_script(world, open_direct_thread(resident_id, peer.user_id), script)
+    for peer, conversation in (
+        (world.neighbors[1], NEIGHBOR_CONVERSATION),
+        (world.manager, MANAGER_CONVERSATION),
+    ):
+        send_conversation(world, open_direct_thread(resident_id, peer.user_id), conversation)
     cheapest_offer = (
         select(Thread.id)
         .join(Quote)
@@ -55,5 +58,5 @@ def seed(world: World) -> None:
         .order_by(Quote.price_cents)
         .limit(1)
     )
-    play_script(world, session.scalars(cheapest_offer).one(), QUOTE_SCRIPT)
+    send_conversation(world, session.scalars(cheapest_offer).one(), QUOTE_CONVERSATION)
     session.execute(update(ThreadMember).values(push_due_at=None))
