@@ -12,7 +12,7 @@ from varanda.amenities.schemas import (
     BookingQuery,
     BookingScope,
 )
-from varanda.amenities.slots import ONE_DAY, get_day_start, get_free_cancellation_deadline
+from varanda.amenities.slots import ONE_DAY, get_day_start
 from varanda.billing.models import Charge
 from varanda.core.clock import get_now
 from varanda.core.database import get_columns, get_row, session
@@ -81,7 +81,6 @@ def get_booking(member: Member, booking_id: UUID) -> BookingDetail:
     )
     return BookingDetail(
         **session.execute(statement).one()._asdict(),
-        free_cancellation_until=get_free_cancellation_deadline(booking.start),
         can_cancel=can_cancel(member, booking),
         is_cancellation_free=is_cancellation_free(member, booking),
     )

@@ -186,7 +186,6 @@ class BookingDetail(BookingLine):
     charge_status: ChargeStatus | None
     end_reason: BookingEndReason | None
     end_note: str | None
-    free_cancellation_until: datetime
     can_cancel: bool
     # True if a cancellation by the caller now would leave no fee to pay.
     is_cancellation_free: bool
