@@ -545,7 +545,6 @@ export interface BookingDetail {
   chargeStatus: ChargeStatus | null;
   endReason: BookingEndReason | null;
   endNote: string | null;
-  freeCancellationUntil: string;
   canCancel: boolean;
   isCancellationFree: boolean;
 }
@@ -991,12 +990,25 @@ export interface ChatAcknowledgement {
   message: ChatMessage | null;
 }
 
+/**
+ * Declared in descending precedence, for users with several memberships in one condo.
+ */
+export type Role = typeof Role[keyof typeof Role];
+
+
+export const Role = {
+  manager: 'manager',
+  company_staff: 'company_staff',
+  resident: 'resident',
+  concierge: 'concierge',
+} as const;
+
 export interface ChatContact {
   id: string;
   name: string;
   photo: Photo | null;
   unitLabel: string | null;
-  isManager: boolean;
+  role: Role;
 }
 
 export interface ChatContactPage {
@@ -1745,19 +1757,6 @@ export interface FeeRunSummaryPage {
   items: FeeRunSummary[];
   nextCursor: string | null;
 }
-
-/**
- * Declared in descending precedence, for users with several memberships in one condo.
- */
-export type Role = typeof Role[keyof typeof Role];
-
-
-export const Role = {
-  manager: 'manager',
-  company_staff: 'company_staff',
-  resident: 'resident',
-  concierge: 'concierge',
-} as const;
 
 /**
  * A removed post has `deletedAt` and no content. `readCount` is null except for managers.
@@ -2814,6 +2813,18 @@ export const ProviderCategory = {
   other: 'other',
 } as const;
 
+/**
+ * Cities in different states may share a name.
+ */
+export interface ServedCity {
+  /**
+     * @minLength 1
+     * @maxLength 120
+     */
+  name: string;
+  state: State;
+}
+
 export interface ProviderProfile {
   id: string;
   user: Person;
@@ -2821,7 +2832,7 @@ export interface ProviderProfile {
   description: string;
   ratingAvg: number;
   ratingCount: number;
-  servesCities: string[];
+  servesCities: ServedCity[];
   photos: Photo[];
   starCounts: number[];
 }
@@ -3059,7 +3070,7 @@ export interface ProviderDetail {
   ratingCount: number;
   listingStatus: ListingStatus;
   condoJobCount: number;
-  servesCities: string[];
+  servesCities: ServedCity[];
   photos: Photo[];
   starCounts: number[];
 }
@@ -3078,10 +3089,8 @@ export interface ProviderInput {
   /**
      * @minItems 1
      * @maxItems 20
-     * @items.minLength 1
-     * @items.maxLength 120
      */
-  servesCities: string[];
+  servesCities: ServedCity[];
   /** @maxItems 4 */
   photoIds?: string[];
 }

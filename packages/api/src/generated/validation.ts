@@ -1382,8 +1382,8 @@ export const saveOwnProviderBodyCategoriesMax = 12;
 export const saveOwnProviderBodyDescriptionMin = 1;
 export const saveOwnProviderBodyDescriptionMax = 1000;
 
-export const saveOwnProviderBodyServesCitiesItemMin = 1;
-export const saveOwnProviderBodyServesCitiesItemMax = 120;
+export const saveOwnProviderBodyServesCitiesItemNameMin = 1;
+export const saveOwnProviderBodyServesCitiesItemNameMax = 120;
 
 export const saveOwnProviderBodyServesCitiesMin = 1;
 export const saveOwnProviderBodyServesCitiesMax = 20;
@@ -1395,7 +1395,10 @@ export const saveOwnProviderBodyPhotoIdsMax = 4;
 export const SaveOwnProviderBody = zod.object({
   "categories": zod.array(zod.enum(['plumbing', 'electrical', 'painting', 'cleaning', 'renovation', 'locksmith', 'air_conditioning', 'gardening', 'elevators', 'security', 'moving', 'other'])).min(saveOwnProviderBodyCategoriesMin).max(saveOwnProviderBodyCategoriesMax),
   "description": zod.string().min(saveOwnProviderBodyDescriptionMin).max(saveOwnProviderBodyDescriptionMax),
-  "servesCities": zod.array(zod.string().min(saveOwnProviderBodyServesCitiesItemMin).max(saveOwnProviderBodyServesCitiesItemMax)).min(saveOwnProviderBodyServesCitiesMin).max(saveOwnProviderBodyServesCitiesMax),
+  "servesCities": zod.array(zod.object({
+  "name": zod.string().min(saveOwnProviderBodyServesCitiesItemNameMin).max(saveOwnProviderBodyServesCitiesItemNameMax),
+  "state": zod.enum(['AC', 'AL', 'AM', 'AP', 'BA', 'CE', 'DF', 'ES', 'GO', 'MA', 'MG', 'MS', 'MT', 'PA', 'PB', 'PE', 'PI', 'PR', 'RJ', 'RN', 'RO', 'RR', 'RS', 'SC', 'SE', 'SP', 'TO'])
+}).describe('Cities in different states may share a name.')).min(saveOwnProviderBodyServesCitiesMin).max(saveOwnProviderBodyServesCitiesMax),
   "photoIds": zod.array(zod.uuid()).max(saveOwnProviderBodyPhotoIdsMax).optional()
 })
 
