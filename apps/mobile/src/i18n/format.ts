@@ -1,9 +1,9 @@
-import { tz } from '@date-fns/tz';
 import { differenceInMinutes, format, parseISO } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
 import { ptBR } from 'date-fns/locale/pt-BR';
 import { tCommon } from './common';
 import { language, localeTag } from './messages';
+import { convertToZonedDate } from './timeZones';
 
 const isPortuguese = language === 'pt';
 const dateLocale = isPortuguese ? ptBR : enUS;
@@ -73,11 +73,10 @@ export function formatDate(
 ): string {
   const date = typeof value === 'string' ? parseISO(value) : value;
   const pattern = DATE_PATTERNS[style][isPortuguese ? 1 : 0];
-  // date-fns abbreviates sábado without its accent, so a weekday is cut from the full name.
-  const text = format(date, pattern, {
+  const text = format(timeZone ? convertToZonedDate(date, timeZone) : date, pattern, {
     locale: dateLocale,
-    in: timeZone ? tz(timeZone) : undefined,
   });
+  // date-fns abbreviates sábado without its accent, so a weekday is cut from the full name.
   return style === 'weekday' ? text.slice(0, 3) : text;
 }
 
@@ -91,7 +90,7 @@ export function formatAge(timestamp: string): string {
 }
 
 export function formatApiDate(date: Date, timeZone?: string): string {
-  return format(date, 'yyyy-MM-dd', { in: timeZone ? tz(timeZone) : undefined });
+  return format(timeZone ? convertToZonedDate(date, timeZone) : date, 'yyyy-MM-dd');
 }
 
 export function formatApiMonth(date: Date): string {
