@@ -32,7 +32,7 @@ from varanda.amenities.slots import (
     list_slots,
 )
 from varanda.core.clock import get_now
-from varanda.core.database import session
+from varanda.core.database import get_connection
 from varanda.core.errors import ConflictError
 from varanda.identity.callers import Member
 
@@ -92,8 +92,7 @@ def build_parameters(amenity_id: UUID, period: Period, user_id: UUID | None) -> 
 
 
 def list_occupations(amenity_id: UUID, period: Period) -> list[Occupation]:
-    session.flush()
-    rows = session.connection().execute(OCCUPATIONS, build_parameters(amenity_id, period, None))
+    rows = get_connection().execute(OCCUPATIONS, build_parameters(amenity_id, period, None))
     return [Occupation(*row) for row in rows]
 
 
@@ -129,7 +128,7 @@ def get_availability(
         get_day_start(days[0], time_zone), get_day_start(days[-1] + 2 * ONE_DAY, time_zone)
     )
     parameters = build_parameters(amenity_id, period, member.user_id)
-    rows = session.connection().execute(SCHEDULE_WITH_OCCUPATIONS, parameters).all()
+    rows = get_connection().execute(SCHEDULE_WITH_OCCUPATIONS, parameters).all()
     amenity: Any = rows[0]
     require_unarchived(amenity_id, amenity.archived_at)
     occupations = [Occupation(*row[: len(Occupation._fields)]) for row in rows if row[0]]

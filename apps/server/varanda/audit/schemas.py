@@ -4,7 +4,7 @@ from uuid import UUID
 from varanda.audit.models import AuditArea
 from varanda.core.pagination import PageQuery
 from varanda.core.schemas import Schema
-from varanda.files.schemas import OptionalPerson, Person
+from varanda.files.schemas import Person
 
 
 class AuditQuery(PageQuery):
@@ -17,4 +17,4 @@ class AuditLine(Schema):
     area: AuditArea
     summary: str
     actor: Person
-    subject: OptionalPerson
+    subject: Person | None

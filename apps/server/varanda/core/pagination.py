@@ -9,7 +9,7 @@ from typing import Any, Generic, TypeVar
 from pydantic import Field, TypeAdapter, ValidationError
 from sqlalchemy import bindparam, tuple_
 
-from varanda.core.database import AnySelect, convert_rows, session
+from varanda.core.database import AnySelect, convert_rows, get_connection
 from varanda.core.errors import InvalidInputError
 from varanda.core.schemas import Schema
 
@@ -80,9 +80,8 @@ class PagedStatement(Generic[Item]):
     def fetch(self, query: PageQuery, **parameters: Any) -> Page[Item]:
         statement = self.next_page if query.cursor else self.first_page
         last_key = self.decode_cursor(query.cursor) if query.cursor else {}
-        rows = session.execute(
-            statement, {**parameters, **last_key, "page_size": query.limit + 1}
-        ).all()
+        parameters |= {**last_key, "page_size": query.limit + 1}
+        rows = get_connection().execute(statement, parameters).all()
         next_cursor = None
         if len(rows) > query.limit:
             key = rows[query.limit - 1][-len(self.key_names) :]

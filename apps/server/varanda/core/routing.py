@@ -73,16 +73,20 @@ class Operation:
 
     def dispatch(self, **path_parameters: Any) -> Response:
         if self.method == "GET":
-            use_read_only_connection()
+            with use_read_only_connection():
+                return self.run_handler(path_parameters)
+        response = self.run_handler(path_parameters)
+        commit()
+        return response
+
+    def run_handler(self, path_parameters: dict[str, Any]) -> Response:
         arguments = self.read_arguments(path_parameters)
         key = request.headers.get("Idempotency-Key") if self.is_idempotent else None
         if key:
             result = run_once(key, lambda: self.handler(**arguments).model_dump_json())
         else:
             result = self.handler(**arguments)
-        response = self.build_response(result)
-        commit()
-        return response
+        return self.build_response(result)
 
     def read_arguments(self, path_parameters: dict[str, Any]) -> dict[str, Any]:
         # A slow client holds no database connection while it sends a body or an upload.

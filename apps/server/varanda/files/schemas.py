@@ -1,8 +1,8 @@
 from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import BeforeValidator, Field, computed_field, model_validator
-from sqlalchemy.orm import Bundle
+from pydantic import Field, computed_field, model_validator
+from sqlalchemy import Label, case, func, literal_column
 
 from varanda.core.schemas import Schema
 from varanda.files.signing import sign_file_path
@@ -22,10 +22,11 @@ class Photo(Schema):
     @model_validator(mode="before")
     @classmethod
     def expand_file_id(cls, value: Any) -> Any:
-        if not isinstance(value, UUID):
+        if not isinstance(value, UUID | str):
             return value
-        url = sign_file_path(value)
-        return {"id": value, "url": url, "thumbnail_url": f"{url}&thumbnail=true"}
+        file_id = UUID(value) if isinstance(value, str) else value
+        url = sign_file_path(file_id)
+        return {"id": file_id, "url": url, "thumbnail_url": f"{url}&thumbnail=true"}
 
 
 class Attachment(Schema):
@@ -62,12 +63,12 @@ class Person(Schema):
     photo: Photo | None
 
 
-# For an outer join, where the bundle's columns are all NULL.
-OptionalPerson = Annotated[
-    Person | None, BeforeValidator(lambda row: row if row and row.id else None)
-]
-
-
-def bundle_person(name: str, user: Any = User) -> Bundle[Any]:
-    """Select the columns of `user` (the model or an alias) as a nested `Person` called `name`."""
-    return Bundle(name, user.id, user.name, user.photo_id.label("photo"))
+def bundle_person(name: str, user: Any = User) -> Label[Any]:
+    """Select `user` (the model or an alias) as a `Person` called `name`; NULL in an outer join
+    that matched no user."""
+    person = func.json_build_object(
+        *(literal_column("'id'"), user.id),
+        *(literal_column("'name'"), user.name),
+        *(literal_column("'photo'"), user.photo_id),
+    )
+    return case((user.id.is_not(None), person)).label(name)

@@ -9,7 +9,7 @@ from uuid import UUID
 from flask import request
 from sqlalchemy import bindparam, select
 
-from varanda.core.database import AnySelect, CondoEntity, session
+from varanda.core.database import AnySelect, CondoEntity, get_connection
 from varanda.core.errors import ForbiddenError, NotFoundError, UnauthorizedError
 from varanda.identity.callers import Caller, Member
 from varanda.identity.models import (
@@ -64,7 +64,7 @@ def read_session_id() -> UUID:
 
 
 def load_caller(session_id: UUID) -> Caller:
-    row = session.execute(CALLER_STATEMENT, {"session_id": session_id}).one_or_none()
+    row = get_connection().execute(CALLER_STATEMENT, {"session_id": session_id}).one_or_none()
     if row is None:
         raise UnauthorizedError("session_invalid", f"Session {session_id} was revoked")
     return Caller(row.user_id, session_id, row.name, row.language)
@@ -73,8 +73,7 @@ def load_caller(session_id: UUID) -> Caller:
 def load_member(session_id: UUID, scope_id: UUID, scope: type[CondoEntity] | None = None) -> Member:
     """Load the caller as a member of condo `scope_id`, or of the condo of that `scope` row."""
     parameters = {"session_id": session_id, "scope_id": scope_id}
-    session.flush()
-    rows = session.connection().execute(build_member_statement(scope), parameters).all()
+    rows = get_connection().execute(build_member_statement(scope), parameters).all()
     if not rows:
         raise UnauthorizedError("session_invalid", f"Session {session_id} was revoked")
     first = rows[0]

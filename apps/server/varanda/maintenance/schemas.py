@@ -6,7 +6,7 @@ from pydantic import Field, StringConstraints
 
 from varanda.core.pagination import PageQuery
 from varanda.core.schemas import Name, Note, Schema
-from varanda.files.schemas import FileIds, OptionalPerson, Person, Photo
+from varanda.files.schemas import FileIds, Person, Photo
 from varanda.maintenance.models import RequestCategory, RequestEventKind, RequestStatus
 from varanda.spending.schemas import ExpenseLine
 
@@ -53,10 +53,10 @@ class RequestEventLine(Schema):
     id: UUID
     created_at: datetime
     kind: RequestEventKind
-    actor: OptionalPerson
+    actor: Person | None
     status: RequestStatus | None
     text: str | None
-    assignee: OptionalPerson
+    assignee: Person | None
 
 
 class RequestDetail(RequestSummary):
@@ -64,7 +64,7 @@ class RequestDetail(RequestSummary):
     photos: list[Photo]
     pin: MapPin | None
     author: Person
-    assignee: OptionalPerson
+    assignee: Person | None
     updated_at: datetime
     auto_close_at: datetime | None
     is_supported: bool

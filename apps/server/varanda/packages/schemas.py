@@ -6,7 +6,7 @@ from pydantic import Field, StringConstraints
 
 from varanda.core.pagination import SearchQuery
 from varanda.core.schemas import Name, Schema
-from varanda.files.schemas import OptionalPerson, Person, Photo
+from varanda.files.schemas import Person, Photo
 
 
 class PackageInput(Schema):
@@ -43,7 +43,7 @@ class PackageLine(Schema):
 
 class PackageDetail(PackageLine):
     logged_by: Person
-    confirmed_by: OptionalPerson
+    confirmed_by: Person | None
 
 
 class FrontDeskSummary(Schema):

@@ -15,7 +15,7 @@ from varanda.core.schemas import (
     PositiveCents,
     Schema,
 )
-from varanda.files.schemas import Attachment, FileIds, OptionalPerson, Person
+from varanda.files.schemas import Attachment, FileIds, Person
 from varanda.savings.models import IdeaStatus, SpendingAlertKind, SpendingAlertStatus, TenderStatus
 from varanda.spending.models import ExpenseCategory
 from varanda.spending.schemas import ExpenseLine
@@ -55,7 +55,7 @@ class AlertLine(Schema):
 
 class AlertDetail(AlertLine):
     history: list[AlertPoint]
-    resolver: OptionalPerson
+    resolver: Person | None
     expenses: list[ExpenseLine] = Field(default_factory=list)
 
 

@@ -7,7 +7,7 @@ from pydantic import Field, StringConstraints
 from varanda.billing.models import Fund
 from varanda.core.pagination import SearchQuery
 from varanda.core.schemas import CalendarDate, Month, Name, Note, PositiveCents, Schema
-from varanda.files.schemas import Attachment, FileIds, OptionalPerson, Person
+from varanda.files.schemas import Attachment, FileIds, Person
 from varanda.imports.grids import MAX_ROW_COUNT
 from varanda.imports.problems import ImportProblem
 from varanda.spending.models import ExpenseCategory
@@ -96,7 +96,7 @@ class ExpenseQuestionLine(Schema):
     author: Person
     text: str
     answer: str | None
-    answerer: OptionalPerson
+    answerer: Person | None
 
 
 class ExpenseDetail(ExpenseLine):

@@ -10,7 +10,7 @@ from uuid import UUID
 from sqlalchemy import Date, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from varanda.core.database import fetch_all, session
+from varanda.core.database import fetch_all, get_connection, session
 from varanda.core.months import add_months, start_of_month
 from varanda.identity.callers import Member
 from varanda.identity.models import Unit
@@ -91,7 +91,7 @@ def get_summary(
     member: Member, query: SpendingQuery, last_bar_month: date | None = None
 ) -> SpendingSummary:
     current_month = start_of_month(member.today)
-    connection = session.connection()
+    connection = get_connection()
     parameters = {"condo_id": member.condo_id, "previous_month": add_months(current_month, -1)}
     context = connection.execute(CONTEXT_STATEMENT, parameters).one()
     month = query.month or choose_default_month(context, current_month)
