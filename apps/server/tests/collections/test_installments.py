@@ -54,7 +54,8 @@ def test_one_off_charge_reaches_only_its_unit(building, manager, resident, neigh
 def test_agreement_replaces_the_overdue_charges(building, manager, resident, agreement):
     manager.post(*agreement)
 
-    assert [(c["amountCents"], c["cancelReason"]) for c in building.list_charges(resident)] == [
+    charges = building.list_charges(resident)
+    assert [(charge["amountCents"], charge["cancelReason"]) for charge in charges] == [
         (3333, None),
         (3333, None),
         (3334, None),
@@ -65,7 +66,7 @@ def test_agreement_replaces_the_overdue_charges(building, manager, resident, agr
 def test_agreement_carries_the_reserve_part_over(manager, agreement):
     charge_ids = manager.post(*agreement)["chargeIds"]
 
-    assert sum(manager.get(f"/charges/{id_}")["reserveCents"] for id_ in charge_ids) == 1000
+    assert sum(manager.get(f"/charges/{charge_id}")["reserveCents"] for charge_id in charge_ids) == 1000
 
 
 def test_concurrent_agreements_replace_the_debt_once(manager, agreement):

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 
@@ -68,7 +69,7 @@ def test_last_unit_goes_to_one_of_two_buyers(building, resident, neighbor, open_
     commit_qty(building.add_resident("B-101"), path, 9)
 
     responses = run_concurrently(
-        [lambda c=c: c.send("PUT", f"{path}/commitment", {"qty": 1}) for c in (resident, neighbor)]
+        [partial(buyer.send, "PUT", f"{path}/commitment", {"qty": 1}) for buyer in (resident, neighbor)]
     )
 
     assert sorted(response.status_code for response in responses) == [200, 409]

@@ -56,7 +56,7 @@ def test_reopening_is_audited_and_announced_and_unlocks_the_month(
     assert (report["publication"], report["reopenReason"]) == (None, "Late invoice")
     assert len(get_pushes(resident)) == 2
     assert "Reopened December 2026: Late invoice" in [
-        e["summary"] for e in books.get("audit-entries")["items"]
+        entry["summary"] for entry in books.get("audit-entries")["items"]
     ]
     assert books.publish()["spending"]["totalCents"] == 700
 

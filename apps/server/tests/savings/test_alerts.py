@@ -18,7 +18,7 @@ def test_steady_data_raises_no_alert(books, receipt):
     assert books.get("spending-alerts")["items"] == []
 
 
-def test_the_thirteenth_salary_raises_no_alert(books, receipt, clock, run_jobs):
+def test_the_thirteenth_salary_raises_no_alert(books, receipt, clock):
     clock.freeze(datetime(2026, 12, 28, tzinfo=UTC))
     books.save_budget(2026, staff=12 * 3_000_000)
     books.record_months([3_000_000] * 12, "staff", supplier="Payroll", **receipt)
@@ -55,9 +55,8 @@ def test_a_duplicate_payment_shows_both_expenses_until_one_is_voided(books, mana
     ]
 
     [alert] = books.list_alerts("duplicate_payment")
-    assert [
-        e["id"] for e in manager.get(f"/spending-alerts/{alert['id']}")["expenses"]
-    ] == expected_ids
+    expenses = manager.get(f"/spending-alerts/{alert['id']}")["expenses"]
+    assert [expense["id"] for expense in expenses] == expected_ids
 
     manager.post(f"/expenses/{expected_ids[1]}/void", {"note": "Typed twice"})
     assert books.list_alerts("duplicate_payment") == []

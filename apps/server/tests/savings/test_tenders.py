@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from functools import partial
 
 import pytest
 
@@ -56,7 +57,7 @@ def test_the_renewal_alert_follows_its_tender_until_the_award(books, manager, te
 
 
 def test_bids_are_ranked_by_their_first_year(tender):
-    assert [(b["supplier"], b["yearlyCents"]) for b in tender["bids"]] == [
+    assert [(bid["supplier"], bid["yearlyCents"]) for bid in tender["bids"]] == [
         ("Ascenda", 2_736_000),
         ("Prumo", 3_060_000),
     ]
@@ -66,15 +67,13 @@ def test_a_second_vote_replaces_the_first(resident, tender):
     for bid in tender["bids"]:
         resident.put(f"{tender['path']}/vote", {"bidId": bid["id"]})
 
-    assert [(b["voteCount"], b["isOwnVote"]) for b in resident.get(tender["path"])["bids"]] == [
-        (0, False),
-        (1, True),
-    ]
+    bids = resident.get(tender["path"])["bids"]
+    assert [(bid["voteCount"], bid["isOwnVote"]) for bid in bids] == [(0, False), (1, True)]
 
 
 def test_simultaneous_awards_give_one_winner_and_one_contract(books, manager, tender):
     responses = run_concurrently(
-        [lambda i=index: send_award(manager, tender, i) for index in (0, 1)]
+        [partial(send_award, manager, tender, index) for index in (0, 1)]
     )
 
     assert sorted(response.status_code for response in responses) == [204, 409]

@@ -22,7 +22,7 @@ DAYS_PER_MONTH = 30
 NATIONAL_HOLIDAYS = country_holidays("BR")
 
 
-def get_last_free_day(due_date: date) -> date:
+def get_effective_due_date(due_date: date) -> date:
     """Return `due_date`, or the next business day if it is a weekend or a national holiday."""
     day = due_date
     while not NATIONAL_HOLIDAYS.is_working_day(day):
@@ -34,7 +34,7 @@ def calculate_late_fee(
     amount_cents: int, due_date: date, day: date, rates: LateFeeRates
 ) -> LateFee:
     """The fine applies once. Interest is simple and accrues daily from `due_date`."""
-    if day <= get_last_free_day(due_date):
+    if day <= get_effective_due_date(due_date):
         return LateFee()
     day_count = (day - due_date).days
     interest = Decimal(amount_cents * rates.monthly_interest_rate * day_count)

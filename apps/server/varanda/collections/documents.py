@@ -83,9 +83,10 @@ def build_statement_csv(member: Member, unit_id: UUID) -> bytes:
 
 def build_statement_pdf(member: Member, unit_id: UUID) -> bytes:
     title = STATEMENT_TITLE.format(unit=get_accessible_unit(member, unit_id).label)
-    lines, as_of = list_statement_lines(member, unit_id), AS_OF.format(day=format_day(member.today))
-    rows = [[*describe_charge(c), format_money(fee) if fee else ""] for c, fee in lines]
-    unpaid = [(c.amount_cents, fee) for c, fee in lines if c.status in UNPAID_STATUSES]
+    lines = list_statement_lines(member, unit_id)
+    as_of = AS_OF.format(day=format_day(member.today))
+    rows = [[*describe_charge(charge), format_money(fee) if fee else ""] for charge, fee in lines]
+    unpaid = [(charge.amount_cents, fee) for charge, fee in lines if charge.status in UNPAID_STATUSES]
     totals = [format_money(sum(line[column] for line in unpaid)) for column in (0, 1)]
     commit()
 

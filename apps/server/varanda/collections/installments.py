@@ -58,7 +58,7 @@ def schedule_installments(plan: InstallmentPlan) -> list[Installment]:
     ]
 
 
-def number_title(title: str, number: int, plan: InstallmentPlan) -> str:
+def build_installment_title(title: str, number: int, plan: InstallmentPlan) -> str:
     return f"{title} ({number}/{plan.installment_count})" if plan.installment_count > 1 else title
 
 
@@ -77,7 +77,7 @@ def issue_levy(manager: Member, levy: LevyInput) -> list[UUID]:
             FeeRun(
                 condo_id=manager.condo_id,
                 kind=FeeRunKind.EXTRA,
-                title=number_title(levy.title, number, levy),
+                title=build_installment_title(levy.title, number, levy),
                 reference_month=start_of_month(installment.due_date),
                 due_date=installment.due_date,
                 total_cents=installment.amount_cents,
@@ -122,7 +122,7 @@ def make_agreement(manager: Member, unit_id: UUID, agreement: AgreementInput) ->
                 condo_id=manager.condo_id,
                 unit_id=unit_id,
                 kind=ChargeKind.OTHER,
-                description=number_title(AGREEMENT.get(manager.language), index + 1, agreement),
+                description=build_installment_title(AGREEMENT.get(manager.language), index + 1, agreement),
                 is_owner_only=any(charge.is_owner_only for charge in replaced),
                 reserve_cents=reserves[index],
                 **installment.model_dump(by_alias=False),

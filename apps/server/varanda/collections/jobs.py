@@ -22,10 +22,11 @@ from varanda.notifications.service import NotificationContent, notify_users
 
 DAYS_BEFORE_DUE = 3
 DAYS_AFTER_DUE = 7
+MAX_DAYS_AFTER_DUE = 28
 # The next fee falls due about 30 days after the last, so this leaves about 12 days' notice.
 DAYS_UNTIL_FEE_REMINDER = 18
 # Subtracting this from the local time makes a day's reminders go out from 09:00.
-MORNING = timedelta(hours=9)
+REMINDER_START_TIME = timedelta(hours=9)
 
 DUE_SOON_TITLE = Text("Due soon", "Vence em breve")
 DRAFT_TITLE = Text("Time to issue the fee for {month}", "Hora de emitir a taxa de {month}")
@@ -35,7 +36,7 @@ DRAFT_BODY = Text(
 
 
 def select_reminder_day() -> ColumnElement[Any]:
-    return cast(func.timezone(Condo.time_zone, get_now()) - MORNING, Date)
+    return cast(func.timezone(Condo.time_zone, get_now()) - REMINDER_START_TIME, Date)
 
 
 def remind_payers(first_offset: int, last_offset: int, title: Text) -> None:
@@ -61,7 +62,7 @@ def remind_payers(first_offset: int, last_offset: int, title: Text) -> None:
 @job(every=timedelta(hours=1))
 def send_charge_reminders() -> None:
     remind_payers(-DAYS_BEFORE_DUE, 0, DUE_SOON_TITLE)
-    remind_payers(DAYS_AFTER_DUE, 4 * DAYS_AFTER_DUE, OVERDUE_REMINDER_TITLE)
+    remind_payers(DAYS_AFTER_DUE, MAX_DAYS_AFTER_DUE, OVERDUE_REMINDER_TITLE)
 
 
 @job(every=timedelta(hours=1))

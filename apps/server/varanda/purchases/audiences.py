@@ -12,8 +12,8 @@ from varanda.purchases.lifecycle import Audience
 from varanda.purchases.models import Commitment, GroupPurchase
 
 
-def address_users(purchase: GroupPurchase, user_ids: Collection[UUID], page: str = "") -> Audience:
-    """Address those of `user_ids` who are still members. `page` is appended to the route."""
+def build_user_audience(purchase: GroupPurchase, user_ids: Collection[UUID], page: str = "") -> Audience:
+    """Select those of `user_ids` who are still members. `page` is appended to the route."""
     member_ids = list_member_ids(purchase.condo_id).intersection(user_ids)
     return Audience({purchase.condo_id: member_ids}, f"/purchases/{purchase.id}{page}")
 
@@ -25,16 +25,16 @@ def list_resident_ids(condo_id: UUID) -> set[UUID]:
     return set(session.scalars(statement))
 
 
-def address_residents(purchase: GroupPurchase) -> Audience:
-    return address_users(purchase, list_resident_ids(purchase.condo_id))
+def build_resident_audience(purchase: GroupPurchase) -> Audience:
+    return build_user_audience(purchase, list_resident_ids(purchase.condo_id))
 
 
-def address_participants(purchase: GroupPurchase) -> Audience:
-    """Address the committed members and the managers."""
+def build_participant_audience(purchase: GroupPurchase) -> Audience:
+    """Select the committed members and the managers."""
     buyer_ids = session.scalars(
         select(Commitment.user_id).where(Commitment.purchase_id == purchase.id)
     )
-    return address_users(purchase, list_manager_ids(purchase.condo_id).union(buyer_ids))
+    return build_user_audience(purchase, list_manager_ids(purchase.condo_id).union(buyer_ids))
 
 
 def emit_change(purchase: GroupPurchase) -> None:

@@ -52,7 +52,7 @@ def open_purchase(manager: Member, details: GroupPurchaseInput) -> GroupPurchase
     )
     other_ids = audiences.list_resident_ids(manager.condo_id) - interested_ids
     for user_ids, title in ((interested_ids, texts.PROPOSAL_LAUNCHED), (other_ids, texts.LAUNCHED)):
-        audience = audiences.address_users(purchase, user_ids - {manager.user_id})
+        audience = audiences.build_user_audience(purchase, user_ids - {manager.user_id})
         lifecycle.announce_offer(purchase, audience, title)
     lifecycle.audit_campaign(manager, purchase, texts.AUDIT_OPENED)
     return purchase
@@ -90,13 +90,13 @@ def edit_purchase(manager: Member, purchase_id: UUID, terms: GroupPurchaseTerms)
 
 def extend_purchase(manager: Member, purchase_id: UUID, deadline: datetime) -> None:
     purchase = lock_row(GroupPurchase, purchase_id)
-    lifecycle.extend_campaign(manager, purchase, deadline, audiences.address_participants(purchase))
+    lifecycle.extend_campaign(manager, purchase, deadline, audiences.build_participant_audience(purchase))
     audiences.emit_change(purchase)
 
 
 def cancel_purchase(manager: Member, purchase_id: UUID, note: str) -> None:
     purchase = lock_row(GroupPurchase, purchase_id)
-    lifecycle.cancel_campaign(manager, purchase, note, audiences.address_participants(purchase))
+    lifecycle.cancel_campaign(manager, purchase, note, audiences.build_participant_audience(purchase))
     for _, charge in lock_orders(purchase):
         withdraw_charge(charge, note)
     audiences.emit_change(purchase)
@@ -127,7 +127,7 @@ def create_charges(purchase: GroupPurchase) -> None:
 
 def close_purchase(purchase: GroupPurchase) -> None:
     """Close a locked, due `purchase`. Status, charges and notifications share one transaction."""
-    lifecycle.decide_result(purchase, audiences.address_participants(purchase))
+    lifecycle.decide_result(purchase, audiences.build_participant_audience(purchase))
     if purchase.status == CampaignStatus.SUCCEEDED:
         create_charges(purchase)
     audiences.emit_change(purchase)

@@ -22,7 +22,7 @@ def refresh_totals(purchase: GroupPurchase, default_title: Text | None = None) -
         )
     ).one()
     if title := lifecycle.set_totals(purchase, total_qty, participant_count) or default_title:
-        lifecycle.announce_offer(purchase, audiences.address_participants(purchase), title)
+        lifecycle.announce_offer(purchase, audiences.build_participant_audience(purchase), title)
     audiences.emit_change(purchase)
 
 

@@ -56,7 +56,7 @@ def drop_order(manager: Member, purchase_id: UUID, order_id: UUID) -> None:
         raise NotFoundError(f"Commitment {order_id} does not exist")
     withdraw_charge(lock_unpaid_charge(order.charge_id))
     body = texts.DROPPED_BODY.format(title=purchase.title)
-    audiences.address_users(purchase, [order.user_id]).notify(texts.DROPPED, body)
+    audiences.build_user_audience(purchase, [order.user_id]).notify(texts.DROPPED, body)
     lifecycle.audit_campaign(manager, purchase, texts.AUDIT_DROPPED)
 
 
@@ -104,7 +104,7 @@ def record_delivery(manager: Member, purchase_id: UUID, delivery: PurchaseDelive
             body = texts.SHORT_DELIVERY_BODY.format(
                 title=purchase.title, delivered=delivered_qty, ordered=order.qty
             )
-            audiences.address_users(purchase, [order.user_id]).notify(texts.SHORT_DELIVERY, body)
+            audiences.build_user_audience(purchase, [order.user_id]).notify(texts.SHORT_DELIVERY, body)
     create_packages(manager, purchase, [order for order in orders if order.delivered_qty])
 
     purchase.status = CampaignStatus.DELIVERED

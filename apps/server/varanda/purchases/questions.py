@@ -30,7 +30,7 @@ def list_questions(purchase_id: UUID, query: PageQuery) -> Page[PurchaseQuestion
 
 def announce_message(purchase_id: UUID, user_ids: set[UUID], title: Text, text: str) -> None:
     purchase = get_row(GroupPurchase, purchase_id)
-    audience = audiences.address_users(purchase, user_ids, "/questions")
+    audience = audiences.build_user_audience(purchase, user_ids, "/questions")
     audience.notify(title.format(title=purchase.title), Text.verbatim(text))
     audiences.emit_change(purchase)
 

@@ -1,4 +1,4 @@
-"""Sets a monthly report as a PDF."""
+"""Renders a monthly report as a PDF."""
 
 from collections.abc import Sequence
 from datetime import date

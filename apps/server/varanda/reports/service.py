@@ -7,7 +7,8 @@ from sqlalchemy import BigInteger, delete, select
 
 from varanda.audit.models import AuditArea
 from varanda.audit.service import record_audit
-from varanda.billing.models import Charge, ChargeKind, ChargeStatus
+from varanda.billing.charges import IS_CONDO_DEBT
+from varanda.billing.models import Charge
 from varanda.core.clock import get_now
 from varanda.core.database import fetch_one, get_columns, insert_row, lock_row, session
 from varanda.core.errors import ConflictError
@@ -43,9 +44,7 @@ AUDIT_REOPENED = Text("Reopened {month}: {reason}", "Reabriu {month}: {reason}")
 
 def calculate_figures(member: Member, month: date) -> ReportFigures:
     overdue = select(sum_cents(Charge.amount_cents)).where(
-        Charge.condo_id == member.condo_id,
-        Charge.status == ChargeStatus.OVERDUE,
-        Charge.kind != ChargeKind.PURCHASE,
+        Charge.condo_id == member.condo_id, IS_CONDO_DEBT
     )
     return ReportFigures(
         spending=get_summary(member, SpendingQuery(month=month), last_bar_month=month),

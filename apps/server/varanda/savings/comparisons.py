@@ -1,6 +1,7 @@
 """Cost per unit against similar buildings. Only quartiles of a large enough group are revealed."""
 
 from collections.abc import Mapping
+from math import ceil
 from statistics import quantiles
 from uuid import UUID
 
@@ -43,7 +44,7 @@ def find_peers(condo_id: UUID) -> dict[UUID, UUID]:
         select(Condo.id, func.coalesce(Condo.company_id, manager_id))
         .join_from(ComparisonConsent, Condo)
         .where(
-            Condo.id != condo_id, size.between(-(-own_size // SIZE_RATIO), own_size * SIZE_RATIO)
+            Condo.id != condo_id, size.between(ceil(own_size / SIZE_RATIO), own_size * SIZE_RATIO)
         )
         .order_by(func.abs(size - own_size), Condo.id)
         .limit(MAX_PEER_COUNT)

@@ -38,8 +38,8 @@ def suggest_baseline(member: Member, query: BaselineQuery) -> SuggestedBaseline:
     return SuggestedBaseline(average_cents=average_cents, month_count=len(amounts))
 
 
-def share_expenses(first: Initiative, second: Initiative) -> bool:
-    """Whether two initiatives of one category would measure the same expenses."""
+def have_common_expenses(first: Initiative, second: Initiative) -> bool:
+    """Return True if two initiatives of one category would measure the same expenses."""
     if not first.supplier_keys or not second.supplier_keys:
         return True
     return not set(first.supplier_keys).isdisjoint(second.supplier_keys)
@@ -55,7 +55,7 @@ def insert_initiative(member: Member, initiative: Initiative) -> Initiative:
         Initiative.last_month.is_(None) | (Initiative.last_month >= initiative.first_month),
     )
     for earlier in session.scalars(overlapping).all():
-        if share_expenses(earlier, initiative):
+        if have_common_expenses(earlier, initiative):
             earlier.last_month = add_months(initiative.first_month, -1)
     amount = format_money(initiative.baseline_cents)
     summary = texts.AUDIT_INITIATIVE_STARTED.format(title=initiative.title, amount=amount)

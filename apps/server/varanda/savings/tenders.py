@@ -119,8 +119,6 @@ def notify_members(actor_id: UUID, tender: Tender, title: Text, body: Text) -> N
 
 def add_bid(member: Member, tender_id: UUID, details: BidInput) -> Bid:
     tender = lock_open_tender(tender_id)
-    if tender.condo_id != member.condo_id:
-        raise NotFoundError(f"Tender {tender_id} does not exist")
     require_own_files(member.user_id, details.attachment_file_ids, allow_pdf=True)
     return insert_bid(tender, details, member.user_id)
 

@@ -9,7 +9,7 @@ from varanda.core.errors import ConflictError, InvalidInputError
 from varanda.identity.callers import Member
 from varanda.purchases import lifecycle, texts
 from varanda.purchases.joint.models import JointParticipation, JointPurchase
-from varanda.purchases.joint.service import address_participants, lock_participation
+from varanda.purchases.joint.service import build_participant_audience, lock_participation
 from varanda.purchases.models import CampaignStatus
 from varanda.savings.service import record_purchase_saving
 from varanda.spending.schemas import ExpenseInput
@@ -61,4 +61,4 @@ def record_joint_delivery(manager: Member, purchase_id: UUID, delivered_qty: int
     session.flush()
     if not session.scalar(select(has_pending_order)):
         purchase.status = CampaignStatus.DELIVERED
-        address_participants(purchase).emit_change(purchase)
+        build_participant_audience(purchase).emit_change(purchase)

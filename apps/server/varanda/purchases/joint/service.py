@@ -20,14 +20,14 @@ from varanda.purchases.joint.schemas import JointCommitmentInput, JointPurchaseI
 from varanda.purchases.lifecycle import Audience
 
 
-def address_managers(purchase: JointPurchase, condo_ids: Collection[UUID]) -> Audience:
+def build_manager_audience(purchase: JointPurchase, condo_ids: Collection[UUID]) -> Audience:
     managers: dict[UUID, Collection[UUID]] = {c: list_manager_ids(c) for c in condo_ids}
     return Audience(managers, f"/joint-purchases/{purchase.id}")
 
 
-def address_participants(purchase: JointPurchase) -> Audience:
+def build_participant_audience(purchase: JointPurchase) -> Audience:
     statement = select(JointParticipation.condo_id).filter_by(joint_purchase_id=purchase.id)
-    return address_managers(purchase, session.scalars(statement).all())
+    return build_manager_audience(purchase, session.scalars(statement).all())
 
 
 def find_participation(purchase_id: UUID, condo_id: UUID) -> JointParticipation | None:
@@ -59,7 +59,7 @@ def add_condos(purchase: JointPurchase, condo_ids: Collection[UUID]) -> None:
         JointParticipation(joint_purchase_id=purchase.id, condo_id=condo_id)
         for condo_id in condo_ids
     )
-    address_participants(purchase).emit_change(purchase)
+    build_participant_audience(purchase).emit_change(purchase)
 
 
 def open_joint_purchase(manager: Member, details: JointPurchaseInput) -> JointPurchase:
@@ -94,7 +94,7 @@ def add_company_condos(manager: Member, purchase_id: UUID) -> None:
     lifecycle.require_open(purchase)
     condo_ids = list_addable_condo_ids(manager, purchase_id)
     add_condos(purchase, condo_ids)
-    lifecycle.announce_offer(purchase, address_managers(purchase, condo_ids), texts.JOINT_INVITED)
+    lifecycle.announce_offer(purchase, build_manager_audience(purchase, condo_ids), texts.JOINT_INVITED)
 
 
 def refresh_totals(purchase: JointPurchase) -> None:
@@ -103,7 +103,7 @@ def refresh_totals(purchase: JointPurchase) -> None:
             func.sum(JointParticipation.qty), func.count().filter(JointParticipation.qty > 0)
         ).where(JointParticipation.joint_purchase_id == purchase.id)
     ).one()
-    audience = address_participants(purchase)
+    audience = build_participant_audience(purchase)
     if title := lifecycle.set_totals(purchase, total_qty, condo_count):
         lifecycle.announce_offer(purchase, audience, title)
     audience.emit_change(purchase)
@@ -132,7 +132,7 @@ def withdraw_condo(manager: Member, purchase_id: UUID) -> None:
 
 def extend_joint_purchase(manager: Member, purchase_id: UUID, deadline: datetime) -> None:
     purchase = lock_as_organizer(manager, purchase_id)
-    lifecycle.extend_campaign(manager, purchase, deadline, address_participants(purchase))
+    lifecycle.extend_campaign(manager, purchase, deadline, build_participant_audience(purchase))
 
 
 def cancel_joint_purchase(manager: Member, purchase_id: UUID, note: str) -> None:
@@ -143,8 +143,8 @@ def cancel_joint_purchase(manager: Member, purchase_id: UUID, note: str) -> None
     if session.scalar(select(has_delivery)):
         message = f"A condo has recorded its delivery of joint purchase {purchase_id}"
         raise ConflictError("joint_partly_delivered", message)
-    lifecycle.cancel_campaign(manager, purchase, note, address_participants(purchase))
+    lifecycle.cancel_campaign(manager, purchase, note, build_participant_audience(purchase))
 
 
 def close_joint_purchase(purchase: JointPurchase) -> None:
-    lifecycle.decide_result(purchase, address_participants(purchase))
+    lifecycle.decide_result(purchase, build_participant_audience(purchase))
