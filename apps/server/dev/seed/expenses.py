@@ -77,7 +77,7 @@ def build_expense(
     }
 
 
-def draw_amount(world: World, bill: Bill, scale: float = 1) -> int:
+def generate_amount(world: World, bill: Bill, scale: float = 1) -> int:
     cents = round(bill.reais * scale) * 100
     return round(cents * (1 + world.random.uniform(-bill.variation, bill.variation)))
 
@@ -93,7 +93,6 @@ def seed_expenses(
     manager: Member,
     unit_count: int,
     months: Sequence[date],
-    receipt_file_ids: Sequence[UUID] = (),
 ) -> None:
     """Record the usual bills of `months`, about R$710 a month per unit, in the manager's condo."""
     size = unit_count / REFERENCE_UNIT_COUNT
@@ -104,8 +103,7 @@ def seed_expenses(
             manager,
             bill,
             month,
-            draw_amount(world, bill, scales[bill.category]),
-            receipt_file_ids=list(receipt_file_ids),
+            generate_amount(world, bill, scales[bill.category]),
         )
         for month in months
         for bill in BILLS

@@ -6,7 +6,7 @@ from typing import Any
 
 from sqlalchemy import select
 
-from dev.seed.expenses import BILLS, Bill, build_expense, draw_amount, insert_expenses
+from dev.seed.expenses import BILLS, Bill, build_expense, generate_amount, insert_expenses
 from dev.seed.receipts import draw_receipt
 from dev.seed.world import World
 from varanda.billing.models import Fund
@@ -24,8 +24,6 @@ from varanda.spending.summary_schemas import (
     OtherIncomeInput,
 )
 
-# Drawing is slow, so older expenses of a supplier share the image of its latest one.
-DRAWN_MONTH_COUNT = 2
 LED_AGE, MONITORING_AGE = 10, 7
 # Months ago -> a one-off expense.
 ONE_OFFS = {
@@ -58,7 +56,7 @@ def build_rows(world: World) -> list[dict[str, Any]]:
     for age, month in enumerate(reversed(world.months)):
         bills = [adjust_bill(bill, age) for bill in BILLS]
         for bill in [*bills, ONE_OFFS[age]] if age in ONE_OFFS else bills:
-            row = build_expense(world, world.manager, bill, month, draw_amount(world, bill))
+            row = build_expense(world, world.manager, bill, month, generate_amount(world, bill))
             if bill.category == Category.WORKS:
                 row["fund"] = Fund.RESERVE
             if bill.description == "Salários":
@@ -74,15 +72,11 @@ def build_rows(world: World) -> list[dict[str, Any]]:
 
 
 def attach_receipts(world: World, rows: list[dict[str, Any]]) -> None:
-    file_ids = {}
     for row in rows:
         if row["category"] in (Category.OTHER, Category.TAXES):
             continue
-        key = (row["supplier"], row["description"])
-        if key not in file_ids or row["date"] >= world.months[-DRAWN_MONTH_COUNT]:
-            image = draw_receipt(*key, row["date"], row["amount_cents"])
-            file_ids[key] = world.store_image(world.manager.user_id, image, "recibo.jpg")
-        row["receipt_file_ids"] = [file_ids[key]]
+        image = draw_receipt(row["supplier"], row["description"], row["date"], row["amount_cents"])
+        row["receipt_file_ids"] = [world.store_image(world.manager.user_id, image, "recibo.jpg")]
 
 
 def seed_budgets(world: World) -> None:
@@ -90,7 +84,10 @@ def seed_budgets(world: World) -> None:
     for bill in BILLS:
         annual_cents[bill.category] += adjust_bill(bill, 2).reais * 12 * 104
     annual_cents[Category.MAINTENANCE] += 400_000
-    entries = [BudgetEntry(category=c, amount_cents=round(a, -4)) for c, a in annual_cents.items()]
+    entries = [
+        BudgetEntry(category=category, amount_cents=round(cents, -4))
+        for category, cents in annual_cents.items()
+    ]
     for year in sorted({month.year for month in world.months[-13:]}):
         with world.travel_to(world.get_moment(date(year - 1, 12, 15))):
             budgets.save_budget(world.manager, BudgetInput(year=year, entries=entries))
