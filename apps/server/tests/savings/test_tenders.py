@@ -72,12 +72,18 @@ def test_a_second_vote_replaces_the_first(resident, tender):
 
 
 def test_simultaneous_awards_give_one_winner_and_one_contract(books, manager, tender):
-    responses = run_concurrently(
-        [partial(send_award, manager, tender, index) for index in (0, 1)]
-    )
+    responses = run_concurrently([partial(send_award, manager, tender, index) for index in (0, 1)])
 
     assert sorted(response.status_code for response in responses) == [204, 409]
     assert len(books.get("contracts")["items"]) == 1
+
+
+def test_cancelling_a_tender_is_audited(books, manager, tender):
+    manager.post(f"{tender['path']}/cancel", {"note": "Postponed"})
+
+    [entry, *_] = books.get("audit-entries")["items"]
+
+    assert entry["summary"] == "Cancelled the bid comparison Elevators: Postponed"
 
 
 def test_an_award_saves_nothing_until_a_bill_is_recorded(books, manager, tender):

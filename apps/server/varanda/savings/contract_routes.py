@@ -81,5 +81,5 @@ def award_tender(member: Member, tender_id: UUID, body: TenderAward) -> None:
 
 
 @route("POST", "/tenders/<uuid:tender_id>/cancel", MANAGERS.of(Tender))
-def cancel_tender(tender_id: UUID, body: FinanceNote) -> None:
-    tenders.cancel_tender(tender_id, body.note)
+def cancel_tender(member: Member, tender_id: UUID, body: FinanceNote) -> None:
+    tenders.cancel_tender(member, tender_id, body.note)

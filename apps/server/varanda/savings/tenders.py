@@ -198,7 +198,9 @@ def award_tender(member: Member, tender_id: UUID, award: TenderAward) -> None:
     )
 
 
-def cancel_tender(tender_id: UUID, note: str) -> None:
+def cancel_tender(member: Member, tender_id: UUID, note: str) -> None:
     tender = lock_open_tender(tender_id)
     tender.status, tender.decision_note = TenderStatus.CANCELLED, note
+    summary = texts.AUDIT_TENDER_CANCELLED.format(title=tender.title, note=note)
+    record_audit(member, AuditArea.MONEY, summary)
     tender_closed.send(tender, awarded_bid_id=None)

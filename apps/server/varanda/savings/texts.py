@@ -13,14 +13,17 @@ IDEA_ADOPTED = Text("Your idea was adopted", "Sua ideia foi adotada")
 IDEA_DECLINED = Text("Your idea was answered", "Sua ideia foi respondida")
 
 AUDIT_CONTRACT_SAVED = Text(
-    "Saved the contract {title} ({amount} a month)", "Salvou o contrato {title} ({amount} por mês)"
+    "Saved a contract: {title} ({amount} a month)", "Salvou um contrato: {title} ({amount} por mês)"
 )
-AUDIT_CONTRACT_ENDED = Text("Ended the contract {title}", "Encerrou o contrato {title}")
+AUDIT_CONTRACT_ENDED = Text("Ended a contract: {title}", "Encerrou um contrato: {title}")
 AUDIT_BID_REMOVED = Text(
     "Removed the bid of {supplier} from {title}", "Removeu a proposta de {supplier} de {title}"
 )
 AUDIT_AWARDED = Text(
     "Awarded {title} to {supplier}: {note}", "Contratou {supplier} para {title}: {note}"
+)
+AUDIT_TENDER_CANCELLED = Text(
+    "Cancelled the bid comparison {title}: {note}", "Cancelou a cotação {title}: {note}"
 )
 AUDIT_INITIATIVE_STARTED = Text(
     "Started measuring {title} against {amount} a month",
