@@ -66,7 +66,10 @@ def test_agreement_replaces_the_overdue_charges(building, manager, resident, agr
 def test_agreement_carries_the_reserve_part_over(manager, agreement):
     charge_ids = manager.post(*agreement)["chargeIds"]
 
-    assert sum(manager.get(f"/charges/{charge_id}")["reserveCents"] for charge_id in charge_ids) == 1000
+    assert (
+        sum(manager.get(f"/charges/{charge_id}")["reserveCents"] for charge_id in charge_ids)
+        == 1000
+    )
 
 
 def test_concurrent_agreements_replace_the_debt_once(manager, agreement):

@@ -69,7 +69,10 @@ def test_last_unit_goes_to_one_of_two_buyers(building, resident, neighbor, open_
     commit_qty(building.add_resident("B-101"), path, 9)
 
     responses = run_concurrently(
-        [partial(buyer.send, "PUT", f"{path}/commitment", {"qty": 1}) for buyer in (resident, neighbor)]
+        [
+            partial(buyer.send, "PUT", f"{path}/commitment", {"qty": 1})
+            for buyer in (resident, neighbor)
+        ]
     )
 
     assert sorted(response.status_code for response in responses) == [200, 409]
@@ -108,6 +111,15 @@ def test_extended_campaign_stays_open(manager, open_purchase, pass_deadline):
     pass_deadline()
 
     assert manager.get(path)["status"] == "open"
+
+
+def test_campaign_cancelled_while_open_has_no_order_totals(manager, resident, open_purchase):
+    path = open_purchase()
+    commit_qty(resident, path, 4)
+
+    manager.post(f"{path}/cancel", {"note": "Out of stock"})
+
+    assert manager.get(path)["orderTotals"] is None
 
 
 def test_each_milestone_is_notified_once(resident, open_purchase, list_push_titles):

@@ -37,7 +37,10 @@ def test_tiers_count_the_combined_quantity(manager, building, condos, get_path):
 def test_guest_sees_only_names_and_quantities(condos, get_path):
     purchase = condos[1].manager.get(get_path(condos[1]))
 
-    assert purchase["condos"][0] == {"name": "Aurora", "qty": 5}
+    assert purchase["condos"][:2] == [
+        {"id": condos[1].id, "name": "Aurora", "qty": 5},
+        {"id": None, "name": "Bela Vista", "qty": 5},
+    ]
     assert purchase["inviteCode"] is None
 
 
@@ -117,3 +120,13 @@ def test_added_condo_is_notified_once(manager, building, company_condos, get_pat
         manager.post(f"{get_path(building)}/company-condos")
 
     assert len(get_pushes(company_condos[0].manager)) == 1
+
+
+def test_staff_of_several_condos_get_each_notification_once(
+    manager, building, company_condos, get_path, pass_deadline, list_push_titles
+):
+    manager.post(f"{get_path(building)}/company-condos")
+
+    pass_deadline()
+
+    assert list_push_titles(manager) == ["Minimum not reached"]

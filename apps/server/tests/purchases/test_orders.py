@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from tests.support.client import run_concurrently
@@ -29,6 +31,24 @@ def test_only_managers_see_who_has_paid(manager, resident, path):
     assert unpaid["unitLabel"] == "A-102"
     assert manager.get(path)["orderTotals"]["paidCents"] == 10_000
     assert resident.get(path)["orderTotals"] is None
+
+
+def test_housemate_does_not_see_the_charge(building, path):
+    assert building.list_charges(building.add_resident("A-101")) == []
+
+
+def test_payment_is_not_condo_income(building, manager, path):
+    funds = manager.get(f"{building.path}/funds", month="2027-01")["funds"]
+
+    assert [fund["incomeCents"] for fund in funds] == [0, 0]
+
+
+def test_overdue_order_is_not_condo_debt(building, manager, path, clock, deadline, run_jobs):
+    clock.freeze(deadline + timedelta(days=10))
+    run_jobs()
+
+    assert len(building.list_charges(manager, status="overdue")) == 1
+    assert manager.get(f"{building.path}/overdue-summary")["totalCents"] == 0
 
 
 def test_reminder_reaches_only_unpaid_buyers(manager, resident, neighbor, path, list_push_titles):

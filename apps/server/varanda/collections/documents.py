@@ -86,7 +86,9 @@ def build_statement_pdf(member: Member, unit_id: UUID) -> bytes:
     lines = list_statement_lines(member, unit_id)
     as_of = AS_OF.format(day=format_day(member.today))
     rows = [[*describe_charge(charge), format_money(fee) if fee else ""] for charge, fee in lines]
-    unpaid = [(charge.amount_cents, fee) for charge, fee in lines if charge.status in UNPAID_STATUSES]
+    unpaid = [
+        (charge.amount_cents, fee) for charge, fee in lines if charge.status in UNPAID_STATUSES
+    ]
     totals = [format_money(sum(line[column] for line in unpaid)) for column in (0, 1)]
     commit()
 

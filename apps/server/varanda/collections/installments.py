@@ -122,7 +122,9 @@ def make_agreement(manager: Member, unit_id: UUID, agreement: AgreementInput) ->
                 condo_id=manager.condo_id,
                 unit_id=unit_id,
                 kind=ChargeKind.OTHER,
-                description=build_installment_title(AGREEMENT.get(manager.language), index + 1, agreement),
+                description=build_installment_title(
+                    AGREEMENT.get(manager.language), index + 1, agreement
+                ),
                 is_owner_only=any(charge.is_owner_only for charge in replaced),
                 reserve_cents=reserves[index],
                 **installment.model_dump(by_alias=False),

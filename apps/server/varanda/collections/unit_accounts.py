@@ -88,14 +88,18 @@ def get_unit_account(member: Member, unit_id: UUID) -> UnitAccount:
     unit = get_accessible_unit(member, unit_id)
     unpaid = list_unit_charges(member, unit_id, unpaid_only=True)
     rates = get_rates(member.condo_id)
-    late_fees = {charge.id: get_late_fee(charge, member.today, rates).total_cents for charge in unpaid}
+    late_fees = {
+        charge.id: get_late_fee(charge, member.today, rates).total_cents for charge in unpaid
+    }
     overdue = [charge for charge in unpaid if charge.status == ChargeStatus.OVERDUE]
     negotiable = [charge for charge in overdue if charge.payer_id is None]
     return UnitAccount(
         id=unit.id,
         label=unit.label,
         fraction=unit.fraction,
-        open_cents=sum(charge.amount_cents for charge in unpaid if charge.status == ChargeStatus.OPEN),
+        open_cents=sum(
+            charge.amount_cents for charge in unpaid if charge.status == ChargeStatus.OPEN
+        ),
         overdue_cents=sum(charge.amount_cents for charge in overdue),
         late_fee_cents=sum(late_fees.values()),
         negotiable_charge_ids=[charge.id for charge in negotiable],

@@ -12,7 +12,9 @@ from varanda.purchases.lifecycle import Audience
 from varanda.purchases.models import Commitment, GroupPurchase
 
 
-def build_user_audience(purchase: GroupPurchase, user_ids: Collection[UUID], page: str = "") -> Audience:
+def build_user_audience(
+    purchase: GroupPurchase, user_ids: Collection[UUID], page: str = ""
+) -> Audience:
     """Select those of `user_ids` who are still members. `page` is appended to the route."""
     member_ids = list_member_ids(purchase.condo_id).intersection(user_ids)
     return Audience({purchase.condo_id: member_ids}, f"/purchases/{purchase.id}{page}")

@@ -90,13 +90,17 @@ def edit_purchase(manager: Member, purchase_id: UUID, terms: GroupPurchaseTerms)
 
 def extend_purchase(manager: Member, purchase_id: UUID, deadline: datetime) -> None:
     purchase = lock_row(GroupPurchase, purchase_id)
-    lifecycle.extend_campaign(manager, purchase, deadline, audiences.build_participant_audience(purchase))
+    lifecycle.extend_campaign(
+        manager, purchase, deadline, audiences.build_participant_audience(purchase)
+    )
     audiences.emit_change(purchase)
 
 
 def cancel_purchase(manager: Member, purchase_id: UUID, note: str) -> None:
     purchase = lock_row(GroupPurchase, purchase_id)
-    lifecycle.cancel_campaign(manager, purchase, note, audiences.build_participant_audience(purchase))
+    lifecycle.cancel_campaign(
+        manager, purchase, note, audiences.build_participant_audience(purchase)
+    )
     for _, charge in lock_orders(purchase):
         withdraw_charge(charge, note)
     audiences.emit_change(purchase)

@@ -6,7 +6,7 @@ from sqlalchemy import case, func, select
 
 from varanda.billing.charges import IS_UNPAID
 from varanda.billing.models import CancelReason, Charge, ChargeStatus
-from varanda.core.database import AnySelect, fetch_one
+from varanda.core.database import AnySelect, fetch_one, session
 from varanda.core.pagination import Page, fetch_page
 from varanda.core.search import match_search
 from varanda.files.schemas import bundle_person
@@ -70,6 +70,11 @@ def list_orders(purchase_id: UUID, query: OrderQuery) -> Page[PurchaseOrder]:
         statement = statement.where(PAYMENT.in_([query.payment.value]))
     order_by = (Unit.position, Commitment.id)
     return fetch_page(statement, PurchaseOrder, query, order_by, descending=False)
+
+
+def has_orders(purchase_id: UUID) -> bool:
+    """Return False for a campaign that was cancelled before it created charges."""
+    return bool(session.scalar(select(filter_orders(select(Commitment.id), purchase_id).exists())))
 
 
 def get_order_totals(purchase_id: UUID) -> OrderTotals:

@@ -104,7 +104,9 @@ def record_delivery(manager: Member, purchase_id: UUID, delivery: PurchaseDelive
             body = texts.SHORT_DELIVERY_BODY.format(
                 title=purchase.title, delivered=delivered_qty, ordered=order.qty
             )
-            audiences.build_user_audience(purchase, [order.user_id]).notify(texts.SHORT_DELIVERY, body)
+            audiences.build_user_audience(purchase, [order.user_id]).notify(
+                texts.SHORT_DELIVERY, body
+            )
     create_packages(manager, purchase, [order for order in orders if order.delivered_qty])
 
     purchase.status = CampaignStatus.DELIVERED

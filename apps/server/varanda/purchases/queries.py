@@ -11,7 +11,7 @@ from varanda.files.schemas import bundle_person
 from varanda.identity.callers import Member
 from varanda.identity.models import Unit, User
 from varanda.purchases.models import CampaignStatus, Commitment, GroupPurchase, PurchaseQuestion
-from varanda.purchases.order_queries import get_order_totals, select_orders
+from varanda.purchases.order_queries import get_order_totals, has_orders, select_orders
 from varanda.purchases.schemas import (
     GroupPurchaseDetail,
     GroupPurchaseLine,
@@ -83,7 +83,7 @@ def get_purchase(member: Member, purchase_id: UUID) -> GroupPurchaseDetail:
         return purchase
     own_order = select_orders(purchase_id).where(Commitment.user_id == member.user_id)
     purchase.my_order = next(iter(fetch_all(own_order, PurchaseOrder)), None)
-    if member.is_manager:
+    if member.is_manager and has_orders(purchase_id):
         purchase.order_totals = get_order_totals(purchase_id)
     return purchase
 

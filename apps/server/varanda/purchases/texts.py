@@ -10,7 +10,7 @@ EXTENDED = Text("Deadline extended", "Prazo prorrogado")
 EDITED = Text("Group purchase updated", "Compra coletiva atualizada")
 SUCCEEDED = Text("The purchase is on", "A compra foi confirmada")
 SUCCEEDED_BODY = Text(
-    "{title} closed with {qty} units at {price}.", "{title} fechou com {qty} unidades a {price}."
+    "{title} closed with {qty} items at {price}.", "{title} fechou com {qty} itens a {price}."
 )
 FAILED = Text("Minimum not reached", "Mínimo não atingido")
 FAILED_BODY = Text(
@@ -49,6 +49,6 @@ AUDIT_DELIVERED = Text(
     "Registrou a entrega de {title}: {delivered} de {ordered}",
 )
 AUDIT_JOINT_COMMITTED = Text(
-    "Committed the condo to {qty} × {title}", "Comprometeu o condomínio com {qty} × {title}"
+    "Committed the condo to {qty} × {title}", "Pediu {qty} × {title} pelo condomínio"
 )
 AUDIT_JOINT_WITHDRAWN = Text("Withdrew the condo from {title}", "Retirou o condomínio de {title}")

@@ -2,14 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import case, exists, select
 
 from varanda.core.database import AnySelect, fetch_all, fetch_one, get_columns, session
 from varanda.core.pagination import Page, PageQuery, fetch_page
 from varanda.core.schemas import Schema
 from varanda.identity.callers import Member
 from varanda.identity.directory import IS_ACTIVE
-from varanda.identity.models import Condo, Membership, Role
+from varanda.identity.models import MANAGEMENT_ROLES, Condo, Membership, Role
 from varanda.purchases.joint.models import JointParticipation, JointPurchase
 from varanda.purchases.joint.schemas import JointCondo, JointPurchaseDetail, JointPurchaseLine
 
@@ -58,8 +58,14 @@ def get_joint_purchase(member: Member, purchase_id: UUID) -> JointPurchaseDetail
         .where(JointPurchase.id == purchase_id)
     )
     purchase = fetch_one(statement, JointPurchaseDetail)
+    is_managed = exists().where(
+        Membership.condo_id == Condo.id,
+        Membership.user_id == member.user_id,
+        Membership.role.in_(MANAGEMENT_ROLES),
+        IS_ACTIVE,
+    )
     condos = (
-        select(Condo.name, JointParticipation.qty)
+        select(case((is_managed, Condo.id)).label("id"), Condo.name, JointParticipation.qty)
         .join_from(JointParticipation, Condo)
         .where(JointParticipation.joint_purchase_id == purchase_id)
         .order_by(JointParticipation.qty.desc(), Condo.name)

@@ -40,8 +40,9 @@ class JointPurchaseLine(CampaignLine):
 
 
 class JointCondo(Schema):
-    """All that one condo sees of another."""
+    """All that one condo sees of another. `id` is set only if the caller manages that condo."""
 
+    id: UUID | None
     name: str
     qty: int
 

@@ -1,6 +1,6 @@
 """Opens and joins joint purchases, and commits a condo to them."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from datetime import datetime
 from uuid import UUID
 
@@ -20,13 +20,24 @@ from varanda.purchases.joint.schemas import JointCommitmentInput, JointPurchaseI
 from varanda.purchases.lifecycle import Audience
 
 
-def build_manager_audience(purchase: JointPurchase, condo_ids: Collection[UUID]) -> Audience:
-    managers: dict[UUID, Collection[UUID]] = {c: list_manager_ids(c) for c in condo_ids}
-    return Audience(managers, f"/joint-purchases/{purchase.id}")
+def build_manager_audience(
+    purchase: JointPurchase, condo_ids: Iterable[UUID], excluded_ids: Collection[UUID] = ()
+) -> Audience:
+    """Select each manager once, under the first of `condo_ids` that they manage."""
+    seen_ids = set(excluded_ids)
+    user_ids_by_condo: dict[UUID, Collection[UUID]] = {}
+    for condo_id in condo_ids:
+        user_ids_by_condo[condo_id] = list_manager_ids(condo_id) - seen_ids
+        seen_ids.update(user_ids_by_condo[condo_id])
+    return Audience(user_ids_by_condo, f"/joint-purchases/{purchase.id}")
 
 
 def build_participant_audience(purchase: JointPurchase) -> Audience:
-    statement = select(JointParticipation.condo_id).filter_by(joint_purchase_id=purchase.id)
+    statement = (
+        select(JointParticipation.condo_id)
+        .filter_by(joint_purchase_id=purchase.id)
+        .order_by(JointParticipation.qty.desc(), JointParticipation.id)
+    )
     return build_manager_audience(purchase, session.scalars(statement).all())
 
 
@@ -94,7 +105,8 @@ def add_company_condos(manager: Member, purchase_id: UUID) -> None:
     lifecycle.require_open(purchase)
     condo_ids = list_addable_condo_ids(manager, purchase_id)
     add_condos(purchase, condo_ids)
-    lifecycle.announce_offer(purchase, build_manager_audience(purchase, condo_ids), texts.JOINT_INVITED)
+    audience = build_manager_audience(purchase, condo_ids, excluded_ids=[manager.user_id])
+    lifecycle.announce_offer(purchase, audience, texts.JOINT_INVITED)
 
 
 def refresh_totals(purchase: JointPurchase) -> None:
