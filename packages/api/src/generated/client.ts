@@ -2242,9 +2242,10 @@ export interface JointCommitmentInput {
 }
 
 /**
- * All that one condo sees of another.
+ * All that one condo sees of another. `id` is set only if the caller manages that condo.
  */
 export interface JointCondo {
+  id: string | null;
   name: string;
   qty: number;
 }
