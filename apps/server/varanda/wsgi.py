@@ -1,6 +1,7 @@
 """The production entry: `gunicorn varanda.wsgi:app`, configured by gunicorn.conf.py."""
 
 import gc
+import sys
 from pkgutil import resolve_name
 
 from varanda.adapters.mail import SmtpMailSender
@@ -35,3 +36,6 @@ scheduler = start_scheduler(app)
 # Stop the collector from rescanning the modules and schemas, which live as long as the process.
 gc.freeze()
 gc.set_threshold(10_000)
+# A request regains the interpreter lock after each system call. While `run_in_thread` work is
+# running, it waits this many seconds every time; the default is 0.005.
+sys.setswitchinterval(0.0005)

@@ -84,7 +84,8 @@ def generate_amount(world: World, bill: Bill, scale: float = 1) -> int:
 
 def insert_expenses(world: World, condo_id: UUID, rows: list[dict[str, Any]]) -> None:
     """Insert the `rows` that are not in the future, and rebuild the condo's rollup."""
-    insert_rows(Expense, [row for row in rows if row["date"] <= world.today])
+    keyed_rows = [{**row, "description_key": fold_text(row["description"])} for row in rows]
+    insert_rows(Expense, [row for row in keyed_rows if row["date"] <= world.today])
     rebuild_totals(condo_id)
 
 

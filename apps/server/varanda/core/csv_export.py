@@ -16,6 +16,11 @@ def convert_to_reais(cents: int) -> Decimal:
     return Decimal(cents).scaleb(-2)
 
 
+def escape_formula(text: str) -> str:
+    """A leading apostrophe stops a spreadsheet from evaluating `text` as a formula."""
+    return f"'{text}" if text.startswith(FORMULA_PREFIXES) else text
+
+
 def format_cell(value: CsvValue, language: Language) -> str:
     if value is None:
         return ""
@@ -25,9 +30,7 @@ def format_cell(value: CsvValue, language: Language) -> str:
         return f"{value:%d/%m/%Y}" if language == Language.PT else f"{value:%Y-%m-%d}"
     if isinstance(value, int):
         return str(value)
-    text = value.get(language) if isinstance(value, Text) else value
-    # A leading apostrophe stops a spreadsheet from evaluating the text as a formula.
-    return f"'{text}" if text.startswith(FORMULA_PREFIXES) else text
+    return escape_formula(value.get(language) if isinstance(value, Text) else value)
 
 
 def build_csv(rows: Iterable[Sequence[CsvValue]], language: Language) -> bytes:

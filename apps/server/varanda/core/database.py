@@ -12,6 +12,7 @@ from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
 from flask_sqlalchemy.session import Session
 from pydantic import BaseModel, TypeAdapter
+from pydantic_core import to_json
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 from uuid_utils.compat import uuid7
@@ -163,9 +164,22 @@ def insert_row(row: AnyRow) -> AnyRow:
 
 
 def insert_rows(model: type[Base], rows: list[dict[str, Any]]) -> None:
-    """Insert `rows` in bulk. Every dictionary must have the same keys."""
-    if rows:
-        session.execute(sa.insert(Base.metadata.tables[model.__tablename__]), rows)
+    """Insert `rows`, which all have the same keys, as one JSON parameter.
+
+    That costs a tenth of `executemany`. Column defaults other than `id` are evaluated once.
+    """
+    if not rows:
+        return
+    table = Base.metadata.tables[model.__tablename__]
+    if issubclass(model, Entity):
+        rows = [{"id": uuid7(), **row} for row in rows]
+    columns = [sa.column(name, table.c[name].type) for name in rows[0]]
+    records = (
+        sa.func.json_to_recordset(sa.cast(sa.literal(to_json(rows).decode()), sa.JSON))
+        .table_valued(*columns)
+        .render_derived(with_types=True)
+    )
+    session.execute(sa.insert(table).from_select(list(rows[0]), sa.select(records)))
 
 
 def get_row(model: type[AnyEntity], row_id: UUID) -> AnyEntity:

@@ -6,7 +6,6 @@ from enum import StrEnum
 from zoneinfo import ZoneInfo
 
 from babel.dates import format_date
-from babel.numbers import format_decimal
 
 
 class Language(StrEnum):
@@ -42,10 +41,9 @@ class Text:
 def format_money(cents: int) -> Text:
     sign = "-" if cents < 0 else ""
     reais, remainder = divmod(abs(cents), 100)
-    return Text(
-        f"{sign}R${format_decimal(reais, locale='en')}.{remainder:02}",
-        f"{sign}R$ {format_decimal(reais, locale='pt_BR')},{remainder:02}",
-    )
+    english = f"{reais:,}"
+    portuguese = english.replace(",", ".")
+    return Text(f"{sign}R${english}.{remainder:02}", f"{sign}R$ {portuguese},{remainder:02}")
 
 
 def format_rate(basis_points: int) -> Text:

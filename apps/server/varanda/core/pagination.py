@@ -2,18 +2,19 @@
 
 import binascii
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from functools import cache
 from typing import Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter, ValidationError
-from sqlalchemy import bindparam, tuple_
+from sqlalchemy import Row, bindparam, tuple_
 
 from varanda.core.database import AnySelect, convert_rows, get_connection
 from varanda.core.errors import InvalidInputError
 from varanda.core.schemas import Schema
 
 Item = TypeVar("Item", bound=Schema)
+BATCH_SIZE = 500
 
 
 class PageQuery(Schema):
@@ -99,3 +100,21 @@ def fetch_page(
     descending: bool = True,
 ) -> Page[Item]:
     return PagedStatement(statement, schema, order_by, descending=descending).fetch(query)
+
+
+def fetch_batches(
+    statement: AnySelect, order_by: Sequence[Any]
+) -> Iterator[Sequence[Row[*tuple[Any, ...]]]]:
+    """Yield every row in ascending batches. Other requests are served between two batches.
+
+    Each row ends with its `order_by` values, which must be non-null and jointly unique.
+    """
+    paged = PagedStatement(statement, Schema, order_by, descending=False)
+    batch_statement, parameters = paged.first_page, {"page_size": BATCH_SIZE}
+    while True:
+        rows = get_connection().execute(batch_statement, parameters).all()
+        yield rows
+        if len(rows) < BATCH_SIZE:
+            return
+        batch_statement = paged.next_page
+        parameters.update(zip(paged.key_names, rows[-1][-len(order_by) :], strict=True))

@@ -3,12 +3,12 @@
 import json
 import logging
 import re
-import secrets
 import sys
 from datetime import UTC, datetime
 from time import perf_counter
 
 from flask import Flask, Response, g, has_request_context, request
+from uuid_utils import uuid7
 
 logger = logging.getLogger("varanda.request")
 
@@ -32,7 +32,7 @@ class JsonFormatter(logging.Formatter):
 
 def start_request() -> None:
     given_id = request.environ.get("HTTP_X_REQUEST_ID", "")
-    g.request_id = given_id if VALID_REQUEST_ID.fullmatch(given_id) else secrets.token_hex(8)
+    g.request_id = given_id if VALID_REQUEST_ID.fullmatch(given_id) else uuid7().hex
     g.started_at = perf_counter()
 
 
@@ -54,6 +54,8 @@ def enable_request_log(app: Flask) -> None:
     handler = logging.StreamHandler(sys.stdout)
     handler.setFormatter(JsonFormatter())
     logging.basicConfig(handlers=[handler], level=logging.WARNING)
+    # The formatter prints none of these, so records need not collect them.
+    logging.logThreads = logging.logProcesses = logging.logMultiprocessing = False
     logger.setLevel(logging.INFO)
     app.before_request(start_request)
     app.after_request(log_request)

@@ -1,17 +1,19 @@
 """Text matching that ignores letter case and accents."""
 
+import re
 import unicodedata
 from typing import Any
 
 from sqlalchemy import ColumnElement, func, or_, true
 
 ACCENTED_LETTERS = "áàâãäéèêëíìîïóòôõöúùûüçñÁÀÂÃÄÉÈÊËÍÌÎÏÓÒÔÕÖÚÙÛÜÇÑ"
+COMBINING_ACCENTS = re.compile("[\u0300-\u036f]")
 
 
 def fold_text(text: str) -> str:
     """Return `text` in lower case, without accents and with single spaces."""
     decomposed = unicodedata.normalize("NFKD", text).lower()
-    return " ".join("".join(c for c in decomposed if not unicodedata.combining(c)).split())
+    return " ".join(COMBINING_ACCENTS.sub("", decomposed).split())
 
 
 def fold_column(column: Any) -> ColumnElement[str]:

@@ -2,9 +2,10 @@
 
 from collections import Counter
 from datetime import date
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select, true
+from sqlalchemy import func, select, true
 
 from varanda.audit.models import AuditArea
 from varanda.audit.service import record_audit
@@ -12,6 +13,7 @@ from varanda.core.database import commit, insert_row, insert_rows, session
 from varanda.core.errors import InvalidInputError, NotFoundError
 from varanda.core.i18n import format_money
 from varanda.core.months import start_of_month
+from varanda.core.pagination import fetch_batches
 from varanda.core.runtime import run_in_thread
 from varanda.core.search import fold_text
 from varanda.identity.callers import Member
@@ -19,7 +21,7 @@ from varanda.spending import texts
 from varanda.spending.import_files import ParsedFile, parse_file
 from varanda.spending.ledger import list_closed_months, lock_books, write_expenses
 from varanda.spending.listing import list_last_expenses
-from varanda.spending.models import IS_COUNTED, Expense, ExpenseImport
+from varanda.spending.models import IS_COUNTED, Expense, ExpenseCategory, ExpenseImport
 from varanda.spending.schemas import (
     ExpenseImportInput,
     ExpenseImportPreview,
@@ -27,19 +29,31 @@ from varanda.spending.schemas import (
     ImportedExpense,
 )
 
+COPIED_FIELDS = ("date", "amount_cents", "description", "supplier", "category", "fund")
+
 
 def build_import_key(day: date, amount_cents: int, description: str) -> str:
     return f"{day}|{amount_cents}|{fold_text(description)}"
 
 
-def mark_duplicates(condo_id: UUID, rows: list[ImportedExpense]) -> None:
-    """Match rows to recorded expenses one to one, so that identical rows stay distinct."""
-    recorded = session.execute(
-        select(Expense.date, Expense.amount_cents, Expense.description, Expense.import_key).where(
-            Expense.condo_id == condo_id, IS_COUNTED | Expense.import_key.is_not(None)
-        )
+def count_recorded_keys(condo_id: UUID, days: set[date]) -> Counter[str]:
+    """Count the import keys of the expenses that are dated, or were imported, on one of `days`."""
+    imported_day = func.split_part(Expense.import_key, "|", 1)
+    statement = select(
+        Expense.import_key, Expense.date, Expense.amount_cents, Expense.description
+    ).where(
+        Expense.condo_id == condo_id,
+        (IS_COUNTED & Expense.date.in_(days)) | imported_day.in_([str(day) for day in days]),
     )
-    keys = Counter(row.import_key or build_import_key(*row[:3]) for row in recorded)
+    keys: Counter[str] = Counter()
+    for rows in fetch_batches(statement, (Expense.date, Expense.id)):
+        keys.update(row.import_key or build_import_key(*row[1:4]) for row in rows)
+    return keys
+
+
+def mark_duplicates(rows: list[ImportedExpense], recorded_keys: Counter[str]) -> None:
+    """Match rows to recorded expenses one to one, so that identical rows stay distinct."""
+    keys = recorded_keys.copy()
     for row in rows:
         key = build_import_key(row.date, row.amount_cents, row.description)
         row.is_duplicate = keys[key] > 0
@@ -52,9 +66,12 @@ def mark_duplicates(condo_id: UUID, rows: list[ImportedExpense]) -> None:
             unmatched[date_and_amount] -= 1
 
 
-def apply_supplier_categories(condo_id: UUID, parsed: ParsedFile) -> None:
+def get_supplier_categories(condo_id: UUID) -> dict[str, ExpenseCategory]:
     last_expenses = list_last_expenses(condo_id, true())
-    categories = {fold_text(last.supplier): last.category for last in last_expenses}
+    return {fold_text(last.supplier): last.category for last in last_expenses}
+
+
+def apply_supplier_categories(parsed: ParsedFile, categories: dict[str, ExpenseCategory]) -> None:
     for index in parsed.uncategorized_indexes:
         row = parsed.expenses[index]
         row.category = categories.get(fold_text(row.supplier or row.description), row.category)
@@ -66,13 +83,18 @@ def preview_import(member: Member, content: bytes) -> ExpenseImportPreview:
     rows = parsed.expenses
     if not rows:
         return ExpenseImportPreview(errors=parsed.problems)
-    apply_supplier_categories(member.condo_id, parsed)
-    mark_duplicates(member.condo_id, rows)
+    categories = get_supplier_categories(member.condo_id)
+    recorded_keys = count_recorded_keys(member.condo_id, {row.date for row in rows})
     closed_months = list_closed_months(member.condo_id)
-    for row in rows:
-        row.is_locked = start_of_month(row.date) in closed_months
-    stored_rows = [row.model_dump(mode="json") for row in rows]
-    stored = insert_row(ExpenseImport(condo_id=member.condo_id, rows=stored_rows))
+
+    def annotate_rows() -> list[dict[str, Any]]:
+        apply_supplier_categories(parsed, categories)
+        mark_duplicates(rows, recorded_keys)
+        for row in rows:
+            row.is_locked = start_of_month(row.date) in closed_months
+        return [row.model_dump(mode="json") for row in rows]
+
+    stored = insert_row(ExpenseImport(condo_id=member.condo_id, rows=run_in_thread(annotate_rows)))
     return ExpenseImportPreview(import_id=stored.id, expenses=rows)
 
 
@@ -80,7 +102,7 @@ def load_rows(condo_id: UUID, details: ExpenseImportInput) -> list[ImportedExpen
     stored = session.get(ExpenseImport, details.import_id)
     if stored is None or stored.condo_id != condo_id:
         raise NotFoundError(f"importId {details.import_id} does not exist", code="import_expired")
-    rows = [ImportedExpense.model_validate(row) for row in stored.rows]
+    rows = run_in_thread(lambda: [ImportedExpense.model_validate(row) for row in stored.rows])
     for correction in details.corrections:
         if not 0 <= correction.index < len(rows):
             message = f"corrections has index {correction.index}; the import has {len(rows)} rows"
@@ -89,10 +111,22 @@ def load_rows(condo_id: UUID, details: ExpenseImportInput) -> list[ImportedExpen
     return rows
 
 
+def build_expense_columns(member: Member, row: ImportedExpense) -> dict[str, Any]:
+    return {
+        **{name: getattr(row, name) for name in COPIED_FIELDS},
+        "condo_id": member.condo_id,
+        "created_by": member.user_id,
+        "description_key": fold_text(row.description),
+        "supplier_key": fold_text(row.supplier),
+        "import_key": build_import_key(row.date, row.amount_cents, row.description),
+    }
+
+
 def apply_import(member: Member, details: ExpenseImportInput) -> ExpenseTotal:
     rows = load_rows(member.condo_id, details)
     lock_books(member.condo_id)
-    mark_duplicates(member.condo_id, rows)
+    recorded_keys = count_recorded_keys(member.condo_id, {row.date for row in rows})
+    run_in_thread(lambda: mark_duplicates(rows, recorded_keys))
     skipped_indexes = set(details.skipped_indexes)
     rows = [row for row in rows if not row.is_duplicate and row.index not in skipped_indexes]
     total = ExpenseTotal(
@@ -100,17 +134,7 @@ def apply_import(member: Member, details: ExpenseImportInput) -> ExpenseTotal:
     )
     if not rows:
         return total
-    copied_fields = ("date", "amount_cents", "description", "supplier", "category", "fund")
-    values = [
-        {
-            **{name: getattr(row, name) for name in copied_fields},
-            "condo_id": member.condo_id,
-            "created_by": member.user_id,
-            "supplier_key": fold_text(row.supplier),
-            "import_key": build_import_key(row.date, row.amount_cents, row.description),
-        }
-        for row in rows
-    ]
+    values = run_in_thread(lambda: [build_expense_columns(member, row) for row in rows])
     with write_expenses(member.condo_id, {row.date for row in rows}):
         insert_rows(Expense, values)
     summary = texts.AUDIT_IMPORTED.format(count=len(rows), amount=format_money(total.amount_cents))

@@ -1,14 +1,14 @@
 """Reads expenses: the filtered list, its export, and one expense in full."""
 
+from collections.abc import Iterator, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, or_, select
+from sqlalchemy import ColumnElement, exists, func, or_, select, true
 
 from varanda.core.csv_export import CsvValue, build_csv, convert_to_reais
-from varanda.core.database import commit, fetch_all, fetch_one, get_columns, get_row, session
+from varanda.core.database import fetch_all, fetch_one, get_columns, get_row
 from varanda.core.months import add_months
-from varanda.core.pagination import Page, fetch_page
-from varanda.core.runtime import run_in_thread
+from varanda.core.pagination import Page, fetch_batches, fetch_page
 from varanda.core.search import fold_text
 from varanda.files.schemas import bundle_person
 from varanda.files.service import list_attachments
@@ -78,23 +78,21 @@ def get_total(condo_id: UUID, query: ExpenseFilter) -> ExpenseTotal:
     return fetch_one(statement, ExpenseTotal)
 
 
-def export_expenses(member: Member, query: ExpenseFilter) -> bytes:
+def iterate_csv_rows(condo_id: UUID, query: ExpenseFilter) -> Iterator[Sequence[CsvValue]]:
     header = (texts.DATE, texts.DESCRIPTION, texts.SUPPLIER, texts.CATEGORY, texts.FUND)
-    rows: list[tuple[CsvValue, ...]] = [(*header, texts.AMOUNT, texts.RECEIPTS)]
-    rows += [
-        (
-            expense.date,
-            expense.description,
-            expense.supplier,
-            texts.CATEGORY_NAMES[expense.category],
-            texts.FUND_NAMES[expense.fund],
-            convert_to_reais(expense.amount_cents),
-            expense.receipt_count,
-        )
-        for expense in list_counted_expenses(member.condo_id, query)
-    ]
-    commit()
-    return run_in_thread(lambda: build_csv(rows, member.language))
+    yield (*header, texts.AMOUNT, texts.RECEIPTS)
+    statement = select(
+        *(Expense.date, Expense.description, Expense.supplier, Expense.category, Expense.fund),
+        *(Expense.amount_cents, RECEIPT_COUNT),
+    ).where(*build_conditions(condo_id, query), IS_COUNTED)
+    for rows in fetch_batches(statement, (Expense.date, Expense.id)):
+        for day, description, supplier, category, fund, cents, receipt_count, *_ in rows:
+            names = (texts.CATEGORY_NAMES[category], texts.FUND_NAMES[fund])
+            yield (day, description, supplier, *names, convert_to_reais(cents), receipt_count)
+
+
+def export_expenses(member: Member, query: ExpenseFilter) -> bytes:
+    return build_csv(iterate_csv_rows(member.condo_id, query), member.language)
 
 
 def list_revisions(expense_id: UUID) -> list[ExpenseRevisionLine]:
@@ -134,16 +132,24 @@ def list_last_expenses(
     condo_id: UUID, condition: ColumnElement[bool], limit: int | None = None
 ) -> list[SupplierSuggestion]:
     """Return the last expense of each supplier that meets `condition`."""
-    rank = func.row_number().over(
-        partition_by=Expense.supplier_key, order_by=(Expense.date.desc(), Expense.id.desc())
-    )
-    ranked = (
-        select(*get_columns(Expense, SupplierSuggestion), Expense.date, rank.label("rank"))
-        .where(Expense.condo_id == condo_id, Expense.supplier_key != "", IS_COUNTED, condition)
+    suppliers = (
+        select(Expense.supplier_key)
+        .where(Expense.condo_id == condo_id, Expense.supplier_key != "", condition)
+        .distinct()
         .subquery()
     )
-    statement = select(ranked).where(ranked.c.rank == 1).order_by(ranked.c.date.desc()).limit(limit)
-    return [SupplierSuggestion.model_validate(row) for row in session.execute(statement)]
+    last_expense = (
+        select(*get_columns(Expense, SupplierSuggestion), Expense.date)
+        .where(Expense.condo_id == condo_id, Expense.supplier_key == suppliers.c.supplier_key)
+        .where(IS_COUNTED)
+        .order_by(Expense.date.desc(), Expense.id.desc())
+        .limit(1)
+        .lateral()
+    )
+    statement = select(last_expense).join_from(suppliers, last_expense, true())
+    return fetch_all(
+        statement.order_by(last_expense.c.date.desc()).limit(limit), SupplierSuggestion
+    )
 
 
 def suggest_suppliers(condo_id: UUID, search: str) -> list[SupplierSuggestion]:

@@ -9,7 +9,6 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from varanda.billing.models import Fund
 from varanda.core.database import Base, Cents, CondoEntity, Entity
-from varanda.core.search import fold_text
 
 
 class ExpenseCategory(StrEnum):
@@ -45,9 +44,7 @@ class Expense(CondoEntity):
     category: Mapped[ExpenseCategory]
     description: Mapped[str]
     # `fold_text(description)`, so that a search need not fold every row.
-    description_key: Mapped[str] = mapped_column(
-        default=lambda context: fold_text(context.get_current_parameters()["description"])
-    )
+    description_key: Mapped[str]
     supplier: Mapped[str] = mapped_column(server_default="")
     # `fold_text(supplier)`, so that spellings of one supplier group together.
     supplier_key: Mapped[str] = mapped_column(server_default="")
