@@ -1,10 +1,9 @@
-import { tz } from '@date-fns/tz';
 import { Button, Column, Field, IconButton, Row } from '@varanda/ui';
-import { parseISO } from 'date-fns';
 import { type Control, type FieldValues, useFieldArray } from 'react-hook-form';
 import { type Binding, FormInteger, FormMoney, FormText, useField } from '@/components/form/fields';
 import { DateField } from '@/components/form/pickers';
 import { formatApiDate, formatDate } from '@/i18n/format';
+import { buildTimestamp } from '@/i18n/timeZones';
 import { useCondo } from '@/session/AccountProvider';
 import { t } from '../messages';
 import { MAX_TIER_COUNT } from './schemas';
@@ -24,8 +23,7 @@ export function DeadlineFields<Values extends FieldValues>(
   const time = formatDate(value, 'time', props.timeZone);
 
   function changeDeadline(newDay: string, newTime: string) {
-    const moment = parseISO(`${newDay}T${newTime}`, { in: tz(props.timeZone) });
-    onChange(new Date(moment.getTime()).toISOString());
+    onChange(buildTimestamp(newDay, newTime, props.timeZone));
   }
 
   return (

@@ -1,18 +1,18 @@
-import { tz } from '@date-fns/tz';
 import { ExtendGroupPurchaseBody, OpenGroupPurchaseBody } from '@varanda/api/validation';
-import { addDays, set } from 'date-fns';
+import { addDays } from 'date-fns';
 import type { z } from 'zod';
-import { formatMoney } from '@/i18n/format';
+import { formatApiDate, formatMoney } from '@/i18n/format';
+import { buildTimestamp } from '@/i18n/timeZones';
 import type { PriceStep } from '../campaign';
 import { t } from '../messages';
 
 export const MAX_TIER_COUNT = 5;
 const DEFAULT_DURATION_DAYS = 7;
-const DEFAULT_CLOSING_TIME = { hours: 18, minutes: 0, seconds: 0, milliseconds: 0 };
+const DEFAULT_CLOSING_TIME = '18:00';
 
 export function getDefaultDeadline(timeZone: string): string {
   const day = addDays(new Date(), DEFAULT_DURATION_DAYS);
-  return new Date(set(day, DEFAULT_CLOSING_TIME, { in: tz(timeZone) }).getTime()).toISOString();
+  return buildTimestamp(formatApiDate(day, timeZone), DEFAULT_CLOSING_TIME, timeZone);
 }
 
 function checkDeadline({ deadline }: { deadline: string }, context: z.RefinementCtx): void {
