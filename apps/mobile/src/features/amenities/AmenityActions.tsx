@@ -1,38 +1,12 @@
-import {
-  type AmenityDetail,
-  type GetBookingImpactParams,
-  useArchiveAmenity,
-  useGetBookingImpact,
-} from '@varanda/api';
-import { Callout, Card, DetailRow, IconButton } from '@varanda/ui';
+import { type AmenityDetail, useArchiveAmenity } from '@varanda/api';
+import { Card, DetailRow, IconButton } from '@varanda/ui';
 import { router } from 'expo-router';
 import { PhotoGrid } from '@/components/files/PhotoGrid';
-import { QueryBoundary } from '@/components/QueryBoundary';
 import { ActionMenu, AppSheet, ConfirmSheet, useSheet } from '@/components/sheets';
 import { useCondo } from '@/session/AccountProvider';
+import { BookingImpact } from './BookingImpact';
 import { formatDuration, formatFee, formatOpeningHours } from './display';
 import { t } from './messages';
-
-interface BookingImpactProps {
-  amenityId: string;
-  period?: GetBookingImpactParams;
-}
-
-/** Says how many bookings a block of `period`, or archiving, would cancel. */
-export function BookingImpact({ amenityId, period }: BookingImpactProps) {
-  const query = useGetBookingImpact(amenityId, period, { query: { gcTime: 0 } });
-  return (
-    <QueryBoundary query={query}>
-      {({ bookingCount: count }) =>
-        count > 0 ? (
-          <Callout tone="warning" text={t('impact', { count })} />
-        ) : (
-          <Callout tone="success" text={t('noImpact')} />
-        )
-      }
-    </QueryBoundary>
-  );
-}
 
 function AboutButton({ amenity }: { amenity: AmenityDetail }) {
   const sheet = useSheet();

@@ -6,7 +6,7 @@ import {
   useUpdateAmenity,
 } from '@varanda/api';
 import { CreateAmenityBody } from '@varanda/api/validation';
-import { Callout, Column, ListGroup, Row } from '@varanda/ui';
+import { Callout, ChipGroup, Column, ListGroup, Row, Section } from '@varanda/ui';
 import { useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { FormAttachments } from '@/components/files/AttachmentField';
@@ -40,6 +40,7 @@ const KIND_OPTIONS = Object.values(AmenityKind).map((value) => ({
   label: t(`${value}_kind`),
   icon: KIND_TILES[value].icon,
 }));
+const COMMON_SLOT_MINUTES = [30, 60, 120, 180, 240, 360];
 const CLOSE_ON_SUCCESS = {
   mutation: {
     onSuccess() {
@@ -48,6 +49,16 @@ const CLOSE_ON_SUCCESS = {
     },
   },
 };
+
+function buildSlotOptions(openMinutes: number) {
+  return [
+    ...COMMON_SLOT_MINUTES.filter((value) => value < openMinutes).map((value) => ({
+      value,
+      label: formatDuration(value),
+    })),
+    { value: openMinutes, label: t('wholeDay') },
+  ];
+}
 
 export function AmenityFormScreen({ amenity }: { amenity?: AmenityDetail }) {
   const condoId = useCondo().id;
@@ -62,7 +73,8 @@ export function AmenityFormScreen({ amenity }: { amenity?: AmenityDetail }) {
     control,
     name: ['openFrom', 'openTo', 'slotMinutes'],
   });
-  const count = slotMinutes ? Math.floor(getOpenMinutes({ openFrom, openTo }) / slotMinutes) : 0;
+  const openMinutes = getOpenMinutes({ openFrom, openTo });
+  const count = slotMinutes ? Math.floor(openMinutes / slotMinutes) : 0;
   const optional = tCommon('optional');
   return (
     <FormScreen
@@ -75,17 +87,25 @@ export function AmenityFormScreen({ amenity }: { amenity?: AmenityDetail }) {
       }
     >
       {amenity && <Callout text={t('editHint')} />}
-      <FormText control={control} name="name" label={t('name')} />
+      <FormText control={control} name="name" label={t('name')} placeholder={t('nameExample')} />
       <FormChoice control={control} name="kind" label={t('kind')} options={KIND_OPTIONS} />
-      <FormText control={control} name="location" label={t('location')} hint={optional} />
+      <FormText
+        control={control}
+        name="location"
+        label={t('location')}
+        placeholder={t('locationExample')}
+        hint={optional}
+      />
       <FormAttachments
         control={control}
         name="photoId"
         label={t('photo')}
+        hint={optional}
         maxCount={1}
         initialFiles={amenity?.photo ? [amenity.photo] : []}
       />
-      <Row align="flex-start">
+      <Section title={t('schedule')} />
+      <Row align="flex-start" stack>
         <Column fill>
           <FormDate control={control} name="openFrom" mode="time" label={t('opens')} />
         </Column>
@@ -99,12 +119,22 @@ export function AmenityFormScreen({ amenity }: { amenity?: AmenityDetail }) {
           />
         </Column>
       </Row>
-      <FormInteger
-        control={control}
-        name="slotMinutes"
-        label={t('slotMinutes')}
-        hint={count ? t('slotCount', { count, length: formatDuration(slotMinutes) }) : undefined}
-      />
+      <Column gap="sm">
+        <FormInteger
+          control={control}
+          name="slotMinutes"
+          label={t('slotMinutes')}
+          hint={count ? t('slotCount', { count, length: formatDuration(slotMinutes) }) : undefined}
+        />
+        <ChipGroup
+          wrap
+          options={buildSlotOptions(openMinutes)}
+          value={slotMinutes}
+          onChange={(minutes) =>
+            form.setValue('slotMinutes', minutes, { shouldDirty: true, shouldValidate: true })
+          }
+        />
+      </Column>
       <FormInteger
         control={control}
         name="capacity"
@@ -112,6 +142,7 @@ export function AmenityFormScreen({ amenity }: { amenity?: AmenityDetail }) {
         hint={t('capacityHint')}
       />
       <FormInteger control={control} name="advanceDaysMax" label={t('advanceDays')} />
+      <Section title={t('terms')} />
       <FormMoney control={control} name="feeCents" label={t('fee')} hint={optional} />
       <ListGroup>
         <FormSwitch
@@ -121,7 +152,14 @@ export function AmenityFormScreen({ amenity }: { amenity?: AmenityDetail }) {
           subtitle={t('needsApprovalHint')}
         />
       </ListGroup>
-      <FormText control={control} name="rules" label={t('rules')} hint={optional} multiline />
+      <FormText
+        control={control}
+        name="rules"
+        label={t('rules')}
+        placeholder={t('rulesExample')}
+        hint={optional}
+        multiline
+      />
     </FormScreen>
   );
 }

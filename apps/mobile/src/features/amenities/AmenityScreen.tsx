@@ -6,12 +6,14 @@ import {
   useRestoreAmenity,
 } from '@varanda/api';
 import {
+  Callout,
   Card,
   ChipGroup,
   Column,
   EmptyState,
   Field,
   IconTile,
+  playSelectionHaptic,
   Row,
   Section,
   Text,
@@ -25,6 +27,7 @@ import { Screen } from '@/components/Screen';
 import { SubmitButton } from '@/components/SubmitButton';
 import { showSuccessToast } from '@/components/toast';
 import { tCommon } from '@/i18n/common';
+import { getErrorCodeText } from '@/i18n/errors';
 import { capitalize, formatDate, formatMoney, joinParts } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
 import { AmenityActions } from './AmenityActions';
@@ -63,6 +66,7 @@ function BookingCalendar({ amenity }: { amenity: AmenityDetail }) {
   const [date, setDate] = useState(getToday(timeZone));
   const [start, setStart] = useState<string>();
   const [unitId, setUnitId] = useState(units[0]?.id);
+  const canBook = amenity.feeCents === 0 || units.length > 0;
   const weekStart = getWeekStart(date, firstDate);
   const availability = useGetAvailability(
     amenity.id,
@@ -83,6 +87,7 @@ function BookingCalendar({ amenity }: { amenity: AmenityDetail }) {
   const slot = slots.find((candidate) => candidate.start === start && candidate.state === 'free');
 
   function selectSlot(selectedStart: string) {
+    playSelectionHaptic();
     if (booking.isError) booking.reset();
     setStart(selectedStart);
   }
@@ -98,17 +103,21 @@ function BookingCalendar({ amenity }: { amenity: AmenityDetail }) {
       title={amenity.name}
       actions={<AmenityActions amenity={amenity} />}
       footer={
-        <>
-          <Text variant="captionBold" color="textMuted" align="center">
-            {slot ? formatPeriod(slot, timeZone) : t('pickTime')}
-          </Text>
-          <SubmitButton
-            label={joinParts(t('confirm'), amenity.feeCents > 0 && formatMoney(amenity.feeCents))}
-            disabled={!slot}
-            mutation={booking}
-            onPress={confirmBooking}
-          />
-        </>
+        canBook ? (
+          <>
+            <Text variant="captionBold" color="textMuted" align="center">
+              {slot ? formatPeriod(slot, timeZone) : t('pickTime')}
+            </Text>
+            <SubmitButton
+              label={joinParts(t('confirm'), amenity.feeCents > 0 && formatMoney(amenity.feeCents))}
+              disabled={!slot}
+              mutation={booking}
+              onPress={confirmBooking}
+            />
+          </>
+        ) : (
+          <Callout tone="info" text={getErrorCodeText('booking_needs_unit')} />
+        )
       }
     >
       <AmenitySummary amenity={amenity} />
@@ -128,7 +137,7 @@ function BookingCalendar({ amenity }: { amenity: AmenityDetail }) {
                 slots={slots}
                 capacity={amenity.capacity}
                 selectedStart={slot?.start}
-                onSelect={selectSlot}
+                onSelect={canBook ? selectSlot : undefined}
               />
             )}
           </QueryBoundary>

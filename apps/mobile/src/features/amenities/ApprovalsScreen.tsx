@@ -23,11 +23,11 @@ function ApprovalCard({ booking }: { booking: BookingLine }) {
           </Text>
         </Column>
       </Row>
-      <Row gap="sm">
-        <PersonAvatar person={booking.person} size={28} />
-        <Text variant="caption" fill>
-          {joinParts(booking.person.name, booking.unitLabel)}
-        </Text>
+      <Row gap="sm" stack>
+        <Row gap="sm" fill>
+          <PersonAvatar person={booking.person} size={28} />
+          <Text variant="caption">{joinParts(booking.person.name, booking.unitLabel)}</Text>
+        </Row>
         <Badge label={formatFee(booking.feeCents)} />
       </Row>
       <DecisionButtons booking={booking} compact />

@@ -34,7 +34,7 @@ export function DecisionButtons({ booking, compact }: { booking: BookingLine; co
     },
   });
   return (
-    <Row gap="sm" align="flex-start">
+    <Row gap="sm" align="flex-end">
       <Button
         label={t('decline')}
         variant="secondary"

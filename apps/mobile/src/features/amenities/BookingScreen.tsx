@@ -12,8 +12,9 @@ import { t } from './messages';
 import { RulesCard } from './RulesCard';
 
 function StatusNote({ booking: { status, endReason, endNote } }: { booking: BookingDetail }) {
-  if (status === 'pending')
+  if (status === 'pending') {
     return <Callout tone="warning" icon="hourglass" text={t('pendingText')} />;
+  }
   if (!endReason) return null;
   const reason = t(`reason_${endReason}`);
   return endNote ? <Callout title={reason} text={endNote} /> : <Callout text={reason} />;
@@ -39,7 +40,7 @@ function BookingDetails({ booking }: { booking: BookingDetail }) {
         <Column align="center">
           <IconTile {...KIND_TILES[booking.amenityKind]} size={64} />
           <Column gap="none" align="center">
-            <Text variant="amount" numeric>
+            <Text variant="amount" numeric numberOfLines={1} adjustsFontSizeToFit>
               {formatTimeRange(booking, timeZone)}
             </Text>
             <Text color="textMuted" align="center">

@@ -13,6 +13,7 @@ import {
   Text,
   Touchable,
   useColors,
+  useIsLargeText,
 } from '@varanda/ui';
 import { parseISO } from 'date-fns';
 import { View } from 'react-native';
@@ -72,6 +73,23 @@ function DayTile({ date, availability, isSelected, ...touchable }: DayTileProps)
   );
 }
 
+function PickerButton({ onPress }: { onPress: () => void }) {
+  const styles = useStyles();
+  const label = t('pickDate');
+  if (useIsLargeText()) {
+    return (
+      <IconButton plain icon="calendar-outline" color="primary" label={label} onPress={onPress} />
+    );
+  }
+  return (
+    <Touchable style={styles.pickerButton} onPress={onPress}>
+      <Text variant="label" color="primary">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 interface DateStripProps {
   value: string;
   onChange: (date: string) => void;
@@ -83,7 +101,6 @@ interface DateStripProps {
 
 /** Seven days, buttons for the adjacent weeks, and the native picker for any other date. */
 export function DateStrip({ value, weekStart, minimum, maximum, ...props }: DateStripProps) {
-  const styles = useStyles();
   const { DatePicker } = useServices();
   const picker = useSheet();
   const dates = Array.from({ length: DAYS_PER_WEEK }, (_, index) => shiftDate(weekStart, index));
@@ -108,11 +125,7 @@ export function DateStrip({ value, weekStart, minimum, maximum, ...props }: Date
         </Text>
         <IconButton icon="chevron-back" label={t('previousWeek')} {...getWeekButtonProps(-1)} />
         <IconButton icon="chevron-forward" label={t('nextWeek')} {...getWeekButtonProps(1)} />
-        <Touchable style={styles.pickerButton} onPress={picker.open}>
-          <Text variant="label" color="primary">
-            {t('pickDate')}
-          </Text>
-        </Touchable>
+        <PickerButton onPress={picker.open} />
       </Row>
       <Row gap="xs">
         {dates.map((date) => (

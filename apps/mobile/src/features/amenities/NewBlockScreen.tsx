@@ -11,10 +11,11 @@ import { FormDate } from '@/components/form/pickers';
 import { useAppForm } from '@/components/form/useAppForm';
 import { goBack } from '@/components/ScreenHeader';
 import { showSuccessToast } from '@/components/toast';
+import { buildTimestamp } from '@/i18n/timeZones';
 import { useCondo } from '@/session/AccountProvider';
-import { BookingImpact } from './AmenityActions';
+import { BookingImpact } from './BookingImpact';
 import { t } from './messages';
-import { buildTimestamp, getToday, shiftDate } from './schedule';
+import { getToday, shiftDate } from './schedule';
 
 const BlockForm = CreateAmenityBlockBody.pick({ reason: true })
   .extend({
@@ -63,9 +64,15 @@ export function NewBlockScreen() {
       submitLabel={t('addBlock')}
       onSubmit={({ reason }) => create.mutate({ amenityId, data: { ...period, reason } })}
     >
-      <FormText control={control} name="reason" label={t('reason')} />
+      <FormText
+        control={control}
+        name="reason"
+        label={t('reason')}
+        placeholder={t('blockReasonExample')}
+        hint={t('blockReasonHint')}
+      />
       {(['start', 'end'] as const).map((bound) => (
-        <Row key={bound} align="flex-start">
+        <Row key={bound} align="flex-start" stack>
           <Column fill>
             <FormDate control={control} name={`${bound}Date`} label={t(`${bound}Date`)} />
           </Column>

@@ -2,11 +2,11 @@ import type { AmenitySlot } from '@varanda/api';
 import {
   Callout,
   createStyles,
-  playSelectionHaptic,
   radius,
   spacing,
   Text,
   Touchable,
+  useIsLargeText,
 } from '@varanda/ui';
 import { View } from 'react-native';
 import { formatDate } from '@/i18n/format';
@@ -14,7 +14,7 @@ import { useCondo } from '@/session/AccountProvider';
 import { formatTimeRange } from './display';
 import { t } from './messages';
 
-/** A day with more slots shows only their start times, in four columns. */
+/** A day with more slots shows only their start times, in twice as many columns. */
 const MAX_WIDE_SLOT_COUNT = 6;
 
 interface SlotTileProps {
@@ -22,41 +22,44 @@ interface SlotTileProps {
   capacity: number;
   isCompact: boolean;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect?: (start: string) => void;
 }
 
 function describeSlot({ slot, capacity, isSelected }: SlotTileProps): string {
   if (isSelected) return t('slotSelected');
   if (slot.isOwn) return t('slotOwn');
-  if (slot.state === 'free' && capacity > 1) return t('placesLeft', { count: slot.placesLeft });
+  if (slot.state === 'free' && capacity > 1)
+    return t('remainingCapacity', { count: slot.placesLeft });
   return t(`slot_${slot.state}`);
 }
 
 function SlotTile(props: SlotTileProps) {
-  const { slot, isCompact, isSelected } = props;
+  const { slot, isCompact, isSelected, onSelect } = props;
   const styles = useStyles();
   const { timeZone } = useCondo();
   const isFree = slot.state === 'free';
+  const isSelectable = isFree && onSelect !== undefined;
+  const columnCount = (useIsLargeText() ? 1 : 2) * (isCompact ? 2 : 1);
   const range = formatTimeRange(slot, timeZone);
   const description = describeSlot(props);
   const accent = (isSelected && 'primary') || (slot.isOwn && 'success');
   // A disabled Touchable dims its text below the required contrast.
-  const Container = isFree ? Touchable : View;
+  const Container = isSelectable ? Touchable : View;
   return (
-    <View style={[styles.cell, isCompact && styles.compactCell]}>
+    <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
       <Container
         accessible
         role="radio"
         aria-label={`${range}, ${description}`}
         aria-checked={isSelected}
-        aria-disabled={!isFree}
+        aria-disabled={!isSelectable}
         style={[
           styles.tile,
           isCompact && styles.compactTile,
           !isFree && styles.unavailable,
           accent && styles[accent],
         ]}
-        {...(isFree && { onPress: props.onPress })}
+        {...(isSelectable && { onPress: () => onSelect(slot.start) })}
       >
         <Text variant="label" numeric color={accent || (isFree ? 'text' : 'textMuted')}>
           {isCompact ? formatDate(slot.start, 'time', timeZone) : range}
@@ -73,7 +76,8 @@ interface SlotGridProps {
   slots: AmenitySlot[];
   capacity: number;
   selectedStart?: string;
-  onSelect: (start: string) => void;
+  /** Undefined makes the grid read-only. */
+  onSelect?: (start: string) => void;
 }
 
 export function SlotGrid({ slots, capacity, selectedStart, onSelect }: SlotGridProps) {
@@ -99,10 +103,7 @@ export function SlotGrid({ slots, capacity, selectedStart, onSelect }: SlotGridP
             capacity={capacity}
             isCompact={slots.length > MAX_WIDE_SLOT_COUNT}
             isSelected={slot.start === selectedStart}
-            onPress={() => {
-              playSelectionHaptic();
-              onSelect(slot.start);
-            }}
+            onSelect={onSelect}
           />
         ))}
       </View>
@@ -112,8 +113,7 @@ export function SlotGrid({ slots, capacity, selectedStart, onSelect }: SlotGridP
 
 const useStyles = createStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { width: '50%', padding: spacing.xs },
-  compactCell: { width: '25%' },
+  cell: { padding: spacing.xs },
   tile: {
     flexGrow: 1,
     paddingVertical: spacing.sm,

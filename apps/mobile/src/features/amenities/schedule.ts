@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import type { AmenityDetail } from '@varanda/api';
 import { addDays, differenceInCalendarDays, parseISO, subHours } from 'date-fns';
 import { formatApiDate, formatDate } from '@/i18n/format';
@@ -37,14 +36,6 @@ export function getFirstOpeningDate({ openFrom, openTo }: OpeningHours, timeZone
 export function getWeekStart(date: string, origin: string): string {
   const offset = differenceInCalendarDays(parseISO(date), parseISO(origin));
   return shiftDate(origin, Math.floor(offset / DAYS_PER_WEEK) * DAYS_PER_WEEK);
-}
-
-/** Converts a date and a time in the condo's zone to an API timestamp. */
-export function buildTimestamp(date: string, time: string, timeZone: string): string {
-  const day = parseISO(date);
-  const parts = [day.getFullYear(), day.getMonth(), day.getDate()] as const;
-  const moment = new TZDate(...parts, 0, parseMinutes(time), timeZone);
-  return new Date(moment.getTime()).toISOString();
 }
 
 export function getFreeCancellationDeadline(start: string): Date {

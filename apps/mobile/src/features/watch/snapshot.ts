@@ -1,8 +1,8 @@
-import { tz } from '@date-fns/tz';
 import type { BookingLine, FeedPost, PackageLine } from '@varanda/api';
-import { parseISO, startOfDay } from 'date-fns';
+import { parseISO } from 'date-fns';
 import { tCommon } from '@/i18n/common';
-import { formatDate, joinParts } from '@/i18n/format';
+import { formatApiDate, formatDate, joinParts } from '@/i18n/format';
+import { buildTimestamp } from '@/i18n/timeZones';
 import {
   SNAPSHOT_VERSION,
   type WatchBooking,
@@ -44,11 +44,12 @@ function buildNotice({ id, title, text, createdAt }: FeedPost, timeZone: string)
 
 function buildBooking(booking: BookingLine, timeZone: string): WatchBooking {
   const times = [booking.start, booking.end].map((time) => formatDate(time, 'time', timeZone));
+  const date = formatApiDate(parseISO(booking.start), timeZone);
   return {
     id: booking.id,
     title: booking.amenityName,
     detail: joinParts(times.join('–'), booking.status === 'pending' && t('pendingBooking')),
-    visibleFromMs: startOfDay(parseISO(booking.start), { in: tz(timeZone) }).getTime(),
+    visibleFromMs: Date.parse(buildTimestamp(date, '00:00', timeZone)),
     visibleUntilMs: parseISO(booking.end).getTime(),
   };
 }

@@ -24,8 +24,8 @@ export const amenitiesErrors = {
     'A taxa mudou. Confira o valor e confirme de novo.',
   ],
   booking_needs_unit: [
-    'Only someone with a unit can book an amenity that has a fee.',
-    'Só quem tem uma unidade pode reservar um espaço com taxa.',
+    'The fee is charged to a unit, so only residents can book this space.',
+    'A taxa é cobrada da unidade, por isso só moradores podem reservar este espaço.',
   ],
   booking_not_pending: [
     'This booking is no longer waiting for approval.',
