@@ -1,4 +1,4 @@
-import { expect, findField, findText, tap, test } from '../support/fixtures';
+import { expect, findField, findText, selectOption, tap, test } from '../support/fixtures';
 
 const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1000;
 const LEAK = { category: 'plumbing', location: 'Garage', text: 'A pipe is leaking.' };
@@ -50,4 +50,20 @@ test('a neighbor adds "me too" and a comment in place of a duplicate', async ({ 
   await expect(findText(page, '1 more person affected')).toBeVisible();
   await expect(findField(page, 'Write a comment')).toBeEmpty();
   await expect(findText(page, 'It reached my parking space.')).toBeVisible();
+});
+
+test('a manager files a request for a unit, and its resident sees it', async ({ api, openApp }) => {
+  const building = await api.createBuilding();
+  const resident = await building.addMember('Ana Souza', 'B-102');
+  const page = await openApp(building.manager, '/requests/new');
+
+  await selectOption(page, 'Where is the problem\\?', 'B-102');
+  await tap(page, 'Plumbing');
+  await findField(page, 'Place').fill('Kitchen');
+  await findField(page, 'What is wrong?').fill('The resident phoned about a leak.');
+  await tap(page, 'Send request');
+
+  await expect(findText(page, 'Request filed')).toBeVisible();
+  const { items } = await resident.get(`${building.path}/requests`);
+  expect(items).toMatchObject([{ unitLabel: 'B-102', location: 'Kitchen' }]);
 });

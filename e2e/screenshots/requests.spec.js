@@ -19,6 +19,10 @@ defineScreenshots('requests', async ({ signIn, open, capture, pick }) => {
   await capture(page, '5-pin');
 
   const managerPage = await open(await signIn('manager'), getPath('in_progress'));
+  await tap(managerPage, pick('Mark resolved', 'Marcar como resolvido'));
+  await capture(managerPage, '6-status-sheet');
+  await capture(managerPage, '6-manager-new', '/requests/new');
+  await managerPage.goto(getPath('in_progress'));
   await tap(managerPage, pick('Assignee', 'Responsável'));
   await capture(managerPage, '6-assignee');
   await managerPage.goto(getPath('in_progress'));

@@ -10,6 +10,7 @@ import { useAppForm } from '@/components/form/useAppForm';
 import { showSuccessToast } from '@/components/toast';
 import { tCommon } from '@/i18n/common';
 import { useCondo } from '@/session/AccountProvider';
+import { AreaField } from './AreaField';
 import { CATEGORY_TILES } from './display';
 import { t } from './messages';
 import { PinField } from './PinField';
@@ -43,12 +44,13 @@ function SimilarRequests({ category }: { category: RequestCategory }) {
 }
 
 export function NewRequestScreen() {
-  const { id: condoId, units } = useCondo();
+  const condoId = useCondo().id;
   const form = useAppForm(FileRequestBody, { unitId: null, pin: null, photoIds: [] });
   const { control } = form;
-  const [category, unitId] = useWatch({ control, name: ['category', 'unitId'] });
+  const category = useWatch({ control, name: 'category' });
+  const unitId = useController({ control, name: 'unitId' }).field;
   const pin = useController({ control, name: 'pin' }).field;
-  const file = useFileRequest({
+  const fileRequest = useFileRequest({
     mutation: {
       onSuccess({ id }) {
         showSuccessToast(t('sent'));
@@ -60,38 +62,31 @@ export function NewRequestScreen() {
     <FormScreen
       title={t('newRequest')}
       form={form}
-      mutation={file}
+      mutation={fileRequest}
       submitLabel={t('send')}
-      onSubmit={(data) => file.mutate({ condoId, data })}
+      onSubmit={(data) => fileRequest.mutate({ condoId, data })}
     >
-      <FormChoice
-        control={control}
-        name="unitId"
-        label={t('area')}
-        hint={t(unitId ? 'privateHint' : 'publicHint')}
-        options={[
-          { value: null, label: t('commonArea'), icon: 'business' },
-          ...units.map(({ id, label }) => ({
-            value: id,
-            label: t('unit', { unit: label }),
-            icon: 'lock-closed' as const,
-          })),
-        ]}
-      />
+      <AreaField unitId={unitId.value ?? null} onChange={unitId.onChange} />
       <FormChoice
         control={control}
         name="category"
         label={t('category')}
         options={CATEGORY_OPTIONS}
       />
-      {category && !unitId && <SimilarRequests category={category} />}
+      {category && !unitId.value && <SimilarRequests category={category} />}
       <FormText
         control={control}
         name="location"
-        label={t('place')}
-        placeholder={t('placeExample')}
+        label={t('location')}
+        placeholder={t('locationExample')}
       />
-      <FormText control={control} name="text" label={t('description')} multiline />
+      <FormText
+        control={control}
+        name="text"
+        label={t('description')}
+        placeholder={t('descriptionHint')}
+        multiline
+      />
       <FormAttachments
         control={control}
         name="photoIds"

@@ -30,7 +30,7 @@ export function PinField({ value, onChange }: PinFieldProps) {
   return (
     <Field label={t('map')} hint={tCommon('optional')}>
       {value && !sheet.isOpen && <PinPreview pin={value} />}
-      <Row gap="sm">
+      <Row gap="sm" stack>
         <Button
           {...button}
           icon="location-outline"

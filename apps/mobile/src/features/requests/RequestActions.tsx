@@ -74,7 +74,7 @@ export function RequestActions({ request }: { request: RequestDetail }) {
     return request.canSupport ? <SupportButton request={request} /> : null;
   }
   return (
-    <Row gap="sm" align="stretch">
+    <Row gap="sm" align="stretch" stack>
       {[...request.nextStatuses].reverse().map((status) => (
         <StatusButton key={status} requestId={request.id} status={status} />
       ))}

@@ -27,7 +27,7 @@ export function RequestCard({ request }: { request: RequestLine }) {
       <Row>
         <IconTile {...CATEGORY_TILES[request.category]} />
         <Column gap="none" fill>
-          <Text variant="subheading" numberOfLines={1}>
+          <Text variant="subheading" numberOfLines={2}>
             {request.location}
           </Text>
           <Text variant="caption" color="textMuted">

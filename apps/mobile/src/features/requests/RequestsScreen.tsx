@@ -24,7 +24,7 @@ const openNewRequest = () => router.push('/requests/new');
 function buildFilters(counts?: RequestCounts): Option<Filter>[] {
   const buildOption = (value: RequestStatus, count = 0) => ({
     value,
-    label: joinParts(t(`status_${value}`), count > 0 && formatNumber(count)),
+    label: joinParts(t(`filter_${value}`), count > 0 && formatNumber(count)),
   });
   return [
     { value: undefined, label: tCommon('all') },
