@@ -13,6 +13,9 @@ defineScreenshots('packages', async ({ signIn, open, capture, pick }) => {
   const concierge = await signIn('concierge');
   const page = await open(concierge, '/packages');
   await capture(page, '3-front-desk');
+  await capture(page, '3-desk-package', `/packages/${waiting.id}`);
+  await tap(page, pick('Hand over without a code', 'Entregar sem código'));
+  await capture(page, '3-hand-over-sheet');
   await capture(page, '4-history', '/packages?segment=history');
   await capture(page, '5-new', '/packages/new');
   await capture(page, '6-scan', '/packages/pickup');

@@ -43,7 +43,7 @@ export function LogPackageScreen() {
           control={control}
           name="carrier"
           label={t('carrier')}
-          placeholder={t('otherCarrier')}
+          placeholder={t('carrierPlaceholder')}
         />
         <ChipGroup wrap options={CARRIERS} value={carrier.value} onChange={carrier.onChange} />
       </Column>

@@ -14,7 +14,7 @@ export function getPackageTile(item: PackageLine): { icon: IconName; tone: Tone 
   };
 }
 
-function getBadge({ collectedAt, loggedAt, pickupToken }: PackageLine) {
+function renderLateBadge({ collectedAt, loggedAt, pickupToken }: PackageLine) {
   if (collectedAt || pickupToken) return null;
   const count = differenceInDays(new Date(), loggedAt);
   if (count < LATE_DAY_COUNT) return null;
@@ -28,7 +28,7 @@ export function PackageRow({ item, showsUnit }: { item: PackageLine; showsUnit: 
       {...getPackageTile(item)}
       title={joinParts(showsUnit && item.unitLabel, item.carrier)}
       subtitle={t(item.collectedAt ? 'collectedAt' : 'arrivedAt', { time })}
-      trailing={getBadge(item)}
+      trailing={renderLateBadge(item)}
       onPress={() => router.push(`/packages/${item.id}`)}
     >
       {item.pickupToken && !item.collectedAt && (

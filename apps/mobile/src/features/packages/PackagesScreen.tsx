@@ -23,11 +23,11 @@ function FrontDeskCard() {
             <Text variant="caption" color="onSummaryMuted">
               {t('atFrontDesk')}
             </Text>
-            <Text variant="amount" color="onSummary">
+            <Text variant="amount" color="onSummary" numberOfLines={1} adjustsFontSizeToFit>
               {t('waitingCount', { count: waitingCount })}
             </Text>
           </Column>
-          <Row>
+          <Row stack>
             <Stat color="onSummary" label={t('late')} value={formatNumber(lateCount)} />
             <Stat
               color="onSummary"
@@ -43,7 +43,7 @@ function FrontDeskCard() {
 
 function FrontDeskActions() {
   return (
-    <Row>
+    <Row stack>
       <Button
         fill
         variant="secondary"

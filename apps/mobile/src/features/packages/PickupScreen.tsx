@@ -1,5 +1,13 @@
 import { useRedeemPickupCode } from '@varanda/api';
-import { Button, Callout, EmptyState, playSuccessHaptic, TextField } from '@varanda/ui';
+import {
+  Button,
+  Callout,
+  Column,
+  EmptyState,
+  playSuccessHaptic,
+  Text,
+  TextField,
+} from '@varanda/ui';
 import { useState } from 'react';
 import { PhotoGrid } from '@/components/files/PhotoGrid';
 import { Screen } from '@/components/Screen';
@@ -60,7 +68,12 @@ export function PickupScreen() {
       {isCameraRefused ? (
         <Callout tone="info" icon="camera" text={t('cameraRefused')} />
       ) : (
-        <QrScanner onScan={submitCode} onUnavailable={() => setIsCameraRefused(true)} />
+        <Column>
+          <Text color="textMuted" align="center">
+            {t('scanHint')}
+          </Text>
+          <QrScanner onScan={submitCode} onUnavailable={() => setIsCameraRefused(true)} />
+        </Column>
       )}
       <TextField
         label={t('pickupCode')}
