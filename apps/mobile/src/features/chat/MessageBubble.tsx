@@ -34,6 +34,7 @@ export function MessageBubble({ row }: { row: MessageRow }) {
   const isRefused = Boolean(entry?.errorCode);
   const mutedColor = isFilled ? 'onPrimary' : 'textMuted';
   const noteColor = isRefused ? 'danger' : mutedColor;
+  const note = sentAt ? formatDate(sentAt, 'time') : t(isRefused ? 'notSent' : 'sending');
   return (
     <Column gap="none">
       {dayLabel && (
@@ -45,6 +46,7 @@ export function MessageBubble({ row }: { row: MessageRow }) {
       )}
       <View
         accessible
+        aria-label={`${isOwn ? t('ownText', { text }) : text}, ${note}`}
         style={[styles.bubble, isOwn ? styles.own : styles.incoming, entry && styles.pending]}
       >
         <Text color={isFilled ? 'onPrimary' : 'text'} selectable>
@@ -55,7 +57,7 @@ export function MessageBubble({ row }: { row: MessageRow }) {
             <Icon name={isRefused ? 'alert-circle' : 'time-outline'} size={13} color={noteColor} />
           )}
           <Text variant="caption" color={noteColor} numeric>
-            {sentAt ? formatDate(sentAt, 'time') : t(isRefused ? 'notSent' : 'sending')}
+            {note}
           </Text>
         </Row>
       </View>

@@ -114,6 +114,15 @@ test('a stored outbox is sent at launch with its client ids', async () => {
   await waitFor(() => expect(listSentPayloads('message')).toEqual([entry]));
 });
 
+test("a screen reader is told which messages are the user's own", async () => {
+  await renderThread();
+
+  await receiveEvent('message', buildMessage(2, { senderId: 'user-1' }));
+
+  expect(await screen.findByLabelText(/^You: Text 2, /)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Text 1, /)).toBeOnTheScreen();
+});
+
 test('a refused message keeps its text and offers Retry', async () => {
   answerMessages(() => ({ error: { code: 'thread_closed' } }));
   await renderThread();
