@@ -44,3 +44,19 @@ test('a price that changes while the sheet is open is not accepted', async ({ ap
   await expect(findText(page, 'The price has changed. Check it before you accept.')).toBeVisible();
   await expect(findText(page, 'Accept R$300.00')).toBeVisible();
 });
+
+test('a provider who lives in a condo moves between the two homes', async ({ api, openApp }) => {
+  const building = await api.createBuilding();
+  const provider = await createPlumber(api, 'Carlos Nunes');
+  const home = { unitId: building.unitIds['A-101'], occupancy: 'tenant' };
+  const { id } = await provider.post('/memberships', { inviteCode: building.inviteCode, ...home });
+  await building.manager.post(`/memberships/${id}/approve`);
+  const page = await openApp(provider);
+
+  await tap(page, 'Profile');
+  await tap(page, 'My condo');
+  await tap(page, 'More');
+  await tap(page, 'Provider area');
+
+  await expect(findText(page, 'No quotes here')).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { defineScreenshots } from '../support/camera';
-import { tap } from '../support/fixtures';
+import { findText, tap } from '../support/fixtures';
 
 defineScreenshots('providers', async ({ api, signIn, open, capture, pick }) => {
   const resident = await signIn('resident');
@@ -19,6 +19,8 @@ defineScreenshots('providers', async ({ api, signIn, open, capture, pick }) => {
   await capture(page, '03-reviews');
   await capture(page, '04-request', `/quotes/new?providerId=${offered.providerId}`);
   await capture(page, '05-quote', `/quotes/${offered.id}`);
+  await tap(page, pick('Accept', 'Aceitar'));
+  await capture(page, '05-accept-sheet');
   await page.goto(`/quotes/${completed.id}`);
   await tap(page, pick('Rate', 'Avaliar'));
   await page.getByRole('radio', { name: /^4 / }).click();
@@ -27,6 +29,14 @@ defineScreenshots('providers', async ({ api, signIn, open, capture, pick }) => {
   const providerPage = await open(await signIn('provider'), '/provider/quotes');
   await capture(providerPage, '07-provider-quotes');
   await capture(providerPage, '08-provider-profile', '/provider/profile');
+  await findText(providerPage, pick('Sign out', 'Sair')).scrollIntoViewIfNeeded();
+  await capture(providerPage, '08-provider-account');
+  await providerPage.goto('/own-provider/edit');
+  await findText(providerPage, pick('Add a city', 'Adicionar cidade')).scrollIntoViewIfNeeded();
+  await capture(providerPage, '08-provider-cities');
+  await providerPage.goto(`/quotes/${offered.id}`);
+  await tap(providerPage, pick('Change price', 'Alterar valor'));
+  await capture(providerPage, '08-offer-sheet');
   await capture(await open(await api.createUser('Rui Tavares', 'provider'), '/'), '09-set-up');
 
   const manager = await signIn('manager');

@@ -1,4 +1,4 @@
-import { type IconName, ListGroup, ListRow, Section, type Tone } from '@varanda/ui';
+import { ListGroup, ListRow, Section } from '@varanda/ui';
 import { router } from 'expo-router';
 import { PersonAvatar } from '@/components/PersonAvatar';
 import { Screen } from '@/components/Screen';
@@ -9,42 +9,8 @@ import { describeMembership } from '@/features/condos/describeMembership';
 import { NoCondoPrompt } from '@/features/condos/NoCondoPrompt';
 import { useAccount } from '@/session/AccountProvider';
 import { tTabs } from '@/session/HomeTabs';
+import { COMMUNITY_ENTRIES, MANAGEMENT_ENTRIES, PERSONAL_ENTRIES, renderMenuEntry } from './menu';
 import { t } from './messages';
-
-type MenuEntry = [title: string, route: string, icon: IconName, tone: Tone];
-
-const MANAGEMENT: MenuEntry[] = [
-  [t('overview'), '/overview', 'today', 'primary'],
-  [t('fees'), '/fees', 'receipt', 'success'],
-  [t('overdue'), '/overdue', 'alarm', 'warning'],
-  [t('members'), '/members', 'people', 'info'],
-  [t('units'), '/units', 'home', 'primary'],
-  [t('invite'), '/invite', 'qr-code', 'success'],
-  [t('moderation'), '/moderation', 'flag', 'warning'],
-  [t('auditLog'), '/audit', 'time', 'info'],
-  [t('condoSettings'), '/condo-settings', 'settings', 'neutral'],
-  [t('company'), '/company-link', 'business', 'neutral'],
-];
-
-const COMMUNITY: MenuEntry[] = [
-  [t('packages'), '/packages', 'cube', 'warning'],
-  [t('groupPurchases'), '/purchases', 'basket', 'primary'],
-  [t('providers'), '/providers', 'hammer', 'info'],
-  [t('messages'), '/messages', 'chatbubbles', 'success'],
-];
-
-const PERSONAL: MenuEntry[] = [
-  [t('condos'), '/condos', 'swap-horizontal', 'neutral'],
-  [t('notificationSettings'), '/notifications/settings', 'notifications', 'neutral'],
-  [t('watch'), '/watch', 'watch', 'neutral'],
-  [t('privacy'), '/privacy', 'shield-checkmark', 'neutral'],
-];
-
-function renderEntry([title, route, icon, tone]: MenuEntry) {
-  return (
-    <ListRow key={route} title={title} icon={icon} tone={tone} onPress={() => router.push(route)} />
-  );
-}
 
 export function MoreScreen() {
   const { profile, condo } = useAccount();
@@ -60,23 +26,25 @@ export function MoreScreen() {
           subtitle={condo?.memberships.map(describeMembership).join('\n') ?? profile.email}
           onPress={() => router.push('/profile')}
         />
-        {isCompanyUser && renderEntry([t('companyDashboard'), '/company', 'business', 'info'])}
+        {isCompanyUser && renderMenuEntry([t('companyDashboard'), '/company', 'business', 'info'])}
+        {profile.roleDefault === 'provider' &&
+          renderMenuEntry([t('providerHome'), '/provider/quotes', 'hammer', 'info'])}
       </ListGroup>
       {condo?.isManager && (
         <Section title={t('management')}>
-          <ListGroup>{MANAGEMENT.map(renderEntry)}</ListGroup>
+          <ListGroup>{MANAGEMENT_ENTRIES.map(renderMenuEntry)}</ListGroup>
         </Section>
       )}
       {condo ? (
         <Section title={t('community')}>
-          <ListGroup>{COMMUNITY.map(renderEntry)}</ListGroup>
+          <ListGroup>{COMMUNITY_ENTRIES.map(renderMenuEntry)}</ListGroup>
         </Section>
       ) : (
         <NoCondoPrompt />
       )}
       <Section title={t('you')}>
         <ListGroup>
-          {PERSONAL.map(renderEntry)}
+          {PERSONAL_ENTRIES.map(renderMenuEntry)}
           <SignOutRow />
         </ListGroup>
       </Section>

@@ -1,5 +1,5 @@
 import { type ProviderCategory, type ProviderLine, useListProviders } from '@varanda/api';
-import { Field, ListGroup, ListRow, SearchField, Text } from '@varanda/ui';
+import { Column, Field, ListGroup, ListRow, SearchField, Text } from '@varanda/ui';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { type Binding, useField } from '@/components/form/fields';
@@ -8,7 +8,7 @@ import { QueryBoundary } from '@/components/QueryBoundary';
 import { useSearch } from '@/data/useSearch';
 import { tCommon } from '@/i18n/common';
 import { joinParts } from '@/i18n/format';
-import { useCondo } from '@/session/AccountProvider';
+import { useAccount, useCondo } from '@/session/AccountProvider';
 import { formatCategories, toggleValue } from './display';
 import { t, tQuote } from './messages';
 import { RatingLine } from './Ratings';
@@ -28,6 +28,7 @@ export function FormProviders<Values extends FieldValues>(
 ) {
   const { initialProvider, category } = props;
   const { value, onChange, error } = useField(props);
+  const userId = useAccount().profile.id;
   const selectedIds: string[] = value;
   const [toggledProviders, setToggledProviders] = useState(
     initialProvider ? [initialProvider] : [],
@@ -45,7 +46,7 @@ export function FormProviders<Values extends FieldValues>(
     const retained = toggledProviders.filter(
       ({ id }) => selectedIds.includes(id) && !suggestions.some((other) => other.id === id),
     );
-    const providers = [...retained, ...suggestions];
+    const providers = [...retained, ...suggestions].filter(({ user }) => user.id !== userId);
     if (providers.length === 0) {
       return <Text color="textMuted">{search ? tCommon('noResults') : t('noProviders')}</Text>;
     }
@@ -72,13 +73,15 @@ export function FormProviders<Values extends FieldValues>(
   }
 
   return (
-    <Field
-      label={tQuote('recipients')}
-      hint={tQuote('recipientsHint')}
-      error={error && tQuote('recipientsInvalid')}
-    >
-      <SearchField label={t('findProvider')} onChangeText={onChangeText} />
+    <Column>
+      <Field
+        label={tQuote('recipients')}
+        hint={tQuote('recipientsHint')}
+        error={error && tQuote('recipientsInvalid')}
+      >
+        <SearchField label={t('findProvider')} onChangeText={onChangeText} />
+      </Field>
       <QueryBoundary query={query}>{({ items }) => renderRows(items)}</QueryBoundary>
-    </Field>
+    </Column>
   );
 }

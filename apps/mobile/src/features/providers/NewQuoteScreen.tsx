@@ -37,6 +37,7 @@ function QuoteForm({ provider }: { provider: ProviderDetail }) {
         control={control}
         name="text"
         label={tQuote('job')}
+        placeholder={tQuote('jobExample')}
         hint={tQuote('jobHint')}
         multiline
       />

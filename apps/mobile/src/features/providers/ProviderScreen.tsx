@@ -15,7 +15,7 @@ import { ActionMenu } from '@/components/sheets';
 import { showSuccessToast } from '@/components/toast';
 import { PAGED } from '@/data/queryClient';
 import { tCommon } from '@/i18n/common';
-import { useCondo } from '@/session/AccountProvider';
+import { useAccount, useCondo } from '@/session/AccountProvider';
 import { t, tQuote } from './messages';
 import { ListingBadges, ProfileCard } from './ProviderCards';
 import { NO_REVIEWS, RatingCard, ReviewRow } from './Ratings';
@@ -47,6 +47,7 @@ function ListingMenu({ provider: { id, user, listingStatus } }: { provider: Prov
 export function ProviderScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const condo = useCondo();
+  const userId = useAccount().profile.id;
   const query = useGetProvider(condo.id, id);
   const reviews = useListProviderReviewsInfinite(condo.id, id, {}, PAGED);
   const openRequestForm = () => router.push(`/quotes/new?providerId=${id}`);
@@ -57,7 +58,8 @@ export function ProviderScreen() {
           title={t('provider')}
           actions={condo.isManager && <ListingMenu provider={provider} />}
           footer={
-            provider.listingStatus !== 'hidden' && (
+            provider.listingStatus !== 'hidden' &&
+            provider.user.id !== userId && (
               <Button label={tQuote('ask')} onPress={openRequestForm} />
             )
           }

@@ -3,9 +3,9 @@ import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { t as tChat } from '@/features/chat/messages';
 import { AppTabs } from '@/session/TabBar';
+import { AccountSection } from './AccountSection';
 import { t, tQuote } from './messages';
 import { ProviderForm } from './ProviderForm';
-import { AccountRows } from './ProviderHome';
 
 /** A provider's home, or the set-up of their profile while they have none. */
 export function ProviderTabs() {
@@ -23,7 +23,7 @@ export function ProviderTabs() {
   if (!query.data.profile) {
     return (
       <ProviderForm profile={null}>
-        <AccountRows />
+        <AccountSection />
       </ProviderForm>
     );
   }

@@ -1,5 +1,16 @@
 import { type QuoteDetail, useGetQuote } from '@varanda/api';
-import { Badge, Button, Card, Column, Icon, Row, sizes, Text, Touchable } from '@varanda/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  Icon,
+  Row,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+} from '@varanda/ui';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { StaleDataWarning } from '@/components/QueryBoundary';
@@ -11,7 +22,11 @@ function BannerCard({ quote }: { quote: QuoteDetail }) {
   const { nextStep, sheet } = useQuoteActions(quote);
   return (
     <Card gap="xs">
-      <Touchable role="link" hitSlop={12} onPress={() => router.navigate(`/quotes/${quote.id}`)}>
+      <Touchable
+        role="link"
+        hitSlop={spacing.md}
+        onPress={() => router.navigate(`/quotes/${quote.id}`)}
+      >
         <Row gap="sm">
           <Text variant="label" numberOfLines={1} fill>
             {quote.text}
@@ -19,7 +34,7 @@ function BannerCard({ quote }: { quote: QuoteDetail }) {
           <Icon name="chevron-forward" size={18} color="textMuted" />
         </Row>
       </Touchable>
-      <Row>
+      <Row stack>
         <Column gap="xs" align="flex-start" fill>
           <Text variant="heading" numeric>
             {formatPrice(quote) ?? tQuote('noPrice')}
@@ -43,4 +58,6 @@ export function QuoteBanner({ quoteId }: { quoteId: string }) {
   );
 }
 
-const styles = StyleSheet.create({ banner: { paddingHorizontal: sizes.screenMargin } });
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.sm },
+});

@@ -33,12 +33,13 @@ export function OfferRow({ quote, onPress }: { quote: QuoteLine; onPress?: () =>
 
 function QuoteCard({ quote, party }: { quote: QuoteLine; party: QuoteParty }) {
   const peer = party === 'provider' ? quote.requester : quote.provider;
+  const awaitsRating = party === 'requester' && quote.status === 'completed' && !quote.rating;
   return (
     <Card onPress={() => router.push(`/quotes/${quote.id}`)}>
       <Row>
         <PersonAvatar person={peer} />
         <Column gap="none" fill>
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={2}>
             {peer.name}
           </Text>
           <Text variant="caption" color="textMuted">
@@ -49,7 +50,11 @@ function QuoteCard({ quote, party }: { quote: QuoteLine; party: QuoteParty }) {
       </Row>
       <Text numberOfLines={2}>{quote.text}</Text>
       <Row justify="space-between" wrap>
-        <Badge {...getStatusBadge(quote.status)} />
+        {awaitsRating ? (
+          <Badge tone="warning" icon="star" label={tQuote('awaitsRating')} />
+        ) : (
+          <Badge {...getStatusBadge(quote.status)} />
+        )}
         <Text variant="subheading" numeric>
           {formatPrice(quote)}
         </Text>

@@ -100,7 +100,7 @@ function QuoteContent({ quote }: { quote: QuoteDetail }) {
         />
       }
       footer={
-        <Row gap="sm">
+        <Row gap="sm" stack>
           <Button
             fill
             variant="secondary"

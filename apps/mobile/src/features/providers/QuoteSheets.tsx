@@ -117,7 +117,7 @@ function RateSheet({ quote, ...sheet }: QuoteSheetProps) {
       onConfirm={handleSubmit((data) => rate.mutate({ quoteId: quote.id, data }))}
     >
       <Field label={tQuote('rating')} error={rating.error}>
-        <StarInput value={Number(rating.value)} onChange={rating.onChange} />
+        <StarInput rating={Number(rating.value)} onChange={rating.onChange} />
       </Field>
       <FormText
         control={control}

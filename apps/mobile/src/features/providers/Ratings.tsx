@@ -18,8 +18,8 @@ import { t } from './messages';
 
 const RATINGS = [1, 2, 3, 4, 5];
 
-function Star({ position, rating, size }: { position: number; rating: number; size: number }) {
-  const fill = rating - position + 1;
+function Star({ value, rating, size }: { value: number; rating: number; size: number }) {
+  const fill = rating - value + 1;
   const partialName = fill >= 0.25 ? 'star-half' : 'star-outline';
   return <Icon name={fill >= 0.75 ? 'star' : partialName} size={size} color="chart3" />;
 }
@@ -28,29 +28,35 @@ export function Stars({ rating, size = 14 }: { rating: number; size?: number }) 
   const label = t('starCount', { count: Math.round(rating) });
   return (
     <Row gap="none" accessible role="img" aria-label={label}>
-      {RATINGS.map((position) => (
-        <Star key={position} position={position} rating={rating} size={size} />
+      {RATINGS.map((value) => (
+        <Star key={value} value={value} rating={rating} size={size} />
       ))}
     </Row>
   );
 }
 
-export function StarInput({ value, onChange }: { value: number; onChange(value: number): void }) {
+export function StarInput({
+  rating,
+  onChange,
+}: {
+  rating: number;
+  onChange(rating: number): void;
+}) {
   return (
     <Row gap="xs" role="radiogroup">
-      {RATINGS.map((position) => (
+      {RATINGS.map((value) => (
         <Touchable
-          key={position}
+          key={value}
           role="radio"
-          aria-label={t('starCount', { count: position })}
-          aria-checked={position === value}
+          aria-label={t('starCount', { count: value })}
+          aria-checked={value === rating}
           style={styles.starButton}
           onPress={() => {
             playSelectionHaptic();
-            onChange(position);
+            onChange(value);
           }}
         >
-          <Star position={position} rating={value} size={40} />
+          <Star value={value} rating={rating} size={40} />
         </Touchable>
       ))}
     </Row>

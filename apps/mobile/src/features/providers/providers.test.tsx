@@ -1,20 +1,21 @@
-import { api, buildPage, buildProfile, renderApp } from '@test/renderApp';
+import { api, buildPage, buildProfile, CONDO_ID, renderApp } from '@test/renderApp';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+const QUOTE = {
+  id: 'quote-1',
+  createdAt: '2027-01-08T12:00:00Z',
+  provider: { id: 'user-2', name: 'Carlos Nunes', photo: null },
+  ratingCount: 0,
+  rating: null,
+  text: 'The sink is leaking.',
+  priceCents: 20_000,
+  party: 'requester',
+  photos: [],
+  alternatives: [],
+};
+
 function renderQuote(changes: object) {
-  api.onGet('/quotes/quote-1').reply(200, {
-    id: 'quote-1',
-    createdAt: '2027-01-08T12:00:00Z',
-    provider: { id: 'user-2', name: 'Carlos Nunes', photo: null },
-    ratingCount: 0,
-    rating: null,
-    text: 'The sink is leaking.',
-    priceCents: 20_000,
-    party: 'requester',
-    photos: [],
-    alternatives: [],
-    ...changes,
-  });
+  api.onGet('/quotes/quote-1').reply(200, { ...QUOTE, ...changes });
   renderApp('/quotes/quote-1');
 }
 
@@ -60,4 +61,31 @@ test('a city needs its state', async () => {
 
   expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
   expect(api.history.put).toHaveLength(0);
+});
+
+test('a provider cannot ask their own profile for a quote', async () => {
+  api.onGet(`/condos/${CONDO_ID}/providers/provider-1`).reply(200, {
+    id: 'provider-1',
+    user: { id: 'user-1', name: 'Ana Souza', photo: null },
+    categories: ['plumbing'],
+    description: 'Leaks.',
+    servesCities: [{ name: 'Osasco', state: 'SP' }],
+    photos: [],
+    ratingCount: 0,
+    listingStatus: 'listed',
+  });
+  renderApp('/providers/provider-1');
+
+  await screen.findByText('Osasco/SP');
+
+  expect(screen.queryByText('Ask for a quote')).toBeNull();
+});
+
+test('a completed job without a rating asks its requester for one', async () => {
+  api.onGet('/quotes').reply(200, buildPage([{ ...QUOTE, status: 'completed' }]));
+  renderApp('/providers');
+
+  fireEvent.press(await screen.findByText('My quotes'));
+
+  expect(await screen.findByText('Rate this job')).toBeOnTheScreen();
 });

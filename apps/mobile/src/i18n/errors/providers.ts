@@ -1,7 +1,7 @@
 export const providersErrors = {
   provider_unlisted: [
     'One of these providers has left the directory.',
-    'Um destes prestadores saiu do diretório.',
+    'Um destes prestadores não está mais disponível.',
   ],
   quote_to_self: [
     "You can't ask yourself for a quote.",

@@ -1,1 +1,1 @@
-export { OwnReviewsScreen as default } from '@/features/providers/ProviderHome';
+export { OwnReviewsScreen as default } from '@/features/providers/OwnReviewsScreen';

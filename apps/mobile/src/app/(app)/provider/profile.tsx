@@ -1,1 +1,1 @@
-export { ProviderProfileTab as default } from '@/features/providers/ProviderHome';
+export { ProviderProfileTab as default } from '@/features/providers/ProviderProfileTab';

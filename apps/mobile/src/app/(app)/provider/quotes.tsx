@@ -1,1 +1,1 @@
-export { ProviderQuotesTab as default } from '@/features/providers/ProviderHome';
+export { ProviderQuotesTab as default } from '@/features/providers/ProviderQuotesTab';
