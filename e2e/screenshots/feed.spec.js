@@ -1,5 +1,5 @@
 import { defineScreenshots } from '../support/camera';
-import { tap } from '../support/fixtures';
+import { findField, tap } from '../support/fixtures';
 
 defineScreenshots('feed', async ({ signIn, open, capture, pick }) => {
   const resident = await signIn('resident');
@@ -11,14 +11,33 @@ defineScreenshots('feed', async ({ signIn, open, capture, pick }) => {
   await tap(page, pick('Photo 2', 'Foto 2'));
   await capture(page, '3-viewer');
   await capture(page, '4-composer', '/posts/new');
+  await findField(
+    page,
+    pick('What would you like to share?', 'O que você quer compartilhar?'),
+  ).fill('Qual cor para o portão?');
+  await tap(page, pick('Add a poll', 'Adicionar enquete'));
+  await findField(page, pick('Option 2', 'Opção 2')).scrollIntoViewIfNeeded();
+  await capture(page, '4-poll-editor');
+  await page.goto(`/posts/${items.find((post) => post.pollOptions.length > 0).id}`);
+  await capture(page, '4-poll');
+  await tap(page, pick('More actions', 'Mais ações'));
+  await tap(page, pick('Report', 'Denunciar'));
+  await capture(page, '4-report-sheet');
+  await capture(page, '5-more', '/more');
   await capture(page, '5-inbox', '/notifications');
   await page.evaluate(() => localStorage.setItem('preview.pushPermission', 'denied'));
   await capture(page, '6-settings', '/notifications/settings');
 
   const manager = await open(await signIn('manager'), `/posts/${items[0].id}`);
   await capture(manager, '7-notice');
+  await tap(manager, pick('More actions', 'Mais ações'));
+  await capture(manager, '7-notice-menu');
   await capture(manager, '8-new-notice', '/notices/new');
   await capture(manager, '9-moderation', '/moderation');
+  await tap(manager, pick('Delete', 'Excluir'));
+  await capture(manager, '9-delete-sheet');
+  await capture(manager, '9-manager-feed', '/feed');
+  await capture(manager, '9-not-found', '/no-such-page');
 });
 
 defineScreenshots('states', async ({ api, signIn, open, capture }) => {

@@ -15,7 +15,7 @@ export function AuthorLine({ item, menu }: { item: PostComment; menu?: ReactNode
     <Row>
       <PersonAvatar person={item.author} />
       <Column gap="none" fill>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={2}>
           {item.author.name}
         </Text>
         <Text variant="caption" color="textMuted">

@@ -1,73 +1,37 @@
 import { useCreatePost } from '@varanda/api';
-import {
-  createPostBodyPollOptionsItemMax,
-  createPostBodyPollOptionsMax,
-  createPostBodyTextMax,
-} from '@varanda/api/validation';
-import { Button, Column, Field, Input, Row, Text, TextField } from '@varanda/ui';
+import { createPostBodyTextMax } from '@varanda/api/validation';
+import { Column, Row, Text, TextField } from '@varanda/ui';
 import { AttachmentField, type UploadedFile } from '@/components/files/AttachmentField';
+import { PersonAvatar } from '@/components/PersonAvatar';
 import { Screen } from '@/components/Screen';
 import { goBack } from '@/components/ScreenHeader';
 import { SubmitButton } from '@/components/SubmitButton';
 import { useStoredState } from '@/data/useStoredState';
 import { formatNumber } from '@/i18n/format';
-import { useCondo } from '@/session/AccountProvider';
+import { useAccount, useCondo } from '@/session/AccountProvider';
 import { t } from './messages';
+import { PollEditor } from './PollEditor';
 
 interface Draft {
   text: string;
   photos: UploadedFile[];
-  /** Empty while the post has no poll. */
   pollOptions: string[];
 }
 
 const EMPTY_DRAFT: Draft = { text: '', photos: [], pollOptions: [] };
 
-function PollEditor({
-  options,
-  onChange,
-}: {
-  options: string[];
-  onChange: (options: string[]) => void;
-}) {
-  if (options.length === 0) {
-    return (
-      <Button
-        variant="secondary"
-        icon="stats-chart"
-        label={t('addPoll')}
-        onPress={() => onChange(['', ''])}
-      />
-    );
-  }
-  const labels = options.map((_, index) => t('option', { number: index + 1 }));
+function AudienceLine() {
+  const { profile } = useAccount();
   return (
-    <Field label={t('poll')} hint={t('pollHint')}>
-      {labels.map((label, index) => (
-        <Input
-          key={label}
-          aria-label={label}
-          placeholder={label}
-          value={options[index]}
-          maxLength={createPostBodyPollOptionsItemMax}
-          onChangeText={(text) =>
-            onChange(options.map((option, i) => (i === index ? text : option)))
-          }
-        />
-      ))}
-      <Row gap="sm">
-        <Button fill compact variant="plain" label={t('removePoll')} onPress={() => onChange([])} />
-        {options.length < createPostBodyPollOptionsMax && (
-          <Button
-            fill
-            compact
-            variant="soft"
-            label={t('addOption')}
-            onPress={() => onChange([...options, ''])}
-          />
-        )}
-      </Row>
-    </Field>
+    <Row>
+      <PersonAvatar person={profile} />
+      <Column gap="none" fill>
+        <Text variant="label">{profile.name}</Text>
+        <Text variant="caption" color="textMuted">
+          {t('audience', { condo: useCondo().name })}
+        </Text>
+      </Column>
+    </Row>
   );
 }
 
@@ -101,6 +65,7 @@ export function ComposerScreen() {
         />
       }
     >
+      <AudienceLine />
       {isLoaded && (
         <>
           <Column gap="xs">

@@ -127,3 +127,15 @@ test('a refused camera opens the gallery', async () => {
   await waitFor(() => expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalled());
   expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
 });
+
+test('a long list of units that have not read a notice starts collapsed', async () => {
+  const unreadUnits = Array.from({ length: 40 }, (_, index) => String(101 + index));
+  api.onGet('/posts/post-1').reply(200, { ...POST, isNotice: true, title: 'Water off' });
+  api.onGet('/posts/post-1/reach').reply(200, { readCount: 0, unreadCount: 40, unreadUnits });
+  renderApp('/posts/post-1', { profile: buildProfile({ role: 'manager' }) });
+  await screen.findByText(/^101, .*, 112$/);
+
+  fireEvent.press(screen.getByText('Show 28 more'));
+
+  expect(screen.getByText(/^101, .*, 140$/)).toBeOnTheScreen();
+});

@@ -33,6 +33,7 @@ export function FeedShortcuts() {
           <Text
             variant="captionBold"
             numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={maxFontScale.control}
           >
             {label}

@@ -36,7 +36,7 @@ function ReportedPostCard({ post }: { post: ReportedPost }) {
       <AuthorLine item={post} />
       <Text>{[post.text, ...post.pollOptions].join('\n')}</Text>
       <PhotoGrid photos={post.photos} />
-      <Row align="flex-end">
+      <Row align="flex-end" stack>
         <SubmitButton
           fill
           compact

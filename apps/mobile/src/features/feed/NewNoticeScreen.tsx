@@ -40,8 +40,19 @@ export function NewNoticeScreen() {
       submitLabel={t('publish', { count: condoIds.length })}
       onSubmit={(data) => publish.mutate({ data })}
     >
-      <FormText control={control} name="title" label={t('noticeTitle')} />
-      <FormText control={control} name="text" label={t('noticeText')} multiline />
+      <FormText
+        control={control}
+        name="title"
+        label={t('noticeTitle')}
+        placeholder={t('noticeTitleExample')}
+      />
+      <FormText
+        control={control}
+        name="text"
+        label={t('noticeText')}
+        placeholder={t('noticeTextHint')}
+        multiline
+      />
       <ListGroup>
         <FormSwitch
           control={control}

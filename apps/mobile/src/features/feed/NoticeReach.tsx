@@ -1,10 +1,36 @@
 import { useGetNoticeReach, useSendNoticeReminder } from '@varanda/api';
-import { Card, Column, ProgressBar, Row, Section, Stat, Text } from '@varanda/ui';
+import { Button, Card, Column, ProgressBar, Row, Section, Stat, Text } from '@varanda/ui';
+import { useState } from 'react';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { SubmitButton } from '@/components/SubmitButton';
 import { showSuccessToast } from '@/components/toast';
 import { formatDate, formatNumber } from '@/i18n/format';
 import { t } from './messages';
+
+const PREVIEW_UNIT_COUNT = 12;
+const NON_BREAKING_HYPHEN = '\u2011';
+
+function UnreadUnits({ labels }: { labels: string[] }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleLabels = isExpanded ? labels : labels.slice(0, PREVIEW_UNIT_COUNT);
+  const hiddenCount = labels.length - visibleLabels.length;
+  return (
+    <Column gap="xs">
+      <Text variant="label">{t('unreadUnits')}</Text>
+      <Text color="textMuted" selectable>
+        {visibleLabels.join(', ').replaceAll('-', NON_BREAKING_HYPHEN)}
+      </Text>
+      {hiddenCount > 0 && (
+        <Button
+          compact
+          variant="plain"
+          label={t('showMore', { count: hiddenCount })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </Column>
+  );
+}
 
 export function NoticeReach({ postId }: { postId: string }) {
   const query = useGetNoticeReach(postId, { query: { staleTime: 0 } });
@@ -36,14 +62,7 @@ export function NoticeReach({ postId }: { postId: string }) {
                 {t('lastReminder', { date: formatDate(remindedAt, 'dayTime') })}
               </Text>
             )}
-            {unreadUnits.length > 0 && (
-              <Column gap="xs">
-                <Text variant="label">{t('unreadUnits')}</Text>
-                <Text color="textMuted">
-                  {unreadUnits.map((label) => label.replace('-', '\u2011')).join(', ')}
-                </Text>
-              </Column>
-            )}
+            {unreadUnits.length > 0 && <UnreadUnits labels={unreadUnits} />}
           </Card>
         )}
       </QueryBoundary>

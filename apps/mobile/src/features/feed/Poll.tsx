@@ -61,5 +61,9 @@ const useStyles = createStyles((colors) => ({
   },
   share: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.neutralTint },
   chosenShare: { backgroundColor: colors.primaryTint },
-  label: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
+  label: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
 }));

@@ -95,11 +95,13 @@ function NoticeCard({ post, isExpanded }: PostCardProps) {
         <Text variant={isExpanded ? 'heading' : 'subheading'}>{post.title}</Text>
       </PostBody>
       <PhotoGrid photos={post.photos} />
-      <Row gap="sm">
-        <PersonAvatar person={post.author} size={28} />
-        <Text variant="caption" color="textMuted" fill>
-          {joinParts(post.author.name, describeAuthor(post))}
-        </Text>
+      <Row gap="sm" stack>
+        <Row gap="sm" fill>
+          <PersonAvatar person={post.author} size={28} />
+          <Text variant="caption" color="textMuted">
+            {joinParts(post.author.name, describeAuthor(post))}
+          </Text>
+        </Row>
         <ReadStatus key={post.id} post={post} />
       </Row>
     </Card>
@@ -176,13 +178,14 @@ export function RemovedLine({ text }: { text: string }) {
 }
 
 export const PostCard = memo(function PostCard(props: PostCardProps) {
-  if (!props.post.deletedAt)
-    return props.post.isNotice ? <NoticeCard {...props} /> : <NeighborPostCard {...props} />;
-  return (
-    <Card>
-      <RemovedLine text={t('postRemoved')} />
-    </Card>
-  );
+  if (props.post.deletedAt) {
+    return (
+      <Card>
+        <RemovedLine text={t('postRemoved')} />
+      </Card>
+    );
+  }
+  return props.post.isNotice ? <NoticeCard {...props} /> : <NeighborPostCard {...props} />;
 });
 
 const styles = StyleSheet.create({

@@ -67,13 +67,13 @@ function PostThread({ post }: { post: FeedPost }) {
   const { isManager } = useCondo();
   const comments = useListPostCommentsInfinite(post.id, undefined, PAGED);
   const addComment = useAddPostComment();
-  const isLive = !post.deletedAt;
+  const isRemoved = Boolean(post.deletedAt);
   return (
     <ScreenFrame
       title={t(post.isNotice ? 'notice' : 'postTitle')}
-      actions={isLive && <PostMenu post={post} />}
+      actions={!isRemoved && <PostMenu post={post} />}
       footer={
-        isLive && (
+        !isRemoved && (
           <CommentBar
             label={t('writeComment')}
             mutation={addComment}
@@ -89,7 +89,7 @@ function PostThread({ post }: { post: FeedPost }) {
         header={
           <>
             <PostCard post={post} isExpanded />
-            {isManager && isLive && post.isNotice && <NoticeReach postId={post.id} />}
+            {isManager && !isRemoved && post.isNotice && <NoticeReach postId={post.id} />}
             <Section title={t('comments')} />
           </>
         }

@@ -4,8 +4,9 @@ import {
   useMarkAllNotificationsRead,
   useMarkNotificationRead,
 } from '@varanda/api';
-import { Badge, ListRow, Text } from '@varanda/ui';
+import { createStyles, ListRow, radius, Text } from '@varanda/ui';
 import { router } from 'expo-router';
+import { View } from 'react-native';
 import { PagedList } from '@/components/PagedList';
 import { ScreenFrame } from '@/components/Screen';
 import { ActionMenu } from '@/components/sheets';
@@ -16,6 +17,10 @@ import { useAccount } from '@/session/AccountProvider';
 import { t } from './messages';
 import { TOPIC_TILES } from './topics';
 import { useOpenNotification } from './usePushNotifications';
+
+function UnreadDot() {
+  return <View accessible role="img" aria-label={t('unread')} style={useStyles().dot} />;
+}
 
 export function InboxScreen() {
   const { condos } = useAccount();
@@ -60,7 +65,8 @@ export function InboxScreen() {
             {...TOPIC_TILES[item.topic]}
             title={item.title}
             subtitle={item.body}
-            trailing={!item.readAt && <Badge tone="primary" label={t('unread')} />}
+            isTrailingFixed
+            trailing={!item.readAt && <UnreadDot />}
             onPress={() => openItem(item)}
           >
             <Text variant="captionBold" color="textMuted">
@@ -73,3 +79,7 @@ export function InboxScreen() {
     </ScreenFrame>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  dot: { width: 10, height: 10, borderRadius: radius.pill, backgroundColor: colors.primary },
+}));

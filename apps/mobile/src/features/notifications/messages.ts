@@ -4,7 +4,7 @@ export const t = defineMessages({
   title: ['Notifications', 'Notificações'],
   settings: ['Notification settings', 'Ajustes de notificações'],
   markAllRead: ['Mark all read', 'Marcar todas como lidas'],
-  unread: ['New', 'Nova'],
+  unread: ['Unread', 'Não lida'],
   empty: ['Nothing new', 'Nenhuma novidade'],
   emptyText: [
     'Notices, charges, packages and replies will show up here.',
@@ -18,7 +18,7 @@ export const t = defineMessages({
   turnOn: ['Turn on notifications', 'Ativar notificações'],
   settingsText: [
     'Choose what alerts your phone. Everything still reaches your inbox.',
-    'Escolha o que toca no celular. Tudo continua aparecendo no app.',
+    'Escolha o que gera alerta no celular. Tudo continua aparecendo no app.',
   ],
   alwaysOn: ['Always on', 'Sempre ativo'],
   urgent_notices: ['Urgent notices', 'Avisos urgentes'],
