@@ -1,4 +1,5 @@
 const createProject = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],

@@ -1,3 +1,4 @@
+import { generateFourUnits, submitCondoDetails } from '../support/condos';
 import { expect, findField, findText, tap, test } from '../support/fixtures';
 
 const TAX_ID = '12.ABC.345/01DE-35';
@@ -168,4 +169,20 @@ test('staff export the dashboard', async ({ api, openApp }) => {
   const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Export as CSV')]);
 
   expect(download.suggestedFilename()).toBe('condos.csv');
+});
+
+test('a condo that staff create is linked to their company', async ({ api, openApp }) => {
+  const office = await createOffice(api);
+  const page = await openApp(office.owner);
+
+  await tap(page, 'Create a condo');
+  await submitCondoDetails(page, 'Edifício Horizonte');
+  await generateFourUnits(page);
+  await tap(page, 'Create with 4 units');
+  await expect(page.getByTestId('invite-code')).toBeVisible();
+
+  await tap(page, 'Back');
+  await openDashboard(page);
+  await expect(findText(page, '1 condo')).toBeVisible();
+  await expect(findText(page, '4 units · Santos')).toBeVisible();
 });

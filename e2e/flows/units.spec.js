@@ -1,32 +1,32 @@
+import { submitCondoDetails } from '../support/condos';
 import {
+  buildCsvFile,
   chooseFile,
   expect,
   findField,
   findText,
-  selectOption,
   tap,
   test,
 } from '../support/fixtures';
-
-const buildCsv = (text) => ({
-  name: 'units.csv',
-  mimeType: 'text/csv',
-  buffer: Buffer.from(text, 'latin1'),
-});
 
 test('a bad unit file is explained, and the corrected one creates the condo', async ({
   api,
   openApp,
 }) => {
   const page = await openApp(await api.createUser('Paula Andrade', 'manager'), '/condos/new');
-  await findField(page, 'Condo name').fill('Edifício Acácias');
-  await findField(page, 'City').fill('Santos');
-  await selectOption(page, 'State', 'São Paulo');
-  await tap(page, 'Continue');
+  await submitCondoDetails(page, 'Edifício Acácias');
 
-  await chooseFile(page, 'Import a file', buildCsv('Bloco;Apto;Fração\nA;1;60%\nTérreo;01;muito'));
+  await chooseFile(
+    page,
+    'Import a file',
+    buildCsvFile('Bloco;Apto;Fração\nA;1;60%\nTérreo;01;muito'),
+  );
   await expect(findText(page, 'Row 3 · Fração')).toBeVisible();
-  await chooseFile(page, 'Import a file', buildCsv('Bloco;Apto;Fração\nA;1;60%\nTérreo;01;40%'));
+  await chooseFile(
+    page,
+    'Import a file',
+    buildCsvFile('Bloco;Apto;Fração\nA;1;60%\nTérreo;01;40%'),
+  );
   await expect(findText(page, '40.0000%')).toBeVisible();
   await tap(page, 'Create with 2 units');
 

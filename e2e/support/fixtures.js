@@ -87,6 +87,16 @@ export async function chooseFile(page, name, file) {
   await chooser.setFiles(file);
 }
 
+/** A CSV file for `chooseFile`, in the encoding that Excel writes in Brazil. */
+export function buildCsvFile(text) {
+  return { name: 'import.csv', mimeType: 'text/csv', buffer: Buffer.from(text, 'latin1') };
+}
+
+/** Fills the text fields named by the keys of `values`, in order. */
+export async function fillFields(page, values) {
+  for (const [label, text] of Object.entries(values)) await findField(page, label).fill(text);
+}
+
 /** Pays the charge on screen at the fake gateway's card page. */
 export async function payByCard(page, cardNumber) {
   const [checkout] = await Promise.all([

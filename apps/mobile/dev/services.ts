@@ -27,6 +27,7 @@ const files: FileService = {
     link.download = fileName;
     link.click();
   },
+  clearDownloads: async () => {},
   shareText: (text) => navigator.clipboard.writeText(text),
 };
 

@@ -48,16 +48,18 @@ export function buildProfile(membership = {}) {
 }
 
 function createServices(token, overrides) {
+  const secrets = new Map([['varanda.token', token]]);
   return {
     apiUrl: http.defaults.baseURL,
     secureStorage: {
-      getItem: async () => token,
-      setItem: jest.fn(async () => {}),
-      removeItem: jest.fn(async () => {}),
+      getItem: async (key) => secrets.get(key) ?? null,
+      setItem: jest.fn(async (key, value) => void secrets.set(key, value)),
+      removeItem: jest.fn(async (key) => void secrets.delete(key)),
     },
     files: {
       createUploadPart: async (file) => file.uri,
       shareFile: jest.fn(async () => {}),
+      clearDownloads: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
     },
     watch: null,

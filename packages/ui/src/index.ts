@@ -1,3 +1,4 @@
+export * from './announcements';
 export * from './components/Avatar';
 export * from './components/Badge';
 export * from './components/Button';

@@ -27,7 +27,7 @@ export function MonthStepper({ value, onChange, maxMonth }: MonthStepperProps) {
         label={t('previous')}
         onPress={() => onChange(shiftMonth(value, -1))}
       />
-      <Text variant="subheading" align="center" aria-live="polite" fill>
+      <Text aria-live="polite" variant="subheading" align="center" fill>
         {capitalize(formatDate(value, 'monthYear'))}
       </Text>
       <IconButton

@@ -1,6 +1,6 @@
 import { Column, createStyles, Icon, Row, sizes, spacing, Text } from '@varanda/ui';
 import { createContext, type ReactNode, use, useState } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { type LayoutChangeEvent, RefreshControl, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '@/data/connectivity';
@@ -8,9 +8,10 @@ import { queryClient } from '@/data/queryClient';
 import { tCommon } from '@/i18n/common';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-/** Space under scrolling content that keeps its end clear of a floating button. */
-export const CONTENT_BOTTOM_PADDING = 96;
-const KEYBOARD_CLEARANCE = 120;
+/** Space under scrolling content that clears a floating button above the home indicator. */
+export const CONTENT_BOTTOM_PADDING = 120;
+/** Space between the focused field and the footer, in which its hint or error is visible. */
+const FIELD_CLEARANCE = 48;
 
 /** True above a visible tab bar, which already covers the bottom safe area. */
 export const HasTabBarContext = createContext(false);
@@ -22,6 +23,10 @@ export interface ScreenProps extends ScreenHeaderProps {
   floatingButton?: ReactNode;
   /** Lets a manager's list use the width of a tablet. */
   isWide?: boolean;
+}
+
+interface FrameProps extends ScreenProps {
+  onFooterLayout?: (event: LayoutChangeEvent) => void;
 }
 
 function OfflineBanner() {
@@ -41,13 +46,25 @@ function OfflineBanner() {
 }
 
 /** Header, Offline banner and footer around content that scrolls itself, such as `PagedList`. */
-export function ScreenFrame({ children, footer, floatingButton, isWide, ...header }: ScreenProps) {
+export function ScreenFrame({
+  children,
+  footer,
+  floatingButton,
+  isWide,
+  onFooterLayout,
+  ...header
+}: FrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = use(HasTabBarContext) ? 0 : insets.bottom;
   const width = [styles.centered, isWide && styles.wide];
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
       <OfflineBanner />
       <View style={[width, styles.body]}>
         <ScreenHeader {...header} />
@@ -59,7 +76,7 @@ export function ScreenFrame({ children, footer, floatingButton, isWide, ...heade
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View style={[styles.footer, { paddingBottom: bottomInset }]}>
-            <Column gap="sm" style={[width, styles.footerContent]}>
+            <Column gap="sm" style={[width, styles.footerContent]} onLayout={onFooterLayout}>
               {footer}
             </Column>
           </View>
@@ -85,14 +102,25 @@ export function usePullToRefresh() {
 export function Screen({ children, isForm, ...frame }: ScreenProps & { isForm?: boolean }) {
   const styles = useStyles();
   const refresh = usePullToRefresh();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const keyboardOffset = footerHeight + FIELD_CLEARANCE;
   return (
-    <ScreenFrame {...frame}>
+    <ScreenFrame
+      {...frame}
+      onFooterLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    >
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={keyboardOffset}
         keyboardShouldPersistTaps="handled"
         refreshControl={isForm ? undefined : <RefreshControl {...refresh} />}
       >
-        <Column gap={isForm ? 'xl' : 'md'} style={styles.content}>
+        <Column
+          gap={isForm ? 'xl' : 'md'}
+          style={[
+            styles.content,
+            { paddingBottom: Math.max(CONTENT_BOTTOM_PADDING, keyboardOffset) },
+          ]}
+        >
           {children}
         </Column>
       </KeyboardAwareScrollView>
@@ -105,7 +133,7 @@ const useStyles = createStyles((colors) => ({
   centered: { width: '100%', maxWidth: sizes.content, alignSelf: 'center' },
   wide: { maxWidth: sizes.wide },
   body: { flex: 1 },
-  content: { paddingHorizontal: sizes.screenMargin, paddingBottom: CONTENT_BOTTOM_PADDING },
+  content: { paddingHorizontal: sizes.screenMargin },
   banner: { rowGap: 0, padding: spacing.sm, backgroundColor: colors.warningTint },
   floating: { position: 'absolute', right: sizes.screenMargin, bottom: spacing.lg },
   footer: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },

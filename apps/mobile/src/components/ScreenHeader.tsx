@@ -60,7 +60,6 @@ function Eyebrow({ label, onPress }: NonNullable<ScreenHeaderProps['eyebrow']>) 
   return (
     <Touchable
       aria-label={`${tCommon('switchCondo')}: ${label}`}
-      hitSlop={spacing.md}
       style={styles.eyebrow}
       onPress={onPress}
     >
@@ -81,7 +80,7 @@ export function ScreenHeader({ title, isTab, eyebrow, actions, onBack }: ScreenH
         {eyebrow && <Eyebrow {...eyebrow} />}
         <Text
           variant={isTab ? 'title' : 'subheading'}
-          role="heading"
+          role={title ? 'heading' : undefined}
           align={isTab ? undefined : 'center'}
           numberOfLines={isTab ? 1 : 2}
           adjustsFontSizeToFit={isTab}
@@ -99,6 +98,15 @@ export function ScreenHeader({ title, isTab, eyebrow, actions, onBack }: ScreenH
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.md },
-  eyebrow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  eyebrow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    // Overlaps the header's padding and the title, to reach the minimum touch target.
+    paddingVertical: spacing.md,
+    marginVertical: -spacing.md,
+    zIndex: 1,
+  },
   actions: { minWidth: sizes.touchTarget },
 });

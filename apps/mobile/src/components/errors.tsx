@@ -1,4 +1,4 @@
-import { Callout } from '@varanda/ui';
+import { Callout, playErrorHaptic } from '@varanda/ui';
 import { useLayoutEffect } from 'react';
 import { getErrorText } from '@/i18n/errors';
 import { showErrorToast } from './toast';
@@ -9,7 +9,9 @@ const errorsShownInline = new WeakSet<Error>();
 /** Shows a failed write beside its form, in place of the default toast. */
 export function InlineError({ error }: { error: Error | null }) {
   useLayoutEffect(() => {
-    if (error) errorsShownInline.add(error);
+    if (!error) return;
+    errorsShownInline.add(error);
+    playErrorHaptic();
   }, [error]);
   return error && <Callout tone="danger" text={getErrorText(error)} />;
 }

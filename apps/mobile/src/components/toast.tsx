@@ -1,10 +1,20 @@
-import { createStyles, Icon, playSuccessHaptic, Row, radius, spacing, Text } from '@varanda/ui';
+import {
+  announceText,
+  createStyles,
+  Icon,
+  playErrorHaptic,
+  playSuccessHaptic,
+  Row,
+  radius,
+  spacing,
+  Text,
+} from '@varanda/ui';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 function ToastCard({ text, isError }: { text?: string; isError?: boolean }) {
   return (
-    <Row gap="sm" aria-live="polite" style={useStyles().toast}>
+    <Row gap="sm" style={useStyles().toast}>
       <Icon
         name={isError ? 'alert-circle' : 'checkmark-circle'}
         color={isError ? 'danger' : 'success'}
@@ -25,10 +35,13 @@ export function ToastHost() {
 
 export function showSuccessToast(text: string): void {
   playSuccessHaptic();
+  announceText(text);
   Toast.show({ type: 'success', text1: text, visibilityTime: 2500, onPress: () => Toast.hide() });
 }
 
 export function showErrorToast(text: string): void {
+  playErrorHaptic();
+  announceText(text);
   Toast.show({ type: 'error', text1: text, visibilityTime: 5000, onPress: () => Toast.hide() });
 }
 

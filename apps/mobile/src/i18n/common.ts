@@ -41,6 +41,7 @@ export const tCommon = defineMessages({
   unitCount_other: ['{{count}} units', '{{count}} unidades'],
   camera: ['Camera', 'Câmera'],
   gallery: ['Gallery', 'Galeria'],
+  uploading: ['Uploading', 'Enviando'],
   photo: ['Photo {{number}}', 'Foto {{number}}'],
   removeFile: ['Remove {{name}}', 'Remover {{name}}'],
   cameraRefused: [

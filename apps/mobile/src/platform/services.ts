@@ -61,6 +61,8 @@ export interface FileService {
   /** Converts `file` to the value that this platform's `FormData` uploads. */
   createUploadPart(file: LocalFile): Promise<Blob>;
   shareFile(file: RemoteFile): Promise<void>;
+  /** Deletes the copies that `shareFile` left on the device. */
+  clearDownloads(): Promise<void>;
   shareText(text: string): Promise<void>;
 }
 

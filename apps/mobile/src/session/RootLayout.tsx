@@ -1,5 +1,5 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { fontAssets, useColors } from '@varanda/ui';
+import { fontAssets, useAnnouncement, useColors } from '@varanda/ui';
 import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -7,8 +7,9 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ToastHost } from '@/components/toast';
-import { useConnectivityMonitor } from '@/data/connectivity';
+import { useConnectivityMonitor, useIsOnline } from '@/data/connectivity';
 import { persistOptions, queryClient } from '@/data/queryClient';
+import { tCommon } from '@/i18n/common';
 import { SessionProvider } from './SessionProvider';
 
 void SplashScreen.preventAutoHideAsync();
@@ -18,6 +19,7 @@ export function RootLayout() {
   const isReady = areFontsLoaded || fontError !== null;
   const contentStyle = { backgroundColor: useColors().background };
   useConnectivityMonitor();
+  useAnnouncement(useIsOnline() ? undefined : tCommon('offline'));
 
   useEffect(() => {
     if (isReady) void SplashScreen.hideAsync();

@@ -2,9 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { http } from '@varanda/api';
 import { Image } from 'expo-image';
 import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
+import { useIsOnline } from '@/data/connectivity';
 import { setBearerToken } from '@/data/http';
 import { queryClient } from '@/data/queryClient';
-import { useServices } from '@/platform/services';
+import { type FileService, useServices } from '@/platform/services';
+import { enqueueRevocation, revokePendingTokens } from './revocations';
 
 const TOKEN_KEY = 'varanda.token';
 
@@ -13,19 +15,23 @@ interface Session {
   startSession: (token: string) => Promise<void>;
   /** Forgets the token and everything stored on the device for its user. */
   endSession: () => Promise<void>;
+  /** Ends the session here at once, and on the server as soon as it can be reached. */
+  signOut: () => Promise<void>;
 }
 
 const SessionContext = createContext<Session | null>(null);
 
-async function clearUserData(): Promise<void> {
+async function clearUserData(files: FileService): Promise<void> {
   queryClient.clear();
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith('varanda.')));
   await Image.clearDiskCache();
+  await files.clearDownloads();
 }
 
 export function SessionProvider({ children }: { children: ReactNode }) {
-  const { secureStorage } = useServices();
+  const { secureStorage, files } = useServices();
+  const isOnline = useIsOnline();
   // Undefined until secure storage has been read.
   const [token, setToken] = useState<string | null>();
 
@@ -35,19 +41,21 @@ export function SessionProvider({ children }: { children: ReactNode }) {
       setToken(value);
     }
     return {
-      restoreSession: async () => applyToken(await secureStorage.getItem(TOKEN_KEY)),
+      // Android's keystore can fail to decrypt; the user then signs in again.
+      restoreSession: () =>
+        secureStorage.getItem(TOKEN_KEY).then(applyToken, () => applyToken(null)),
       async startSession(value: string) {
-        await clearUserData();
+        await clearUserData(files);
         await secureStorage.setItem(TOKEN_KEY, value);
         applyToken(value);
       },
       async endSession() {
         applyToken(null);
         await secureStorage.removeItem(TOKEN_KEY);
-        await clearUserData();
+        await clearUserData(files);
       },
     };
-  }, [secureStorage]);
+  }, [secureStorage, files]);
 
   useEffect(() => void actions.restoreSession(), [actions]);
 
@@ -60,8 +68,18 @@ export function SessionProvider({ children }: { children: ReactNode }) {
     return () => http.interceptors.response.eject(interceptorId);
   }, [token, actions]);
 
+  // A failed revocation is repeated at the next launch, reconnection or change of session.
+  useEffect(() => {
+    if (isOnline && token !== undefined) revokePendingTokens(secureStorage).catch(() => {});
+  }, [isOnline, token, secureStorage]);
+
+  async function signOut() {
+    if (token) await enqueueRevocation(secureStorage, token);
+    await actions.endSession();
+  }
+
   if (token === undefined) return null;
-  return <SessionContext value={{ token, ...actions }}>{children}</SessionContext>;
+  return <SessionContext value={{ token, signOut, ...actions }}>{children}</SessionContext>;
 }
 
 export function useSession(): Session {

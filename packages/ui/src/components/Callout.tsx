@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../announcements';
 import { useColors } from '../theme';
 import { radius, spacing, type Tone } from '../tokens';
 import { Icon, type IconName } from './Icon';
@@ -23,6 +24,7 @@ interface CalloutProps {
 
 export function Callout({ text, title, tone = 'neutral', icon }: CalloutProps) {
   const backgroundColor = useColors()[`${tone}Tint`];
+  useAnnouncement(tone === 'danger' ? [title, text].filter(Boolean).join('. ') : undefined);
   return (
     <Row
       gap="sm"

@@ -90,13 +90,13 @@ export function SegmentedControl<Value>({ options, value, onChange }: ChoiceProp
           key={option.label}
           role="tab"
           aria-selected={option.value === value}
-          hitSlop={spacing.xs}
-          style={[styles.segment, option.value === value && styles.selectedSegment]}
+          style={styles.segment}
           onPress={() => {
             playSelectionHaptic();
             onChange(option.value);
           }}
         >
+          {option.value === value && <View style={styles.thumb} />}
           <Text
             variant="label"
             color={option.value === value ? 'text' : 'textMuted'}
@@ -115,6 +115,7 @@ export function SegmentedControl<Value>({ options, value, onChange }: ChoiceProp
 
 const useStyles = createStyles((colors) => ({
   chip: {
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
     flexDirection: 'row',
@@ -131,17 +132,25 @@ const useStyles = createStyles((colors) => ({
   stripContent: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin },
   track: {
     flexDirection: 'row',
-    padding: spacing.xs,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.input,
     backgroundColor: colors.neutralTint,
   },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
-    minHeight: 36,
+    minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
-    borderRadius: 12,
   },
-  selectedSegment: { backgroundColor: colors.surface, boxShadow: '0 1px 3px #16222F1F' },
+  thumb: {
+    position: 'absolute',
+    top: spacing.xs,
+    bottom: spacing.xs,
+    left: 0,
+    right: 0,
+    borderRadius: 12,
+    backgroundColor: colors.surface,
+    boxShadow: '0 1px 3px #16222F1F',
+  },
 }));

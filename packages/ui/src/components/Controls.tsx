@@ -20,7 +20,8 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
       isTrailingFixed
       trailing={
         <Switch
-          aria-label={row.title}
+          // A native Switch ignores `aria-label`.
+          accessibilityLabel={row.title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}
@@ -53,7 +54,7 @@ export function Stepper({ value, onChange, min, max, ...labels }: StepperProps) 
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text variant="heading" align="center" numeric aria-live="polite" style={styles.value}>
+      <Text aria-live="polite" variant="heading" align="center" numeric style={styles.value}>
         {value}
       </Text>
       <IconButton

@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../announcements';
 import { createStyles, useColors } from '../theme';
 import { fonts, maxFontScale, radius, sizes, spacing, typography } from '../tokens';
 import { Icon, type IconName } from './Icon';
@@ -16,6 +17,7 @@ export interface FieldProps {
 /** A label, any control, and the control's error or hint. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
   const note = error ?? hint;
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Column gap="sm">
       <Text variant="label">{label}</Text>
@@ -33,6 +35,7 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
 }
 
 export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   hasError?: boolean;
   /** Sets the value in large type, for the amount or code that a form is about. */
   large?: boolean;
@@ -75,7 +78,12 @@ export type TextFieldProps = FieldProps & InputProps;
 export function TextField({ label, hint, error, ...input }: TextFieldProps) {
   return (
     <Field label={label} hint={hint} error={error}>
-      <Input aria-label={label} hasError={Boolean(error)} {...input} />
+      <Input
+        aria-label={label}
+        accessibilityHint={error ?? hint}
+        hasError={Boolean(error)}
+        {...input}
+      />
     </Field>
   );
 }

@@ -6,15 +6,20 @@ import { Column, Row } from './Layout';
 interface ProgressBarProps {
   /** From 0 to 1; clamped. */
   ratio: number;
+  /** Read by screen readers. Omit it where a text beside the bar gives the same figure. */
+  label?: string;
   color?: ColorName;
   trackColor?: ColorName;
 }
 
-export function ProgressBar({ ratio, color = 'primary', trackColor }: ProgressBarProps) {
+export function ProgressBar({ ratio, label, color = 'primary', trackColor }: ProgressBarProps) {
   const colors = useColors();
   const percent = Math.round(Math.min(Math.max(ratio || 0, 0), 1) * 100);
   return (
     <View
+      accessible={Boolean(label)}
+      aria-hidden={!label}
+      aria-label={label}
       role="progressbar"
       aria-valuemin={0}
       aria-valuemax={100}

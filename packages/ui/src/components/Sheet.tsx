@@ -22,20 +22,34 @@ export interface SheetProps {
 
 export function Sheet({ isOpen, title, closeLabel, onClose, hasList, ...props }: SheetProps) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
       visible={isOpen}
+      aria-label={title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
       onDismiss={props.onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <View style={[styles.panel, hasList && styles.tall, { paddingBottom: bottom }]}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+        />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            hasList && styles.tall,
+            { marginTop: top + spacing.xxl, paddingBottom: bottom },
+          ]}
+        >
           <Row style={styles.header}>
             <Text variant="heading" role="heading" fill>
               {title}
@@ -60,13 +74,13 @@ const useStyles = createStyles((colors) => ({
   panel: {
     width: '100%',
     maxWidth: sizes.content,
-    maxHeight: '88%',
+    flexShrink: 1,
     alignSelf: 'center',
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
     backgroundColor: colors.background,
   },
-  tall: { height: '88%' },
+  tall: { flex: 1 },
   header: { padding: sizes.screenMargin, paddingBottom: spacing.md },
   content: { gap: spacing.lg, padding: sizes.screenMargin, paddingTop: 0 },
   list: { flex: 1, paddingBottom: 0 },

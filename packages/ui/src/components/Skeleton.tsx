@@ -36,7 +36,14 @@ export function Skeleton({ shape, label }: { shape: SkeletonShape; label: string
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <Animated.View accessible aria-label={label} aria-busy testID="skeleton" style={pulse}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-busy
+      testID="skeleton"
+      style={pulse}
+    >
       <Column>
         {shape === 'summary' && (
           <Card>

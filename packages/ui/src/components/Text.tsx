@@ -1,4 +1,6 @@
+import { Children } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { useChangeAnnouncement } from '../announcements';
 import { useColors } from '../theme';
 import { type ColorName, maxFontScale, type TextVariant, typography } from '../tokens';
 
@@ -25,6 +27,8 @@ export function Text({
   ...props
 }: TextProps) {
   const colors = useColors();
+  // A native Text ignores `aria-live`, and iOS has no live regions.
+  useChangeAnnouncement(props['aria-live'] && Children.toArray(props.children).join(''));
   return (
     <NativeText
       maxFontSizeMultiplier={

@@ -16,6 +16,7 @@ import { Image } from 'expo-image';
 import { useEffect, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
+import { useIsOnline } from '@/data/connectivity';
 import { tCommon } from '@/i18n/common';
 import { InlineError } from '../errors';
 import { type Binding, useField } from '../form/fields';
@@ -84,6 +85,7 @@ export function AttachmentField({
     latest.current.value = [...latest.current.value, file];
     latest.current.onChange(latest.current.value);
   });
+  const isOnline = useIsOnline();
   const limit = maxCount - value.length;
   const sources = [
     { source: 'camera', label: tCommon('camera'), icon: 'camera-outline' },
@@ -105,10 +107,10 @@ export function AttachmentField({
           ))}
         </Row>
       )}
-      {progress !== null && <ProgressBar ratio={progress} />}
+      {progress !== null && <ProgressBar ratio={progress} label={tCommon('uploading')} />}
       <InlineError error={error} />
       {limit > 0 && (
-        <Row gap="sm">
+        <Row gap="sm" stack>
           {sources.slice(0, allowPdf ? 3 : 2).map(({ source, ...button }) => (
             <Button
               key={source}
@@ -116,7 +118,7 @@ export function AttachmentField({
               variant="secondary"
               compact
               fill
-              disabled={progress !== null}
+              disabled={progress !== null || !isOnline}
               onPress={() => upload({ source, limit })}
             />
           ))}

@@ -1,6 +1,7 @@
 import type { Photo } from '@varanda/api';
 import { createStyles, IconButton, Row, sizes, Text } from '@varanda/ui';
 import { Image } from 'expo-image';
+import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -99,12 +100,22 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
   return (
     <Modal
       animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
     >
+      <StatusBar style="light" />
       <GestureHandlerRootView
-        style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.viewer,
+          {
+            paddingTop: insets.top,
+            paddingBottom: insets.bottom,
+            paddingHorizontal: Math.max(insets.left, insets.right),
+          },
+        ]}
       >
         {photo && (
           <ZoomablePhoto
@@ -119,11 +130,21 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
         </Row>
         {photos.length > 1 && (
           <Row justify="space-between" style={styles.bar}>
-            <IconButton icon="chevron-back" label={t('previous')} onPress={() => movePhoto(-1)} />
-            <Text variant="label" color="onSummary">
-              {index + 1} / {photos.length}
+            <IconButton
+              icon="chevron-back"
+              label={t('previous')}
+              disabled={index === 0}
+              onPress={() => movePhoto(-1)}
+            />
+            <Text aria-live="polite" variant="label" color="onSummary">
+              {`${index + 1} / ${photos.length}`}
             </Text>
-            <IconButton icon="chevron-forward" label={t('next')} onPress={() => movePhoto(1)} />
+            <IconButton
+              icon="chevron-forward"
+              label={t('next')}
+              disabled={index === photos.length - 1}
+              onPress={() => movePhoto(1)}
+            />
           </Row>
         )}
       </GestureHandlerRootView>

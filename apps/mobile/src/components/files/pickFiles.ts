@@ -10,13 +10,17 @@ const JPEG_QUALITY = 0.8;
 
 export type PhotoSource = 'camera' | 'gallery';
 
-async function compressPhoto({ uri, width, height }: ImagePicker.ImagePickerAsset) {
+async function compressPhoto(uri: string): Promise<LocalFile> {
   const context = ImageManipulator.manipulate(uri);
+  // The picker may report a size of 0, so the size is read from the decoded image.
+  const original = await context.renderAsync();
+  const { width, height } = original;
   if (Math.max(width, height) > MAX_PHOTO_EDGE) {
     context.resize(width > height ? { width: MAX_PHOTO_EDGE } : { height: MAX_PHOTO_EDGE });
   }
   const image = await context.renderAsync();
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  for (const nativeObject of [context, original, image]) nativeObject.release();
   return { uri: saved.uri, name: 'photo.jpg', mimeType: 'image/jpeg' };
 }
 
@@ -35,7 +39,10 @@ async function launchPicker(source: PhotoSource, limit: number) {
 /** Returns up to `limit` compressed photos. A refused camera falls back to the gallery. */
 export async function pickPhotos(source: PhotoSource, limit: number): Promise<LocalFile[]> {
   const { assets } = await launchPicker(source, limit);
-  return Promise.all((assets ?? []).slice(0, limit).map(compressPhoto));
+  const photos: LocalFile[] = [];
+  // One at a time, because a decoded 48-megapixel photo takes about 190 MB.
+  for (const { uri } of (assets ?? []).slice(0, limit)) photos.push(await compressPhoto(uri));
+  return photos;
 }
 
 /** Imports accept any type, because phones report CSV and OFX under many media types. */

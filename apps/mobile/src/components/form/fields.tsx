@@ -24,6 +24,12 @@ export function useField<Values extends FieldValues>({ control, name }: Binding<
   return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
 }
 
+/** With `ref`, a refused submit focuses the first invalid input, which scrolls it into view. */
+function useInputField<Values extends FieldValues>({ control, name }: Binding<Values>) {
+  const { field, fieldState } = useController({ control, name });
+  return { ...field, error: fieldState.error?.message };
+}
+
 type FormTextProps<Values extends FieldValues> = Binding<Values> &
   TextFieldProps & {
     /** Stores null in place of an empty string, for an optional field. */
@@ -32,11 +38,12 @@ type FormTextProps<Values extends FieldValues> = Binding<Values> &
 
 export function FormText<Values extends FieldValues>(props: FormTextProps<Values>) {
   const { control, name, nullable, ...input } = props;
-  const { value, onChange, error } = useField({ control, name });
+  const { ref, value, onChange, error } = useInputField({ control, name });
   return (
     <TextField
       {...input}
       value={value ?? ''}
+      ref={ref}
       error={error}
       onChangeText={(text) => onChange(nullable && !text ? null : text)}
     />
@@ -46,13 +53,14 @@ export function FormText<Values extends FieldValues>(props: FormTextProps<Values
 /** A whole number. An empty field holds null. */
 export function FormInteger<Values extends FieldValues>(props: Binding<Values> & TextFieldProps) {
   const { control, name, ...input } = props;
-  const { value, onChange, error } = useField({ control, name });
+  const { ref, value, onChange, error } = useInputField({ control, name });
   return (
     <TextField
       keyboardType="number-pad"
       maxLength={9}
       {...input}
       value={String(value ?? '')}
+      ref={ref}
       error={error}
       onChangeText={(text) => onChange(/\d/.test(text) ? Number(text.replace(/\D/g, '')) : null)}
     />
@@ -79,11 +87,12 @@ export function MoneyField({ cents, onChange, ...input }: MoneyFieldProps) {
 
 export function FormMoney<Values extends FieldValues>(props: FormTextProps<Values>) {
   const { control, name, nullable, ...input } = props;
-  const { value, onChange, error } = useField({ control, name });
+  const { ref, value, onChange, error } = useInputField({ control, name });
   return (
     <MoneyField
       {...input}
       cents={value}
+      ref={ref}
       error={error}
       onChange={(cents) => onChange(nullable && !cents ? null : cents)}
     />

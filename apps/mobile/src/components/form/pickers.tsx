@@ -8,21 +8,25 @@ import {
   PickerField,
   SearchField,
 } from '@varanda/ui';
-import { format, parse, parseISO } from 'date-fns';
-import { useState } from 'react';
+import { format, max, min, parse, parseISO } from 'date-fns';
+import { type ReactElement, useMemo } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useSearch } from '@/data/useSearch';
 import { tCommon } from '@/i18n/common';
 import { getErrorText } from '@/i18n/errors';
 import { foldText, formatApiDate, formatDate } from '@/i18n/format';
 import { useServices } from '@/platform/services';
 import { useCondo } from '@/session/AccountProvider';
 import { NO_SEARCH_RESULTS } from '../PagedList';
+import { QueryBoundary } from '../QueryBoundary';
 import { AppSheet, useSheet } from '../sheets';
 import { type Binding, useField } from './fields';
 
 interface SelectProps extends FieldProps {
   options: readonly Option<string>[];
   searchLabel?: string;
+  /** Shown in place of the list while there are no `options`. */
+  emptyState?: ReactElement;
 }
 
 /** "a101" finds "A-101". */
@@ -30,53 +34,61 @@ function compactText(text: string): string {
   return foldText(text).replace(/[\s-]/g, '');
 }
 
-/** One of many options, chosen from a searchable list. */
-export function SelectField({
-  options,
-  searchLabel,
-  value,
-  onChange,
-  ...field
-}: SelectProps & { value: string | null | undefined; onChange: (value: string) => void }) {
-  const sheet = useSheet();
-  const [search, setSearch] = useState('');
-  const matches = options.filter(({ label }) => compactText(label).includes(compactText(search)));
+type OptionListProps = Omit<SelectProps, keyof FieldProps> & {
+  value: string | null | undefined;
+  onChange: (value: string) => void;
+};
 
-  function selectOption(option: Option<string>) {
-    onChange(option.value);
-    setSearch('');
+function OptionList({ options, searchLabel, emptyState, value, onChange }: OptionListProps) {
+  const [search, onSearch] = useSearch();
+  const matches = useMemo(() => {
+    const compactSearch = compactText(search);
+    return options.filter(({ label }) => compactText(label).includes(compactSearch));
+  }, [options, search]);
+  if (options.length === 0 && emptyState) return emptyState;
+  return (
+    <>
+      <SearchField label={searchLabel ?? tCommon('search')} onChangeText={onSearch} />
+      <FlashList
+        data={matches}
+        keyExtractor={(option) => option.value}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={<EmptyState {...NO_SEARCH_RESULTS} />}
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.label}
+            icon={item.icon}
+            isChecked={item.value === value}
+            onPress={() => onChange(item.value)}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+/** One of many options, chosen from a searchable list. */
+export function SelectField({ label, hint, error, ...list }: FieldProps & OptionListProps) {
+  const sheet = useSheet();
+
+  function selectValue(value: string) {
+    list.onChange(value);
     sheet.onClose();
   }
 
   return (
     <>
       <PickerField
-        {...field}
-        value={options.find((option) => option.value === value)?.label}
+        label={label}
+        hint={hint}
+        error={error}
+        value={list.options.find((option) => option.value === list.value)?.label}
         placeholder={tCommon('choose')}
         onPress={sheet.open}
       />
-      <AppSheet {...sheet} title={field.label} hasList>
-        <SearchField
-          label={searchLabel ?? tCommon('search')}
-          value={search}
-          onChangeText={setSearch}
-        />
-        <FlashList
-          data={matches}
-          keyExtractor={(option) => option.value}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListEmptyComponent={<EmptyState {...NO_SEARCH_RESULTS} />}
-          renderItem={({ item }) => (
-            <ListRow
-              title={item.label}
-              icon={item.icon}
-              isChecked={item.value === value}
-              onPress={() => selectOption(item)}
-            />
-          )}
-        />
+      <AppSheet {...sheet} title={label} hasList>
+        <OptionList {...list} onChange={selectValue} />
       </AppSheet>
     </>
   );
@@ -101,6 +113,7 @@ export function FormUnit<Values extends FieldValues>(props: Binding<Values>) {
       searchLabel={tCommon('findUnit')}
       hint={units.error ? getErrorText(units.error) : undefined}
       options={buildUnitOptions(units.data?.items ?? [])}
+      emptyState={<QueryBoundary query={units}>{() => null}</QueryBoundary>}
     />
   );
 }
@@ -110,6 +123,12 @@ interface DateProps extends FieldProps {
   mode?: 'date' | 'time';
   minimumDate?: Date;
   maximumDate?: Date;
+}
+
+/** The pickers return their initial value unchanged, even if it is out of range. */
+function clampDate(date: Date, minimumDate = date, maximumDate?: Date): Date {
+  const notEarlier = max([date, minimumDate]);
+  return maximumDate ? min([notEarlier, maximumDate]) : notEarlier;
 }
 
 export function DateField({
@@ -143,7 +162,7 @@ export function DateField({
         <DatePicker
           title={field.label}
           mode={mode}
-          value={date || new Date()}
+          value={clampDate(date || new Date(), minimumDate, maximumDate)}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onPick={pickDate}

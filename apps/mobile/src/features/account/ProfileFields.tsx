@@ -9,6 +9,7 @@ import { FormText, useField } from '@/components/form/fields';
 import { useAppForm } from '@/components/form/useAppForm';
 import { PersonAvatar } from '@/components/PersonAvatar';
 import { ActionSheet, useSheet } from '@/components/sheets';
+import { useIsOnline } from '@/data/connectivity';
 import { tCommon } from '@/i18n/common';
 import { useAccount } from '@/session/AccountProvider';
 import { t } from './messages';
@@ -37,6 +38,7 @@ export function ProfileFields({ form }: Pick<ReturnType<typeof useProfileForm>, 
   const [photo, setPhoto] = useState(useAccount().profile.photo);
   const name = useWatch({ control, name: 'name' });
   const roleField = useField({ control, name: 'roleDefault' });
+  const isOnline = useIsOnline();
   const photoSheet = useSheet();
 
   function changePhoto(value: Photo | null) {
@@ -56,6 +58,7 @@ export function ProfileFields({ form }: Pick<ReturnType<typeof useProfileForm>, 
           icon="camera"
           label={photoLabel}
           isBusy={progress !== null}
+          disabled={!isOnline}
           onPress={photoSheet.open}
         />
       </Column>

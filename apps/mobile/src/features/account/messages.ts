@@ -53,5 +53,10 @@ export const t = defineMessages({
   security: ['Account', 'Conta'],
   signOutOthers: ['Sign out other devices', 'Sair dos outros aparelhos'],
   signOutOthersText: ['Use this if you lost a phone', 'Use se você perdeu um celular'],
+  signOutOthersWarning: [
+    'Every other phone and tablet will need a new code to sign in. This one stays signed in.',
+    'Os outros celulares e tablets vão precisar de um novo código para entrar. Este continua conectado.',
+  ],
+  signOutOthersConfirm: ['Sign them out', 'Desconectar os outros'],
   signedOutOthers: ['Other devices were signed out', 'Os outros aparelhos foram desconectados'],
 });

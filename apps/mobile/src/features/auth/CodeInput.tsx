@@ -1,4 +1,12 @@
-import { createStyles, fonts, radius, spacing, typography, useColors } from '@varanda/ui';
+import {
+  createStyles,
+  fonts,
+  maxFontScale,
+  radius,
+  spacing,
+  typography,
+  useColors,
+} from '@varanda/ui';
 import { useRef } from 'react';
 import OtpTextInput from 'react-native-otp-textinput';
 import { t } from './messages';
@@ -14,6 +22,19 @@ export function CodeInput({ initialCode, onChange }: CodeInputProps) {
   const styles = useStyles();
   const colors = useColors();
   const input = useRef<OtpTextInput>(null);
+  const typedLength = useRef(initialCode.length);
+
+  function changeCode(code: string) {
+    typedLength.current = code.length;
+    onChange(code);
+  }
+
+  // The library throws on Backspace in a cell that follows an untouched one.
+  function moveFocusToFirstEmptyCell() {
+    const cells = input.current?.inputs ?? [];
+    const focusedIndex = cells.findIndex((cell) => cell.isFocused());
+    if (focusedIndex > typedLength.current) cells[typedLength.current]?.focus();
+  }
 
   // A pasted or auto-filled code arrives whole in one cell, and is spread over all of them.
   function spreadPastedCode(text: string) {
@@ -26,7 +47,9 @@ export function CodeInput({ initialCode, onChange }: CodeInputProps) {
       inputCount={CODE_LENGTH}
       defaultValue={initialCode}
       maxLength={CODE_LENGTH + 1}
-      handleTextChange={onChange}
+      handleTextChange={changeCode}
+      onFocus={moveFocusToFirstEmptyCell}
+      maxFontSizeMultiplier={maxFontScale.control}
       handleCellTextChange={spreadPastedCode}
       autoFocus={!initialCode}
       selectTextOnFocus

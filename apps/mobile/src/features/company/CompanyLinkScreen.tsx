@@ -6,22 +6,12 @@ import {
   useGetCompanyLink,
   useUnlinkCompany,
 } from '@varanda/api';
-import {
-  Button,
-  Callout,
-  Card,
-  Column,
-  Divider,
-  EmptyState,
-  ListRow,
-  Row,
-  Text,
-} from '@varanda/ui';
+import { Button, Callout, Card, Column, Divider, EmptyState, ListRow, Text } from '@varanda/ui';
 import { router } from 'expo-router';
+import { DecisionButtons } from '@/components/DecisionButtons';
 import { PersonAvatar } from '@/components/PersonAvatar';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
-import { SubmitButton } from '@/components/SubmitButton';
 import { ConfirmSheet, useSheet } from '@/components/sheets';
 import { showSuccessToast } from '@/components/toast';
 import { useCondo } from '@/session/AccountProvider';
@@ -58,17 +48,14 @@ function RequestCard({ request }: { request: ReceivedLinkRequest }) {
     <Card gap="sm">
       <Callout tone="info" text={t('asksToLink')} />
       <Contact company={request} />
-      <Row gap="sm" align="flex-end">
-        <SubmitButton
-          fill
-          compact
-          variant="secondary"
-          label={t('decline')}
-          mutation={decline}
-          onPress={() => decline.mutate(variables)}
-        />
-        <Button fill compact label={t('accept')} onPress={sheet.open} />
-      </Row>
+      <DecisionButtons
+        decline={{
+          label: t('decline'),
+          mutation: decline,
+          onPress: () => decline.mutate(variables),
+        }}
+        accept={{ label: t('accept'), mutation: approve, onPress: sheet.open }}
+      />
       <ConfirmSheet
         {...sheet}
         title={t('linkTitle', { company: request.name })}

@@ -19,15 +19,13 @@ export function CondoCard({ condo, onPress }: { condo: CondoStatus; onPress: () 
       <Row>
         <Avatar name={condo.name} />
         <Column gap="none" fill>
-          <Text variant="label" numberOfLines={2}>
-            {condo.name}
-          </Text>
+          <Text variant="label">{condo.name}</Text>
           <Text variant="caption" color="textMuted">
             {joinParts(tCommon('unitCount', { count: condo.unitCount }), condo.city)}
           </Text>
         </Column>
       </Row>
-      <Row gap="xs" align="flex-end">
+      <Row gap="xs" align="flex-end" stack>
         <Stat label={t('openRequests')} value={formatNumber(condo.openRequestCount)} />
         <Stat label={t('overdue')} value={formatRoundMoney(condo.overdueCents)} />
         <Stat

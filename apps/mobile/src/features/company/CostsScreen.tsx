@@ -39,7 +39,7 @@ function CostRow({ condo, costs }: { condo: CondoCost; costs: PortfolioCosts }) 
   const maxCents = costs.condos[0]?.costCents ?? 0;
   return (
     <Column gap="xs" style={styles.row}>
-      <Row>
+      <Row stack>
         <Text variant="label" fill>
           {condo.name}
         </Text>

@@ -6,7 +6,8 @@ import { NO_SEARCH_RESULTS, VirtualList } from '@/components/PagedList';
 import { getVisibleData, QueryBoundary, StaleDataWarning } from '@/components/QueryBoundary';
 import { ScreenFrame } from '@/components/Screen';
 import { refetchProfile } from '@/data/queryClient';
-import { CollectionCard } from '@/features/overview/CollectionCard';
+import { useSearch } from '@/data/useSearch';
+import { MonthSummaryCard } from '@/features/overview/MonthSummaryCard';
 import { tCommon } from '@/i18n/common';
 import { joinParts } from '@/i18n/format';
 import { useAccount } from '@/session/AccountProvider';
@@ -40,8 +41,8 @@ function PortfolioSummary({ dashboard }: { dashboard: CompanyDashboard }) {
   );
   return (
     <>
-      <CollectionCard month={dashboard.month} figures={dashboard.totals} footnote={footnote} />
-      <Row gap="sm" align="stretch">
+      <MonthSummaryCard month={dashboard.month} figures={dashboard.totals} footnote={footnote} />
+      <Row gap="sm" align="stretch" stack>
         <Button
           fill
           compact
@@ -66,10 +67,16 @@ export function DashboardScreen({ company }: CompanyProps) {
   const account = useAccount();
   const query = useGetCompanyDashboard(company.id);
   const [order, setOrder] = useState<SortOrder>('attention');
-  const [search, setSearch] = useState<string | null>(null);
+  const [isSearching, setIsSearching] = useState(false);
+  const [search, onSearch] = useSearch();
   const dashboard = getVisibleData(query);
   const condos = dashboard?.condos ?? [];
   const currentCondo = condos.find(({ id }) => id === account.condo?.id) ?? condos[0];
+
+  function toggleSearch() {
+    setIsSearching(!isSearching);
+    onSearch('');
+  }
 
   // The dashboard is a sibling of the Feed tab, so there is no screen to dismiss.
   async function enterCondo(condoId: string) {
@@ -88,9 +95,9 @@ export function DashboardScreen({ company }: CompanyProps) {
         <>
           {currentCondo && (
             <IconButton
-              icon={search === null ? 'search' : 'close'}
-              label={tCommon(search === null ? 'search' : 'close')}
-              onPress={() => setSearch(search === null ? '' : null)}
+              icon={isSearching ? 'close' : 'search'}
+              label={tCommon(isSearching ? 'close' : 'search')}
+              onPress={toggleSearch}
             />
           )}
           <CompanyMenu company={company} condoId={currentCondo?.id} />
@@ -100,7 +107,7 @@ export function DashboardScreen({ company }: CompanyProps) {
     >
       <VirtualList
         layout="cards"
-        items={searchCondos(condos, search ?? '', order)}
+        items={searchCondos(condos, search, order)}
         getKey={({ id }) => id}
         renderItem={(condo) => <CondoCard condo={condo} onPress={() => enterCondo(condo.id)} />}
         header={
@@ -108,10 +115,10 @@ export function DashboardScreen({ company }: CompanyProps) {
           currentCondo && (
             <>
               <StaleDataWarning error={query.error} />
-              {search === null ? (
-                <PortfolioSummary dashboard={dashboard} />
+              {isSearching ? (
+                <SearchField label={t('findCondo')} autoFocus onChangeText={onSearch} />
               ) : (
-                <SearchField label={t('findCondo')} autoFocus onChangeText={setSearch} />
+                <PortfolioSummary dashboard={dashboard} />
               )}
               <ChipGroup options={SORT_OPTIONS} value={order} onChange={setOrder} />
             </>

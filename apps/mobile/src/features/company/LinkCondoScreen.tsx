@@ -49,6 +49,7 @@ export function LinkCondoScreen({ company: { id: companyId } }: CompanyProps) {
                     leading={<Avatar name={condoName} />}
                     title={condoName}
                     subtitle={t('askedOn', { date: formatDate(createdAt, 'day') })}
+                    isTrailingFixed
                     trailing={
                       <IconButton
                         plain

@@ -3,9 +3,9 @@ import {
   useAcceptStaffInvitation,
   useDeclineStaffInvitation,
 } from '@varanda/api';
-import { Card, EmptyState, Row, Text } from '@varanda/ui';
+import { Card, EmptyState, Text } from '@varanda/ui';
 import { router } from 'expo-router';
-import { SubmitButton } from '@/components/SubmitButton';
+import { DecisionButtons } from '@/components/DecisionButtons';
 import { useAccount } from '@/session/AccountProvider';
 import { CompanyHeading } from './CompanyHeading';
 import { t } from './messages';
@@ -18,23 +18,14 @@ function InvitationCard({ invitation }: { invitation: ReceivedInvitation }) {
     <Card gap="sm">
       <CompanyHeading name={invitation.companyName} taxId={invitation.taxId} />
       <Text color="textMuted">{t('invitedYou')}</Text>
-      <Row gap="sm" align="flex-end">
-        <SubmitButton
-          fill
-          compact
-          variant="secondary"
-          label={t('decline')}
-          mutation={decline}
-          onPress={() => decline.mutate(variables)}
-        />
-        <SubmitButton
-          fill
-          compact
-          label={t('accept')}
-          mutation={accept}
-          onPress={() => accept.mutate(variables)}
-        />
-      </Row>
+      <DecisionButtons
+        decline={{
+          label: t('decline'),
+          mutation: decline,
+          onPress: () => decline.mutate(variables),
+        }}
+        accept={{ label: t('accept'), mutation: accept, onPress: () => accept.mutate(variables) }}
+      />
     </Card>
   );
 }

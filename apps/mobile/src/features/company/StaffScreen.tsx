@@ -125,6 +125,7 @@ export function StaffScreen({ company }: CompanyProps) {
                   key={person.id}
                   leading={<PersonAvatar person={person} />}
                   title={person.name}
+                  isTrailingFixed={person.id !== company.ownerUserId}
                   trailing={
                     person.id === company.ownerUserId ? (
                       <Badge label={t('owner')} />
@@ -148,6 +149,7 @@ export function StaffScreen({ company }: CompanyProps) {
                       icon="mail"
                       tone="neutral"
                       title={email}
+                      isTrailingFixed
                       trailing={
                         isOwner && (
                           <IconButton

@@ -54,7 +54,7 @@ function Invite({ condo }: { condo: CondoDetail }) {
           </Text>
         </Column>
       </Card>
-      <Row>
+      <Row stack>
         <Button
           fill
           variant="secondary"

@@ -1,5 +1,5 @@
 import { useGetInvite, useRequestMembership } from '@varanda/api';
-import { Avatar, Button, Callout, ListGroup, ListRow, Skeleton, TextField } from '@varanda/ui';
+import { Avatar, Button, Callout, ListGroup, ListRow, TextField } from '@varanda/ui';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { FormChoice } from '@/components/form/fields';
 import { buildUnitOptions, FormSelect } from '@/components/form/pickers';
 import { useAppForm } from '@/components/form/useAppForm';
+import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { SubmitButton } from '@/components/SubmitButton';
 import { AppSheet, useSheet } from '@/components/sheets';
@@ -49,9 +50,9 @@ export function JoinScreen() {
   const [isCameraRefused, setIsCameraRefused] = useState(false);
   const scanner = useSheet();
   const enterCondo = useEnterCondo();
-  const query = useGetInvite(code, {
-    query: { enabled: code.length === CODE_LENGTH, staleTime: 0 },
-  });
+  const isCodeComplete = code.length === CODE_LENGTH;
+  const query = useGetInvite(code, { query: { enabled: isCodeComplete, staleTime: 0 } });
+  const isCodeUnknown = query.error?.status === 404;
   const invite = query.error ? undefined : query.data;
   const form = useAppForm(JoinForm, { occupancy: 'owner', unitId: '' });
   const isStaff = useWatch({ control: form.control, name: 'occupancy' }) === 'staff';
@@ -84,7 +85,7 @@ export function JoinScreen() {
       <TextField
         label={t('inviteCode')}
         hint={t('inviteCodeHint')}
-        error={query.error ? getErrorText(query.error) : undefined}
+        error={isCodeUnknown ? getErrorText(query.error) : undefined}
         value={code}
         onChangeText={changeCode}
         large
@@ -97,7 +98,9 @@ export function JoinScreen() {
       {!invite && (
         <Button variant="secondary" icon="qr-code" label={t('scanQr')} onPress={scanner.open} />
       )}
-      {query.isLoading && <Skeleton shape="rows" label={tCommon('loading')} />}
+      {isCodeComplete && !invite && !isCodeUnknown && (
+        <QueryBoundary query={query}>{() => null}</QueryBoundary>
+      )}
       {invite && (
         <>
           <ListGroup>

@@ -7,11 +7,11 @@ import {
   useRejectMembership,
   useRemoveMembership,
 } from '@varanda/api';
-import { Card, ListRow, Row } from '@varanda/ui';
+import { Card, ListRow } from '@varanda/ui';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { DecisionButtons } from '@/components/DecisionButtons';
 import { PersonAvatar } from '@/components/PersonAvatar';
-import { SubmitButton } from '@/components/SubmitButton';
 import { ActionMenu, ConfirmSheet, useSheet } from '@/components/sheets';
 import { showSuccessToast } from '@/components/toast';
 import { formatAge, joinParts } from '@/i18n/format';
@@ -36,23 +36,14 @@ export function PendingMemberCard({ member }: { member: MemberLine }) {
         title={name}
         subtitle={`${joinParts(describeMembership(member), formatAge(member.createdAt))}\n${member.email}`}
       />
-      <Row align="flex-end">
-        <SubmitButton
-          fill
-          compact
-          variant="secondary"
-          label={t('reject')}
-          mutation={reject}
-          onPress={() => reject.mutate(variables)}
-        />
-        <SubmitButton
-          fill
-          compact
-          label={t('approve')}
-          mutation={approve}
-          onPress={() => approve.mutate(variables)}
-        />
-      </Row>
+      <DecisionButtons
+        decline={{ label: t('reject'), mutation: reject, onPress: () => reject.mutate(variables) }}
+        accept={{
+          label: t('approve'),
+          mutation: approve,
+          onPress: () => approve.mutate(variables),
+        }}
+      />
     </Card>
   );
 }
@@ -102,6 +93,7 @@ export function ActiveMemberRow({ member }: { member: MemberLine }) {
         leading={<PersonAvatar person={member.person} />}
         title={name}
         subtitle={describeMembership(member)}
+        isTrailingFixed
         trailing={member.role !== 'company_staff' && menu}
       />
       {newRole && (

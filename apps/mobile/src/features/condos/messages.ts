@@ -15,6 +15,11 @@ export const t = defineMessages({
     'O síndico recebeu seu pedido. Você entra assim que ele for aprovado.',
   ],
   withdrawRequest: ['Withdraw request', 'Cancelar pedido'],
+  withdrawTitle: ['Withdraw your request?', 'Cancelar seu pedido?'],
+  withdrawText: [
+    'To join {{name}} later, you will need its invite code again.',
+    'Para entrar em {{name}} depois, você vai precisar de novo do código de convite.',
+  ],
   myCondos: ['My condos', 'Meus condomínios'],
   findCondo: ['Find a condo', 'Buscar condomínio'],
 

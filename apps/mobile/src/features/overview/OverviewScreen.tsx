@@ -22,7 +22,7 @@ import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { formatDate } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
-import { CollectionCard } from './CollectionCard';
+import { MonthSummaryCard } from './MonthSummaryCard';
 import { t, tStep, tTask } from './messages';
 
 type Destination = [route: string, icon: IconName, tone: Tone];
@@ -111,7 +111,7 @@ export function OverviewScreen() {
       <QueryBoundary query={query} skeleton="cards">
         {({ month, condo, tasks, setupSteps }) => (
           <>
-            <CollectionCard month={month} figures={condo} />
+            <MonthSummaryCard month={month} figures={condo} />
             <Section title={t('needsAction')}>
               <Tasks month={month} tasks={tasks} />
             </Section>

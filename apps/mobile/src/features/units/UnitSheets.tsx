@@ -1,6 +1,7 @@
 import { type UnitInput, type UnitPreview, usePreviewPastedUnits } from '@varanda/api';
 import { PreviewPastedUnitsBody, previewUnitListBodyUnitsMax } from '@varanda/api/validation';
 import { Button, Column, Row } from '@varanda/ui';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { FormInteger, FormText } from '@/components/form/fields';
 import { useAppForm } from '@/components/form/useAppForm';
@@ -43,7 +44,7 @@ export function GenerateSheet({
         hint={t('blocksHint')}
         placeholder="A, B"
       />
-      <Row align="flex-start">
+      <Row align="flex-start" stack>
         <Column fill>
           <FormInteger control={control} name="floorCount" label={t('floors')} />
         </Column>
@@ -83,7 +84,7 @@ export function PasteSheet({
         label={t('pasteLabel')}
         placeholder={'A-101\nA-102\nB-101'}
         multiline
-        numberOfLines={6}
+        style={styles.pastedText}
         autoCorrect={false}
       />
       <ImportProblems problems={preview.data?.errors ?? []} />
@@ -103,7 +104,7 @@ export function UnitSheet({ unit, onSave, onRemove, onClose }: UnitSheetProps) {
   const { control, handleSubmit } = useAppForm(UnitForm, { block: '', fraction: null, ...unit });
   return (
     <AppSheet isOpen title={t(onRemove ? 'editUnit' : 'addUnit')} onClose={onClose}>
-      <Row align="flex-start">
+      <Row align="flex-start" stack>
         <Column fill>
           <FormText control={control} name="block" label={t('block')} autoCapitalize="characters" />
         </Column>
@@ -129,3 +130,6 @@ export function UnitSheet({ unit, onSave, onRemove, onClose }: UnitSheetProps) {
     </AppSheet>
   );
 }
+
+// A pasted list of thousands of units scrolls inside its box.
+const styles = StyleSheet.create({ pastedText: { maxHeight: 200 } });

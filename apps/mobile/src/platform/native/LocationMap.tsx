@@ -12,7 +12,8 @@ export function NativeLocationMap({ label, pin, center, onPick }: LocationMapPro
   const isInteractive = Boolean(onPick);
   return (
     <MapView
-      aria-label={label}
+      // MapView ignores `aria-label`.
+      accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
       initialRegion={focus ? { ...focus, ...STREET_SPAN } : BRAZIL_REGION}
       scrollEnabled={isInteractive}

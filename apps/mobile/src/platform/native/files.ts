@@ -1,7 +1,9 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
 import type { FileService } from '../services';
+
+const downloadDirectory = new Directory(Paths.cache, 'downloads');
 
 export const nativeFiles: FileService = {
   async createUploadPart({ uri, name, mimeType }) {
@@ -9,9 +11,13 @@ export const nativeFiles: FileService = {
     return { uri, name, type: mimeType } as unknown as Blob;
   },
   async shareFile({ url, fileName, headers }) {
-    const destination = new File(Paths.cache, fileName.replace(/[^\p{L}\p{N}._-]+/gu, '-'));
+    downloadDirectory.create({ idempotent: true });
+    const destination = new File(downloadDirectory, fileName.replace(/[^\p{L}\p{N}._-]+/gu, '-'));
     const file = await File.downloadFileAsync(url, destination, { headers, idempotent: true });
     await Sharing.shareAsync(file.uri);
+  },
+  async clearDownloads() {
+    if (downloadDirectory.exists) downloadDirectory.delete();
   },
   async shareText(message) {
     await Share.share({ message });

@@ -17,6 +17,12 @@ function convertStatus(response: Notifications.NotificationPermissionsStatus): P
   return response.canAskAgain ? 'undetermined' : 'denied';
 }
 
+/** On iOS, `content.data` is null unless the payload nests it under `body`, as Expo's service does. */
+function getPushData({ content, trigger }: Notifications.NotificationRequest) {
+  const payload = trigger && 'payload' in trigger ? trigger.payload : undefined;
+  return content.data ?? payload ?? {};
+}
+
 export const nativePush: PushService = {
   async getPermission() {
     return convertStatus(await Notifications.getPermissionsAsync());
@@ -40,7 +46,7 @@ export const nativePush: PushService = {
     function handleResponse(response: Notifications.NotificationResponse | null) {
       if (!response) return;
       Notifications.clearLastNotificationResponse();
-      listener(response.notification.request.content.data ?? {});
+      listener(getPushData(response.notification.request));
     }
     handleResponse(Notifications.getLastNotificationResponse());
     const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);

@@ -106,11 +106,13 @@ export function BulkFeesScreen({ company }: CompanyProps) {
     <Screen
       title={t('issueCharges')}
       footer={
-        <Button
-          label={tBulk('review', { count: selected.length })}
-          disabled={selected.length === 0}
-          onPress={() => setReviewedPlans(selected)}
-        />
+        query.data && (
+          <Button
+            label={tBulk('review', { count: selected.length })}
+            disabled={selected.length === 0}
+            onPress={() => setReviewedPlans(selected)}
+          />
+        )
       }
     >
       <StepIndicator step={1} stepCount={3} />

@@ -65,7 +65,7 @@ export function BulkProgress({ title, kind, run: { mutation, results } }: BulkPr
               <Text variant="caption" color="onSummaryMuted">
                 {tBulk(isPending ? 'running' : `${kind}_finished`)}
               </Text>
-              <Text variant="amount" color="onSummary" numeric aria-live="polite">
+              <Text aria-live="polite" variant="amount" color="onSummary" numeric>
                 {tBulk('progress', { done: doneCount, total: targets.length })}
               </Text>
               <ProgressBar

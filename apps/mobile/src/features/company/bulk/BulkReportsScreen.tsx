@@ -63,11 +63,13 @@ export function BulkReportsScreen({ company }: CompanyProps) {
     <Screen
       title={t('publishReports')}
       footer={
-        <Button
-          label={tBulk('publish', { count: targets.length })}
-          disabled={targets.length === 0}
-          onPress={sheet.open}
-        />
+        query.data && (
+          <Button
+            label={tBulk('publish', { count: targets.length })}
+            disabled={targets.length === 0}
+            onPress={sheet.open}
+          />
+        )
       }
     >
       <MonthStepper value={month} maxMonth={lastMonth} onChange={setChosenMonth} />

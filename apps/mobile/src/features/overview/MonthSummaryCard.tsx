@@ -2,7 +2,7 @@ import { Card, Column, ProgressBar, Row, Text } from '@varanda/ui';
 import { formatDate, formatMoneyChange, formatRoundMoney } from '@/i18n/format';
 import { t } from './messages';
 
-interface CollectionCardProps {
+interface MonthSummaryCardProps {
   month: string;
   footnote?: string;
   figures: {
@@ -15,7 +15,7 @@ interface CollectionCardProps {
 }
 
 /** The month's headline figures, of one condo or of a portfolio. */
-export function CollectionCard({ month, figures, footnote }: CollectionCardProps) {
+export function MonthSummaryCard({ month, figures, footnote }: MonthSummaryCardProps) {
   const { collectedCents, billedCents } = figures;
   const stats = [
     { label: t('overdue'), value: formatRoundMoney(figures.overdueCents) },
