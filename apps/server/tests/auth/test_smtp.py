@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.smtp import run_smtp_server
+from dev.smtp import run_smtp_server
 from varanda.adapters.mail import SmtpMailSender
 
 REQUEST = {"email": "ana@varanda.example", "language": "pt"}

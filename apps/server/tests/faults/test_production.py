@@ -10,9 +10,9 @@ from PIL import Image
 
 from dev.database import SERVER_DIRECTORY, drop_database, prepare_database
 from dev.processes import ServerProcess
+from dev.smtp import run_smtp_server
 from tests.support.client import ApiClient, encode_image
 from tests.support.faults import send_request
-from tests.support.smtp import run_smtp_server
 
 EMAIL = {"email": "ana@varanda.example"}
 MEMORY_CAP_BYTES = 1 << 30
