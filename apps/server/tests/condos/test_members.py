@@ -107,3 +107,12 @@ def test_handover_leaves_the_successor_as_the_only_manager(manager, resident):
 
     assert resident.get("/me")["memberships"][0]["role"] == "manager"
     assert manager.get("/me")["memberships"] == []
+
+
+def test_member_list_is_sorted_by_current_name(building, manager, resident, neighbor):
+    for client, name in ((manager, "Zeca"), (resident, "Érica"), (neighbor, "bruno")):
+        client.patch("/me", {"name": name})
+
+    members = manager.get(f"{building.path}/memberships")["items"]
+
+    assert [member["person"]["name"] for member in members] == ["bruno", "Érica", "Zeca"]

@@ -16,7 +16,8 @@ from varanda.core.pagination import fetch_batches
 from varanda.files.models import PDF, StoredFile
 from varanda.files.service import read_file
 
-OMITTED_COLUMNS = {"pickup_token", "checkout_url", "pix_payload", "invite_code", "name_key"}
+SECRET_COLUMNS = {"pickup_token", "checkout_url", "pix_payload", "invite_code"}
+OMITTED_COLUMNS = {*SECRET_COLUMNS, "name_key", "role_rank"}
 FILE_COLUMN_SUFFIXES = ("photo_id", "photo_ids", "file_id", "file_ids", "proof_id")
 
 

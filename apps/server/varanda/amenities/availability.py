@@ -105,17 +105,17 @@ def describe_slot(
     slot: Period, window: Period, capacity: int, occupations: list[Occupation]
 ) -> dict[str, Any]:
     overlapping = filter_overlapping(occupations, slot)
-    places_left, block_reason, is_own = capacity, None, False
+    remaining_capacity, block_reason, is_own = capacity, None, False
     if overlapping:
-        places_left -= count_peak(overlapping)
+        remaining_capacity -= count_peak(overlapping)
         block_reason = find_block_reason(overlapping)
         is_own = any(item.is_own for item in overlapping)
-    state = get_slot_state(slot, window, places_left, block_reason is not None)
+    state = get_slot_state(slot, window, remaining_capacity, block_reason is not None)
     return {
         "start": slot.start,
         "end": slot.end,
         "state": state,
-        "places_left": places_left if state == SlotState.FREE else 0,
+        "places_left": remaining_capacity if state == SlotState.FREE else 0,
         "is_own": is_own,
         "block_reason": block_reason,
     }

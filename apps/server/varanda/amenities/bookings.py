@@ -47,8 +47,10 @@ def get_free_slot(amenity: Amenity, start: datetime, time_zone: str) -> Period:
         raise InvalidInputError("slot_invalid", f"start {start} does not begin a slot")
     occupations = list_occupations(amenity.id, slot)
     window = get_booking_window(get_now(), amenity.advance_days_max, time_zone)
-    places_left = amenity.capacity - count_peak(occupations)
-    match get_slot_state(slot, window, places_left, find_block_reason(occupations) is not None):
+    remaining_capacity = amenity.capacity - count_peak(occupations)
+    match get_slot_state(
+        slot, window, remaining_capacity, find_block_reason(occupations) is not None
+    ):
         case SlotState.PAST:
             raise InvalidInputError("slot_past", f"start {start} is in the past")
         case SlotState.TOO_FAR:
@@ -143,7 +145,7 @@ def lock_pending_booking(booking_id: UUID) -> Booking:
     return booking
 
 
-def has_place(amenity: Amenity, booking: Booking) -> bool:
+def has_capacity(amenity: Amenity, booking: Booking) -> bool:
     occupations = list_occupations(amenity.id, Period(booking.start, booking.end))
     return count_peak(occupations) < amenity.capacity
 
@@ -154,7 +156,7 @@ def approve_booking(manager: Member, booking_id: UUID) -> Booking:
     booking = lock_pending_booking(booking_id)
     if booking.start < get_now():
         raise ConflictError("slot_past", f"Booking {booking_id} started at {booking.start}")
-    if has_place(amenity, booking):
+    if has_capacity(amenity, booking):
         confirm_booking(booking, amenity, manager.time_zone)
         notify_holders([booking], texts.CONFIRMED_TITLE)
     overlapping = lock_bookings(
@@ -163,7 +165,8 @@ def approve_booking(manager: Member, booking_id: UUID) -> Booking:
         Booking.start < booking.end,
         Booking.end > booking.start,
     )
-    reject_bookings([b for b in overlapping if not has_place(amenity, b)], BookingEndReason.FULL)
+    displaced = [other for other in overlapping if not has_capacity(amenity, other)]
+    reject_bookings(displaced, BookingEndReason.FULL)
     return booking
 
 

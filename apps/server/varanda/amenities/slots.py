@@ -81,11 +81,13 @@ def filter_overlapping(occupations: Iterable[Occupation], period: Period) -> lis
 
 def count_peak(overlapping: list[Occupation]) -> int:
     """Return the most confirmed bookings at one instant. Their periods differ if the grid was
-    edited, and consecutive bookings inside one slot then occupy a single place."""
+    edited, and consecutive bookings inside one slot then count once."""
     return max(
         (
-            sum(other.confirmed_count for other in overlapping if other.start <= at < other.end)
-            for at, *_ in overlapping
+            sum(
+                other.confirmed_count for other in overlapping if other.start <= instant < other.end
+            )
+            for instant, *_ in overlapping
         ),
         default=0,
     )
@@ -101,14 +103,16 @@ def get_booking_window(now: datetime, advance_days_max: int, time_zone: str) -> 
     return Period(now, get_day_start(last_day + ONE_DAY, time_zone))
 
 
-def get_slot_state(slot: Period, window: Period, places_left: int, is_blocked: bool) -> SlotState:
+def get_slot_state(
+    slot: Period, window: Period, remaining_capacity: int, is_blocked: bool
+) -> SlotState:
     if slot.start < window.start:
         return SlotState.PAST
     if slot.start >= window.end:
         return SlotState.TOO_FAR
     if is_blocked:
         return SlotState.BLOCKED
-    return SlotState.FREE if places_left > 0 else SlotState.TAKEN
+    return SlotState.FREE if remaining_capacity > 0 else SlotState.TAKEN
 
 
 def get_free_cancellation_deadline(start: datetime) -> datetime:

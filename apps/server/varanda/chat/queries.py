@@ -1,7 +1,7 @@
 from uuid import UUID
 
-from sqlalchemy import case, func, select
-from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy import exists, func, select, tuple_
+from sqlalchemy.orm import aliased
 
 from varanda.chat.models import Message, Thread, ThreadMember
 from varanda.chat.schemas import ChatContact, ChatMessage, ThreadDetail, ThreadLine
@@ -12,11 +12,9 @@ from varanda.core.search import match_search
 from varanda.files.schemas import bundle_person
 from varanda.identity.callers import Member
 from varanda.identity.directory import IS_ACTIVE, select_unit_label
-from varanda.identity.models import Membership, Role, User
+from varanda.identity.models import Membership, MembershipStatus, User
 
 EXCERPT_LENGTH = 120
-ROLE_ORDER = (Role.MANAGER, Role.COMPANY_STAFF, Role.CONCIERGE, Role.RESIDENT)
-ROLE_RANK = case(*((Membership.role == role, rank) for rank, role in enumerate(ROLE_ORDER)))
 MESSAGE_LINES = select(*get_columns(Message, ChatMessage), Message.created_at.label("sent_at"))
 THREAD_SUMMARIES = (
     select(
@@ -61,24 +59,20 @@ def count_unread(user_id: UUID) -> int:
 
 def list_contacts(member: Member, query: SearchQuery) -> Page[ChatContact]:
     """List the condo's other active members, staff first."""
-    contacts = (
-        select(
-            User.id,
-            User.name,
-            User.photo_id.label("photo"),
-            select_unit_label(User.id, member.condo_id),
-            Membership.role,
-            ROLE_RANK.label("role_rank"),
-            User.name_key,
-        )
+    other = aliased(Membership)
+    # A user with several memberships is listed once, under the role that ranks first.
+    is_superseded = exists().where(
+        other.user_id == Membership.user_id,
+        other.condo_id == Membership.condo_id,
+        other.status == MembershipStatus.ACTIVE,
+        tuple_(other.role_rank, other.id) < tuple_(Membership.role_rank, Membership.id),
+    )
+    unit_label = select_unit_label(User.id, member.condo_id)
+    statement = (
+        select(User.id, User.name, User.photo_id.label("photo"), unit_label, Membership.role)
         .join_from(Membership, User, User.id == Membership.user_id)
         .where(Membership.condo_id == member.condo_id, IS_ACTIVE, User.id != member.user_id)
-        # A user with several memberships is listed once, under the role that ranks first.
-        .ext(distinct_on(User.id))
-        .order_by(User.id, ROLE_RANK)
-        .subquery()
+        .where(~is_superseded, match_search(query.search, User.name, unit_label))
     )
-    columns = contacts.c
-    statement = select(contacts).where(match_search(query.search, columns.name, columns.unit_label))
-    order_by = (columns.role_rank, columns.name_key, columns.id)
+    order_by = (Membership.role_rank, Membership.name_key, Membership.id)
     return fetch_page(statement, ChatContact, query, order_by, descending=False)

@@ -56,11 +56,9 @@ def list_overdue_units(manager: Member, query: SearchQuery) -> Page[OverdueUnit]
         .group_by(Charge.unit_id)
         .subquery()
     )
-    statement = (
-        select(debts, Unit.label)
-        .join_from(debts, Unit, Unit.id == debts.c.id)
-        .where(match_search(query.search, Unit.label))
-    )
+    # As a subquery, the label is looked up only for the rows of the page.
+    label = select(Unit.label).where(Unit.id == debts.c.id).label("label")
+    statement = select(debts, label).where(match_search(query.search, label))
     return fetch_page(statement, OverdueUnit, query, (debts.c.day_count, debts.c.id))
 
 

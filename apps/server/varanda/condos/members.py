@@ -45,7 +45,7 @@ def list_members(member: Member, query: MemberQuery) -> Page[MemberLine]:
             match_search(query.search, User.name, User.email, Unit.label),
         )
     )
-    order_by = (User.name_key, Membership.id)
+    order_by = (Membership.name_key, Membership.id)
     return fetch_page(statement, MemberLine, query, order_by, descending=False)
 
 

@@ -117,6 +117,8 @@ class Membership(CondoEntity):
     __table_args__ = (
         Index(None, "user_id", "condo_id"),
         Index(None, "condo_id", "status"),
+        Index(None, "condo_id", "name_key", "id"),
+        Index(None, "condo_id", "role_rank", "name_key", "id"),
         Index(
             "uq_memberships_current_unit",
             "unit_id",
@@ -132,3 +134,13 @@ class Membership(CondoEntity):
     occupancy: Mapped[Occupancy | None]
     status: Mapped[MembershipStatus]
     removed_at: Mapped[datetime | None]
+    # A copy of `User.name_key` that database triggers maintain, so that an index sorts members.
+    name_key: Mapped[str] = mapped_column(server_default="")
+    # Sorts staff before residents.
+    role_rank: Mapped[int] = mapped_column(
+        Computed(
+            "CASE role WHEN 'manager' THEN 0 WHEN 'company_staff' THEN 1"
+            " WHEN 'concierge' THEN 2 ELSE 3 END",
+            persisted=True,
+        )
+    )

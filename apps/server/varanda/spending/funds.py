@@ -41,34 +41,44 @@ def get_opening_balances(condo_id: UUID) -> dict[Fund, int]:
     return dict.fromkeys(Fund, 0) | {row.fund: row.amount_cents for row in rows}
 
 
-def get_fund_balance(condo_id: UUID, fund: Fund, month: date, initial_cents: int) -> FundBalance:
-    earlier_income, income = session.execute(
+def sum_income(condo_id: UUID, month: date) -> dict[Fund, tuple[int, int]]:
+    """Return each fund's income before `month` and in it."""
+    statement = (
         select(
+            IncomeEntry.fund,
             sum_cents(IncomeEntry.amount_cents, IncomeEntry.received_on < month),
             sum_cents(IncomeEntry.amount_cents, IncomeEntry.received_on >= month),
-        ).where(
-            IncomeEntry.condo_id == condo_id,
-            IncomeEntry.fund == fund,
-            IncomeEntry.received_on < add_months(month, 1),
         )
-    ).one()
-    earlier_expenses, expenses = session.execute(
+        .where(IncomeEntry.condo_id == condo_id, IncomeEntry.received_on < add_months(month, 1))
+        .group_by(IncomeEntry.fund)
+    )
+    totals = {fund: (earlier, current) for fund, earlier, current in session.execute(statement)}
+    return dict.fromkeys(Fund, (0, 0)) | totals
+
+
+def sum_expenses(condo_id: UUID, month: date, fund: Fund) -> tuple[int, int]:
+    """Return what `fund` paid before `month` and in it."""
+    earlier, current = session.execute(
         select(
             sum_cents(SPENT_BY_FUND[fund], MonthlyTotal.month < month),
             sum_cents(SPENT_BY_FUND[fund], MonthlyTotal.month == month),
         ).where(MonthlyTotal.condo_id == condo_id)
     ).one()
-    return FundBalance(
-        fund=fund,
-        opening_cents=initial_cents + earlier_income - earlier_expenses,
-        income_cents=income,
-        expense_cents=expenses,
-    )
+    return earlier, current
 
 
 def list_fund_balances(condo_id: UUID, month: date) -> list[FundBalance]:
-    initial_cents = get_opening_balances(condo_id)
-    return [get_fund_balance(condo_id, fund, month, initial_cents[fund]) for fund in Fund]
+    initial_cents, income_by_fund = get_opening_balances(condo_id), sum_income(condo_id, month)
+    balances = []
+    for fund, (earlier_income, income) in income_by_fund.items():
+        earlier_expenses, expenses = sum_expenses(condo_id, month, fund)
+        opening_cents = initial_cents[fund] + earlier_income - earlier_expenses
+        balances.append(
+            FundBalance(
+                fund=fund, opening_cents=opening_cents, income_cents=income, expense_cents=expenses
+            )
+        )
+    return balances
 
 
 def get_statement(condo_id: UUID, month: date) -> FundStatement:

@@ -5,7 +5,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select, true
+from sqlalchemy import func, select
 
 from varanda.audit.models import AuditArea
 from varanda.audit.service import record_audit
@@ -67,7 +67,7 @@ def mark_duplicates(rows: list[ImportedExpense], recorded_keys: Counter[str]) ->
 
 
 def get_supplier_categories(condo_id: UUID) -> dict[str, ExpenseCategory]:
-    last_expenses = list_last_expenses(condo_id, true())
+    last_expenses = list_last_expenses(condo_id)
     return {fold_text(last.supplier): last.category for last in last_expenses}
 
 

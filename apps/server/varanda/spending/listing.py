@@ -1,9 +1,10 @@
 """Reads expenses: the filtered list, its export, and one expense in full."""
 
 from collections.abc import Iterator, Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, or_, select, true
+from sqlalchemy import CTE, ColumnElement, Label, exists, func, or_, select, true
 
 from varanda.core.csv_export import CsvValue, build_csv, convert_to_reais
 from varanda.core.database import fetch_all, fetch_one, get_columns, get_row
@@ -128,16 +129,24 @@ def get_expense(member: Member, expense_id: UUID) -> ExpenseDetail:
     return expense
 
 
-def list_last_expenses(
-    condo_id: UUID, condition: ColumnElement[bool], limit: int | None = None
-) -> list[SupplierSuggestion]:
-    """Return the last expense of each supplier that meets `condition`."""
-    suppliers = (
-        select(Expense.supplier_key)
-        .where(Expense.condo_id == condo_id, Expense.supplier_key != "", condition)
-        .distinct()
-        .subquery()
+def select_supplier_keys(condo_id: UUID) -> CTE:
+    """Select the distinct keys with one index lookup each; DISTINCT would read every expense."""
+
+    def select_next_key(previous_key: Any) -> Label[str]:
+        is_later = (Expense.condo_id == condo_id) & (Expense.supplier_key > previous_key)
+        return select(func.min(Expense.supplier_key)).where(is_later).label("supplier_key")
+
+    keys = select(select_next_key("")).cte(recursive=True)
+    return keys.union_all(
+        select(select_next_key(keys.c.supplier_key)).where(keys.c.supplier_key.is_not(None))
     )
+
+
+def list_last_expenses(
+    condo_id: UUID, search: str = "", limit: int | None = None
+) -> list[SupplierSuggestion]:
+    """Return the last expense of each supplier whose name contains `search`, newest first."""
+    suppliers = select_supplier_keys(condo_id)
     last_expense = (
         select(*get_columns(Expense, SupplierSuggestion), Expense.date)
         .where(Expense.condo_id == condo_id, Expense.supplier_key == suppliers.c.supplier_key)
@@ -146,12 +155,15 @@ def list_last_expenses(
         .limit(1)
         .lateral()
     )
-    statement = select(last_expense).join_from(suppliers, last_expense, true())
+    statement = (
+        select(last_expense)
+        .join_from(suppliers, last_expense, true())
+        .where(suppliers.c.supplier_key.contains(fold_text(search), autoescape=True))
+    )
     return fetch_all(
         statement.order_by(last_expense.c.date.desc()).limit(limit), SupplierSuggestion
     )
 
 
 def suggest_suppliers(condo_id: UUID, search: str) -> list[SupplierSuggestion]:
-    is_match = Expense.supplier_key.contains(fold_text(search), autoescape=True)
-    return list_last_expenses(condo_id, is_match, SUGGESTION_COUNT)
+    return list_last_expenses(condo_id, search, SUGGESTION_COUNT)
