@@ -81,6 +81,26 @@ def test_malformed_payload_is_refused(sender, arguments):
     assert sender.emit("join", *arguments, callback=True)["error"]["code"] == "invalid_input"
 
 
+@pytest.fixture
+def rate_limited_sender(sender, emit_event):
+    for _ in range(60):
+        assert emit_event(sender, "message", text="Hi")["error"] is None
+    return sender
+
+
+def test_message_over_the_rate_limit_is_refused(
+    rate_limited_sender, neighbor, emit_event, thread_id
+):
+    acknowledgement = emit_event(rate_limited_sender, "message", text="Late")
+
+    assert acknowledgement["error"]["code"] == "rate_limited"
+    assert "Late" not in list_texts(neighbor, thread_id)
+
+
+def test_rate_limit_is_separate_for_each_user(rate_limited_sender, recipient, emit_event):
+    assert emit_event(recipient, "message", text="Hi")["error"] is None
+
+
 def test_undelivered_messages_cause_one_push(
     sender, neighbor, emit_event, clock, get_pushes, thread_id
 ):

@@ -20,11 +20,15 @@ from varanda.chat.schemas import (
 )
 from varanda.core.database import commit, rollback
 from varanda.core.errors import ApiError, InvalidInputError, UnavailableError
+from varanda.core.rate_limits import enforce_rate_limit
 from varanda.core.routing import convert_validation_error
 from varanda.identity.access import load_caller
 from varanda.realtime.server import socketio
 
 logger = logging.getLogger(__name__)
+
+# For each user, because the phones of a building or a carrier share one address.
+MESSAGE_RATE_LIMIT = "60/minute"
 
 Payload = TypeVar("Payload", bound=ThreadPayload)
 EventHandler = Callable[[UUID, Payload], ChatAcknowledgement | None]
@@ -70,6 +74,7 @@ def join_thread(user_id: UUID, payload: ThreadPayload) -> ChatAcknowledgement:
 
 @register_event("message", MessagePayload)
 def send_message(user_id: UUID, payload: MessagePayload) -> ChatAcknowledgement:
+    enforce_rate_limit(MESSAGE_RATE_LIMIT, "chat_message", str(user_id))
     return ChatAcknowledgement(message=messages.send_message(user_id, payload))
 
 

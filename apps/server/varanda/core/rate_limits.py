@@ -13,9 +13,14 @@ def create_rate_limiter(redis_url: str | None) -> RateLimiter:
     return FixedWindowRateLimiter(storage_from_string(redis_url or "memory://"))
 
 
+def enforce_rate_limit(limits: str, scope: str, key: str) -> None:
+    """Count one use of `scope` by `key` against `limits`, such as "30/minute;300/hour"."""
+    limiter = cast(RateLimiter, current_app.extensions["rate_limiter"])
+    for limit in parse_many(limits):
+        if not limiter.hit(limit, scope, key):
+            raise RateLimitedError("rate_limited", f"{scope} is limited to {limit}")
+
+
 def enforce_client_rate_limit(scope: str) -> None:
     """Count this request against the limit of the client's address for `scope`."""
-    limiter = cast(RateLimiter, current_app.extensions["rate_limiter"])
-    for limit in parse_many(get_settings().client_rate_limit):
-        if not limiter.hit(limit, scope, request.remote_addr or ""):
-            raise RateLimitedError("rate_limited", f"{scope} is limited to {limit} for each client")
+    enforce_rate_limit(get_settings().client_rate_limit, scope, request.remote_addr or "")

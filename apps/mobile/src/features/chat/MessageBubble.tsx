@@ -69,9 +69,9 @@ export function MessageBubble({ row }: { row: MessageRow }) {
 export function TypingBubble({ name }: { name: string }) {
   const styles = useStyles();
   return (
-    <Row gap="sm" aria-live="polite" style={[styles.bubble, styles.incoming]}>
+    <Row gap="sm" style={[styles.bubble, styles.incoming]}>
       <Icon name="ellipsis-horizontal" color="primary" />
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" aria-live="polite">
         {t('typing', { name })}
       </Text>
     </Row>

@@ -17,7 +17,6 @@ function ThreadRow({ thread }: { thread: ThreadLine }) {
     <ListRow
       leading={<PersonAvatar person={peer} size={48} />}
       title={peer.name}
-      isTrailingFixed
       trailing={
         <>
           <Text variant="caption" color={unreadCount ? 'primary' : 'textMuted'}>

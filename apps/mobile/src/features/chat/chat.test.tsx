@@ -132,3 +132,17 @@ test('a refused message keeps its text and offers Retry', async () => {
   expect(await screen.findByText('Retry')).toBeOnTheScreen();
   expect(screen.getByText('Hello')).toBeOnTheScreen();
 });
+
+test('a rate-limited message is sent again before the next one', async () => {
+  await renderThread();
+  answerMessages(() => ({ error: { code: 'rate_limited' } }));
+
+  sendMessage('First');
+  sendMessage('Second');
+
+  const expected = [{ text: 'First' }, { text: 'First' }];
+  await waitFor(() => expect(listSentPayloads('message')).toMatchObject(expected), {
+    timeout: 10_000,
+  });
+  expect(screen.getAllByText('sending')).toHaveLength(2);
+});

@@ -8,6 +8,8 @@ import { emitChatEvent, useIsConnected, useIsForeground } from './connection';
 import { type OutboxEntry, openOutbox, removeEntry, setEntryError, useOutbox } from './outbox';
 
 const RETRY_DELAY_MS = 2000;
+/** After these the entry stays first in the outbox and is sent again. */
+const TRANSIENT_ERROR_CODES = ['unavailable', 'rate_limited'];
 
 /** Sends the oldest queued entry, and the next only after its acknowledgement, to keep order. */
 function useOutboxDelivery(): void {
@@ -25,11 +27,12 @@ function useOutboxDelivery(): void {
     async function deliverEntry(entry: OutboxEntry) {
       const acknowledgement = await emitChatEvent(socket, 'message', entry);
       if (isCancelled) return;
+      const errorCode = acknowledgement?.error?.code;
       if (acknowledgement?.message) {
         await storeMessage(acknowledgement.message);
         removeEntry(entry.clientId);
-      } else if (acknowledgement?.error && acknowledgement.error.code !== 'unavailable') {
-        setEntryError(entry.clientId, acknowledgement.error.code);
+      } else if (errorCode && !TRANSIENT_ERROR_CODES.includes(errorCode)) {
+        setEntryError(entry.clientId, errorCode);
         void queryClient.invalidateQueries({ queryKey: getGetThreadQueryKey(entry.threadId) });
       } else {
         timer = setTimeout(() => deliverEntry(entry), RETRY_DELAY_MS);
