@@ -78,7 +78,8 @@ test('a booking is listed on its own day, without the phone', async ({ scenario 
   const amenity = await createHourlyAmenity(building);
   const start = getSlotStart(48);
   await resident.post(`/amenities/${amenity.id}/bookings`, { start });
-  await building.manager.post(`${building.path}/notices`, {
+  await building.manager.post('/notice-broadcasts', {
+    condoIds: [building.id],
     title: 'Water shut off',
     text: 'Until 14:00.',
     urgent: true,

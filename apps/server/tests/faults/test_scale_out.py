@@ -42,14 +42,14 @@ def add_residents(app, building, count):
 
 def test_thousand_sockets_on_two_processes_hear_of_a_notice(app, building, start_pair):
     tokens, servers = add_residents(app, building, SOCKET_COUNT), start_pair()
-    notice = {"title": "Water", "text": "Off", "urgent": True}
+    notice = {"title": "Water", "text": "Off", "urgent": True, "condoIds": [building.id]}
     with ExitStack() as stack:
         connections = [
             stack.enter_context(SocketClient(servers[index % 2], token))
             for index, token in enumerate(tokens)
         ]
 
-        send_request(servers[0], building.manager, "POST", f"{building.path}/notices", notice)
+        send_request(servers[0], building.manager, "POST", "/notice-broadcasts", notice)
 
         topics = [connection.receive_event("notification")["topic"] for connection in connections]
     assert topics == ["urgent_notices"] * SOCKET_COUNT

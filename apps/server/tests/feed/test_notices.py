@@ -1,13 +1,14 @@
 import pytest
 
 from tests.support.building import Building
+from tests.support.notices import publish_notice
 
 NOTICE = {"title": "Water off", "text": "From 9 to 13.", "urgent": True}
 
 
 @pytest.fixture
-def notice_path(building, manager, resident, neighbor):
-    return f"/posts/{manager.post(f'{building.path}/notices', NOTICE)['id']}"
+def notice_path(building, resident, neighbor):
+    return publish_notice(building, **NOTICE)
 
 
 def test_urgent_notice_is_pushed_to_residents(resident, notice_path, get_pushes):
@@ -50,6 +51,21 @@ def test_second_reminder_within_an_hour_is_refused(manager, notice_path):
     )
 
 
+def test_unpinned_notice_follows_newer_posts(building, manager, resident):
+    notice_path = publish_notice(building, pinned=True)
+    resident.post(f"{building.path}/posts", {"text": "Newer"})
+
+    manager.put(f"{notice_path}/pin", {"pinned": False})
+
+    assert resident.get(f"{building.path}/posts")["items"][0]["text"] == "Newer"
+
+
+def test_resident_cannot_publish_a_notice(building, resident):
+    error = resident.post("/notice-broadcasts", {**NOTICE, "condoIds": [building.id]}, expect=403)
+
+    assert error["code"] == "role_forbidden"
+
+
 def test_removed_notice_leaves_the_inbox(manager, resident, notice_path):
     manager.delete(notice_path)
 
@@ -58,7 +74,7 @@ def test_removed_notice_leaves_the_inbox(manager, resident, notice_path):
 
 def test_urgent_list_holds_the_latest_three(building, manager):
     for title in "abcd":
-        manager.post(f"{building.path}/notices", {**NOTICE, "title": title})
+        publish_notice(building, title=title, urgent=True)
 
     notices = manager.get(f"{building.path}/urgent-notices")["items"]
 

@@ -3,6 +3,7 @@ from uuid import UUID
 import pytest
 
 from tests.support.client import run_concurrently
+from tests.support.notices import publish_notice
 from varanda.core.database import insert_rows, session
 from varanda.feed.models import Post
 
@@ -22,8 +23,8 @@ def list_texts(page):
     return [post["text"] for post in page["items"]]
 
 
-def test_pinned_notices_precede_newer_posts(building, manager, resident, feed_path):
-    manager.post(f"{building.path}/notices", {"title": "Rules", "text": "pinned", "pinned": True})
+def test_pinned_notices_precede_newer_posts(building, resident, feed_path):
+    publish_notice(building, text="pinned", pinned=True)
     for text in ("older", "newer"):
         resident.post(feed_path, {"text": text})
 

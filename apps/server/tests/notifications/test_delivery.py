@@ -1,15 +1,16 @@
 from datetime import timedelta
+from functools import partial
 from unittest.mock import Mock
 
 import pytest
 
+from tests.support import notices
 from varanda.notifications.jobs import LEASE
 
 
 @pytest.fixture
-def publish_notice(building, manager):
-    body = {"title": "Water off", "text": "From 9 to 13."}
-    return lambda **fields: manager.post(f"{building.path}/notices", {**body, **fields})
+def publish_notice(building):
+    return partial(notices.publish_notice, building)
 
 
 def test_request_does_not_wait_for_the_push_sender(adapters, resident, publish_notice):
@@ -26,10 +27,10 @@ def test_push_is_sent_once(resident, publish_notice, run_jobs, get_pushes):
 
 
 def test_push_names_its_screen_and_condo(building, resident, publish_notice, get_pushes):
-    notice = publish_notice()
+    notice_path = publish_notice()
 
     data = get_pushes(resident)[0]["data"]
-    assert (data["path"], data["condoId"]) == (f"/posts/{notice['id']}", building.id)
+    assert (data["path"], data["condoId"]) == (notice_path, building.id)
 
 
 def test_push_is_written_in_the_language_of_its_user(building, publish_notice, get_pushes):

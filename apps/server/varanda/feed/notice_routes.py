@@ -8,7 +8,6 @@ from varanda.feed.schemas import (
     BroadcastResult,
     FeedPost,
     NoticeBroadcast,
-    NoticeInput,
     NoticeReach,
     PinInput,
 )
@@ -16,14 +15,9 @@ from varanda.identity.access import MANAGERS, MEMBERS, SIGNED_IN
 from varanda.identity.callers import Caller, Member
 
 
-@route("POST", "/condos/<uuid:condo_id>/notices", MANAGERS, status=201)
-def publish_notice(member: Member, body: NoticeInput) -> FeedPost:
-    return queries.get_post(member, notices.publish_notice(member, body).id)
-
-
 @route("POST", "/notice-broadcasts", SIGNED_IN, status=201)
 def broadcast_notice(caller: Caller, body: NoticeBroadcast) -> BroadcastResult:
-    """Publish one notice in several condos, each of which the caller manages."""
+    """Publish one notice in one or more condos, each of which the caller manages."""
     return BroadcastResult(post_ids=notices.broadcast_notice(caller, body))
 
 
