@@ -37,6 +37,7 @@ function StaffShortcuts({ pendingCount }: { pendingCount: number }) {
           icon="checkmark-done"
           tone="warning"
           title={t('approvals')}
+          isTrailingFixed
           trailing={pendingCount > 0 && <CountBadge count={pendingCount} />}
           onPress={() => router.push('/bookings/approvals')}
         />

@@ -39,6 +39,7 @@ import { RulesCard } from './RulesCard';
 import { SlotGrid } from './SlotGrid';
 import {
   DAYS_PER_WEEK,
+  getDefaultDate,
   getFirstOpeningDate,
   getToday,
   getWeekStart,
@@ -63,11 +64,12 @@ function AmenitySummary({ amenity }: { amenity: AmenityDetail }) {
 function BookingCalendar({ amenity }: { amenity: AmenityDetail }) {
   const { timeZone, city, units } = useCondo();
   const firstDate = getFirstOpeningDate(amenity, timeZone);
-  const [date, setDate] = useState(getToday(timeZone));
+  const today = getToday(timeZone);
+  const [pickedDate, setPickedDate] = useState<string>();
   const [start, setStart] = useState<string>();
   const [unitId, setUnitId] = useState(units[0]?.id);
   const canBook = amenity.feeCents === 0 || units.length > 0;
-  const weekStart = getWeekStart(date, firstDate);
+  const weekStart = getWeekStart(pickedDate ?? today, firstDate);
   const availability = useGetAvailability(
     amenity.id,
     { date: weekStart, dayCount: DAYS_PER_WEEK },
@@ -82,13 +84,16 @@ function BookingCalendar({ amenity }: { amenity: AmenityDetail }) {
       onError: () => void availability.refetch(),
     },
   });
-  const slots = availability.data?.days.find((day) => day.date === date)?.slots ?? [];
+  const days = availability.data?.days ?? [];
+  const date = pickedDate ?? getDefaultDate(days, today);
+  const slots = days.find((day) => day.date === date)?.slots ?? [];
   // Derived, so that a refetch deselects a slot that someone else has taken.
   const slot = slots.find((candidate) => candidate.start === start && candidate.state === 'free');
 
   function selectSlot(selectedStart: string) {
     playSelectionHaptic();
     if (booking.isError) booking.reset();
+    setPickedDate(date);
     setStart(selectedStart);
   }
 
@@ -124,11 +129,11 @@ function BookingCalendar({ amenity }: { amenity: AmenityDetail }) {
       <Column gap="xs">
         <DateStrip
           value={date}
-          onChange={setDate}
+          onChange={setPickedDate}
           weekStart={weekStart}
           minimum={firstDate}
-          maximum={shiftDate(getToday(timeZone), amenity.advanceDaysMax)}
-          availability={availability.data?.days}
+          maximum={shiftDate(today, amenity.advanceDaysMax)}
+          availability={days}
         />
         <Section title={capitalize(formatDate(date, 'weekdayDay'))}>
           <QueryBoundary query={availability}>

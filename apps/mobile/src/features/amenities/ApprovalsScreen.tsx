@@ -6,7 +6,7 @@ import { ScreenFrame } from '@/components/Screen';
 import { PAGED } from '@/data/queryClient';
 import { joinParts } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
-import { DecisionButtons } from './BookingActions';
+import { ApprovalButtons } from './BookingActions';
 import { formatFee, formatPeriod, KIND_TILES } from './display';
 import { t } from './messages';
 
@@ -30,7 +30,7 @@ function ApprovalCard({ booking }: { booking: BookingLine }) {
         </Row>
         <Badge label={formatFee(booking.feeCents)} />
       </Row>
-      <DecisionButtons booking={booking} compact />
+      <ApprovalButtons booking={booking} compact />
     </Card>
   );
 }

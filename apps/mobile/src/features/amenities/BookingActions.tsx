@@ -14,7 +14,7 @@ import { formatMoney } from '@/i18n/format';
 import { t } from './messages';
 
 /** A manager's Decline and Approve for a pending booking. */
-export function DecisionButtons({ booking, compact }: { booking: BookingLine; compact?: boolean }) {
+export function ApprovalButtons({ booking, compact }: { booking: BookingLine; compact?: boolean }) {
   const sheet = useSheet();
   const bookingId = booking.id;
   const approve = useApproveBooking({

@@ -6,7 +6,7 @@ import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { capitalize, formatDate, formatMoney } from '@/i18n/format';
 import { useAccount, useCondo } from '@/session/AccountProvider';
-import { CancelButton, DecisionButtons } from './BookingActions';
+import { ApprovalButtons, CancelButton } from './BookingActions';
 import { formatTimeRange, getStatusBadge, KIND_TILES } from './display';
 import { t } from './messages';
 import { RulesCard } from './RulesCard';
@@ -30,7 +30,7 @@ function BookingDetails({ booking }: { booking: BookingDetail }) {
       title={t('booking')}
       footer={
         isManager && isPending ? (
-          <DecisionButtons booking={booking} />
+          <ApprovalButtons booking={booking} />
         ) : (
           booking.canCancel && <CancelButton booking={booking} isOwn={isOwn} />
         )

@@ -1,6 +1,6 @@
 import { api, buildProfile, renderApp } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getOpenMinutes, getToday } from './schedule';
+import { getOpenMinutes, getToday, shiftDate } from './schedule';
 
 const TODAY = getToday('America/Sao_Paulo');
 const PERIOD = { start: `${TODAY}T16:00:00Z`, end: `${TODAY}T19:00:00Z` };
@@ -33,6 +33,18 @@ test('a lost race shows "Slot just taken" and refreshes the calendar', async () 
 
   expect(await screen.findByText('Slot just taken')).toBeOnTheScreen();
   expect(await screen.findByText('Taken')).toBeOnTheScreen();
+});
+
+test('the calendar opens on the next day when today has no free slot', async () => {
+  const date = shiftDate(TODAY, 1);
+  const slot = { start: `${date}T13:00:00Z`, end: `${date}T16:00:00Z`, state: 'free' };
+  const days = [...buildAvailability('past').days, { date, slots: [slot] }];
+  api.onGet('/amenities/amenity-1').reply(200, AMENITY);
+  api.onGet('/amenities/amenity-1/availability').reply(200, { days });
+
+  renderApp('/amenities/amenity-1');
+
+  expect(await screen.findByLabelText('10:00–13:00, Free')).toBeOnTheScreen();
 });
 
 async function renderCalendarWithoutUnit(feeCents: number) {

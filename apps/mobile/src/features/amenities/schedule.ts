@@ -1,4 +1,4 @@
-import type { AmenityDetail } from '@varanda/api';
+import type { AmenityDetail, AvailabilityDay } from '@varanda/api';
 import { addDays, differenceInCalendarDays, parseISO, subHours } from 'date-fns';
 import { formatApiDate, formatDate } from '@/i18n/format';
 
@@ -30,6 +30,12 @@ export function getToday(timeZone: string): string {
 export function getFirstOpeningDate({ openFrom, openTo }: OpeningHours, timeZone: string): string {
   const isOvernight = openTo <= openFrom && formatDate(new Date(), 'time', timeZone) < openTo;
   return shiftDate(getToday(timeZone), isOvernight ? -1 : 0);
+}
+
+/** The first of `days` from `today` on that has a free slot, or else `today`. */
+export function getDefaultDate(days: AvailabilityDay[], today: string): string {
+  const hasFreeSlot = ({ slots }: AvailabilityDay) => slots.some(({ state }) => state === 'free');
+  return days.find((day) => day.date >= today && hasFreeSlot(day))?.date ?? today;
 }
 
 /** The first of the seven days that hold `date`, when weeks are counted from `origin`. */
