@@ -3,10 +3,12 @@ import {
   IconTile,
   maxFontScale,
   Row,
+  sizes,
   spacing,
   Text,
   type Tone,
   Touchable,
+  useIsLargeText,
 } from '@varanda/ui';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
@@ -25,11 +27,16 @@ const SHORTCUTS: { label: string; route: string; icon: IconName; tone: Tone }[] 
 ];
 
 export function FeedShortcuts() {
+  const isLargeText = useIsLargeText();
   return (
-    <Row gap="none" align="flex-start">
+    <Row gap="none" align="flex-start" wrap style={styles.grid}>
       {SHORTCUTS.map(({ label, route, ...tile }) => (
-        <Touchable key={route} style={styles.shortcut} onPress={() => router.navigate(route)}>
-          <IconTile {...tile} size={52} />
+        <Touchable
+          key={route}
+          style={[styles.shortcut, isLargeText && styles.wideShortcut]}
+          onPress={() => router.navigate(route)}
+        >
+          <IconTile {...tile} size={isLargeText ? sizes.touchTarget : 52} />
           <Text
             variant="captionBold"
             numberOfLines={1}
@@ -44,4 +51,8 @@ export function FeedShortcuts() {
   );
 }
 
-const styles = StyleSheet.create({ shortcut: { flex: 1, alignItems: 'center', gap: spacing.xs } });
+const styles = StyleSheet.create({
+  grid: { rowGap: spacing.sm, marginHorizontal: -spacing.sm },
+  shortcut: { width: '25%', alignItems: 'center', gap: spacing.xs },
+  wideShortcut: { width: '50%', flexDirection: 'row', gap: spacing.sm, paddingLeft: spacing.sm },
+});

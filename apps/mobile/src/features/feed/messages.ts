@@ -11,7 +11,7 @@ export const t = defineMessages({
   ],
   postTitle: ['Post', 'Publicação'],
   newPost: ['New post', 'Nova publicação'],
-  audience: ['Visible to everyone in {{condo}}', 'Visível para todos em {{condo}}'],
+  audience: ['{{condo}} · visible to everyone', '{{condo}} · visível para todos'],
   postText: ['What would you like to share?', 'O que você quer compartilhar?'],
   photos: ['Photos', 'Fotos'],
   photosHint: ['Up to 4.', 'Até 4.'],
@@ -72,7 +72,7 @@ export const t = defineMessages({
   readCount_one: ['{{count}} read', '{{count}} leitura'],
   readCount_other: ['{{count}} read', '{{count}} leituras'],
   noticeTitle: ['Title', 'Título'],
-  noticeTitleExample: ['Water off on Tuesday', 'Sem água na terça-feira'],
+  noticeTitleExample: ['e.g. Water off on Tuesday', 'Ex.: Sem água na terça-feira'],
   noticeTextHint: ['What happens, when, and what to do', 'O que acontece, quando e o que fazer'],
   noticeText: ['Message', 'Mensagem'],
   sendTo: ['Send to', 'Enviar para'],
@@ -91,8 +91,8 @@ export const t = defineMessages({
 
   feeDue: ['{{amount}} due {{date}}', '{{amount}} até {{date}}'],
   feeOverdue: ['{{amount}} overdue', '{{amount}} em atraso'],
-  packagesWaiting_one: ['{{count}} package waiting', '{{count}} encomenda na portaria'],
-  packagesWaiting_other: ['{{count}} packages waiting', '{{count}} encomendas na portaria'],
+  packagesWaiting_one: ['{{count}} package waiting', '{{count}} encomenda'],
+  packagesWaiting_other: ['{{count}} packages waiting', '{{count}} encomendas'],
   tasksWaiting_one: ['{{count}} thing to do today', '{{count}} pendência hoje'],
   tasksWaiting_other: ['{{count}} things to do today', '{{count}} pendências hoje'],
 });
