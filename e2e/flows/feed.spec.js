@@ -58,3 +58,32 @@ test('a reported post is deleted from the moderation list', async ({ api, openAp
   await resident.reload();
   await expect(findText(resident, 'Post removed')).toBeVisible();
 });
+
+test('posts move down when the campaigns above them load late', async ({ api, openApp }) => {
+  const { id, path, manager } = await api.createBuilding();
+  const deadline = new Date(Date.now() + 2 * 86_400_000).toISOString();
+  await manager.post(`${path}/group-purchases`, {
+    title: 'Honey',
+    unitPriceCents: 3200,
+    minQty: 5,
+    deadline,
+  });
+  await manager.post('/notice-broadcasts', {
+    condoIds: [id],
+    title: 'Rules',
+    text: 'Read them.',
+    pinned: true,
+  });
+  await manager.post(`${path}/posts`, { text: 'Found a key' });
+  const page = await openApp(manager, '/more');
+  const heldRoutes = [];
+  await page.route('**/group-purchases?*', (route) => heldRoutes.push(route));
+  await tap(page, 'Feed');
+  await expect(findText(page, 'Found a key')).toBeVisible();
+
+  await heldRoutes[0].continue();
+
+  const getTop = async (text) => (await findText(page, text).boundingBox()).y;
+  const getGap = async () => (await getTop('Marcos Ribeiro')) - (await getTop(/^Closes in/));
+  await expect.poll(getGap).toBeGreaterThan(40);
+});
