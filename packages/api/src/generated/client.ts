@@ -2673,23 +2673,6 @@ export interface NoticeBroadcast {
   condoIds: string[];
 }
 
-export interface NoticeInput {
-  /**
-     * @minLength 1
-     * @maxLength 120
-     */
-  title: string;
-  /**
-     * @minLength 1
-     * @maxLength 2000
-     */
-  text: string;
-  /** @maxItems 4 */
-  photoIds?: string[];
-  pinned?: boolean;
-  urgent?: boolean;
-}
-
 /**
  * `unreadUnits` have members, none of whom has read the notice.
  */
@@ -13532,69 +13515,6 @@ export function useGetUnitShare<TData = Awaited<ReturnType<typeof getUnitShare>>
 
 
 
-export const publishNotice = (
-    condoId: string,
-    noticeInput: NoticeInput,
- options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
-) => {
-
-
-      return sendRequest<FeedPost>(
-      {url: `/condos/${encodeURIComponent(String(condoId))}/notices`, method: 'POST',
-      headers: {'Content-Type': 'application/json', },
-      data: noticeInput, signal
-    },
-      options);
-    }
-
-
-
-
-export const getPublishNoticeMutationKey = () => ['publishNotice'] as const;
-
-export const getPublishNoticeMutationOptions = <TError = ErrorType<ErrorBody>,
-    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof publishNotice>>, TError,PublishNoticeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
-): UseMutationOptions<Awaited<ReturnType<typeof publishNotice>>, TError,PublishNoticeMutationVariables, TContext> => {
-
-const mutationKey = getPublishNoticeMutationKey();
-const {mutation: mutationOptions, request: requestOptions} = options ?
-      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
-      options
-      : {...options, mutation: {...options.mutation, mutationKey}}
-      : {mutation: { mutationKey, }, request: undefined};
-
-
-
-
-      const mutationFn: MutationFunction<Awaited<ReturnType<typeof publishNotice>>, PublishNoticeMutationVariables> = (props) => {
-          const {condoId,data} = props ?? {};
-
-          return  publishNotice(condoId,data,requestOptions)
-        }
-
-
-
-
-
-
-  return  { mutationFn, ...mutationOptions }}
-
-    export type PublishNoticeMutationResult = NonNullable<Awaited<ReturnType<typeof publishNotice>>>
-    export type PublishNoticeMutationBody = NoticeInput
-    export type PublishNoticeMutationError = ErrorType<ErrorBody>
-    export type PublishNoticeMutationVariables = {condoId: string;data: NoticeInput}
-
-    export const usePublishNotice = <TError = ErrorType<ErrorBody>,
-    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof publishNotice>>, TError,PublishNoticeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
- , queryClient?: QueryClient): UseMutationResult<
-        Awaited<ReturnType<typeof publishNotice>>,
-        TError,
-        PublishNoticeMutationVariables,
-        TContext
-      > => {
-      return useMutation(getPublishNoticeMutationOptions(options), queryClient);
-    }
-
 export const setOpeningBalances = (
     condoId: string,
     openingBalances: OpeningBalances,
@@ -21976,7 +21896,7 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
     }
 
 /**
- * Publish one notice in several condos, each of which the caller manages.
+ * Publish one notice in one or more condos, each of which the caller manages.
  */
 export const broadcastNotice = (
     noticeBroadcast: NoticeBroadcast,
@@ -22029,7 +21949,7 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
     export type BroadcastNoticeMutationError = ErrorType<ErrorBody>
     export type BroadcastNoticeMutationVariables = {data: NoticeBroadcast}
 
-    /** Publish one notice in several condos, each of which the caller manages. */
+    /** Publish one notice in one or more condos, each of which the caller manages. */
 export const useBroadcastNotice = <TError = ErrorType<ErrorBody>,
     TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof broadcastNotice>>, TError,BroadcastNoticeMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
  , queryClient?: QueryClient): UseMutationResult<

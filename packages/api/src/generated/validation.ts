@@ -826,26 +826,6 @@ export const PublishMonthlyReportBody = zod.object({
 })
 
 
-export const publishNoticeBodyTitleMin = 1;
-export const publishNoticeBodyTitleMax = 120;
-
-export const publishNoticeBodyTextMin = 1;
-export const publishNoticeBodyTextMax = 2000;
-
-export const publishNoticeBodyPhotoIdsMax = 4;
-
-export const publishNoticeBodyPinnedDefault = false;
-export const publishNoticeBodyUrgentDefault = false;
-
-export const PublishNoticeBody = zod.object({
-  "title": zod.string().min(publishNoticeBodyTitleMin).max(publishNoticeBodyTitleMax),
-  "text": zod.string().min(publishNoticeBodyTextMin).max(publishNoticeBodyTextMax),
-  "photoIds": zod.array(zod.uuid()).max(publishNoticeBodyPhotoIdsMax).optional(),
-  "pinned": zod.boolean().default(publishNoticeBodyPinnedDefault),
-  "urgent": zod.boolean().default(publishNoticeBodyUrgentDefault)
-})
-
-
 export const setOpeningBalancesBodyOrdinaryCentsMin = -99999999999;
 export const setOpeningBalancesBodyOrdinaryCentsMax = 99999999999;
 
@@ -1431,7 +1411,7 @@ export const ReopenMonthBody = zod.object({
 
 
 /**
- * Publish one notice in several condos, each of which the caller manages.
+ * Publish one notice in one or more condos, each of which the caller manages.
  */
 export const broadcastNoticeBodyTitleMin = 1;
 export const broadcastNoticeBodyTitleMax = 120;
