@@ -3,7 +3,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, func, select, union_all
+from sqlalchemy import ColumnElement, Date, any_, cast, func, select, union_all
 
 from varanda.core.database import fetch_all, get_columns, session
 from varanda.core.months import add_months, start_of_month
@@ -38,7 +38,9 @@ def measure_initiatives(
         Expense.condo_id == Initiative.condo_id,
         Expense.category == Initiative.category,
         Expense.supplier_key == any_(Initiative.supplier_keys),
-        EXPENSE_MONTH.between(Initiative.first_month, last_month),
+        # Bounds on the column itself, so that the index on (condo_id, category, date) applies.
+        Expense.date >= Initiative.first_month,
+        Expense.date < cast(last_month + func.make_interval(0, 1), Date),
     )
     categories = select(
         Initiative.id, MonthlyTotal.month, MonthlyTotal.amount_cents, MonthlyTotal.expense_count
