@@ -1,13 +1,15 @@
-import { expect, findField, findText, tap, test } from '../support/fixtures';
+import { expect, fillFields, findText, tap, test } from '../support/fixtures';
 
 test('a campaign with 6 of 10 committed fails at the deadline', async ({ api, openApp }) => {
   const building = await api.createBuilding();
   const resident = await building.addMember('Ana Souza', 'A-101');
   const managerPage = await openApp(building.manager, '/purchases');
   await tap(managerPage, 'New purchase');
-  await findField(managerPage, 'Product').fill('Olive oil, 500 ml');
-  await findField(managerPage, 'Unit price').fill('2000');
-  await findField(managerPage, 'Minimum quantity').fill('10');
+  await fillFields(managerPage, {
+    Product: 'Olive oil, 500 ml',
+    'Unit price': '2000',
+    'Minimum quantity': '10',
+  });
   await tap(managerPage, 'Open and notify neighbors');
   await expect(findText(managerPage, '10 more to make it happen')).toBeVisible();
 

@@ -1,23 +1,28 @@
-import { expect, findField, findText, selectOption, tap, test } from '../support/fixtures';
+import {
+  expect,
+  fillFields,
+  findField,
+  findText,
+  selectOption,
+  tap,
+  test,
+} from '../support/fixtures';
 
 /** Opens a campaign at R$60 from 20 units, and at R$50 from 30. */
 async function openJointPurchase(page) {
   await tap(page, 'New purchase');
   await findField(page, 'Supply or service').fill('Extinguisher refills');
   await selectOption(page, 'Expense category', 'Maintenance');
-  await findField(page, 'Unit price').fill('6000');
-  await findField(page, 'Minimum quantity').fill('20');
+  await fillFields(page, { 'Unit price': '6000', 'Minimum quantity': '20' });
   await tap(page, 'Add a tier');
-  await findField(page, 'From quantity').fill('30');
-  await findField(page, 'Tier price').fill('5000');
+  await fillFields(page, { 'From quantity': '30', 'Tier price': '5000' });
   await tap(page, 'Open and invite condos');
   await expect(findText(page, '20 more to make it happen')).toBeVisible();
 }
 
 async function commitCondo(page, previousPriceCents) {
   await tap(page, 'Commit for the building');
-  await findField(page, 'Quantity').fill('10');
-  await findField(page, 'Unit price paid before').fill(String(previousPriceCents));
+  await fillFields(page, { Quantity: '10', 'Unit price paid before': String(previousPriceCents) });
   await tap(page, 'Save');
   await expect(findText(page, 'Estimated saving')).toBeVisible();
 }
@@ -54,4 +59,27 @@ test('three condos reach a tier together and each books its saving', async ({ ap
     expect(initiatives).toMatchObject([{ savedCents: 20_000 + index * 10_000 }]);
   }
   await expect(findText(pages[0], 'Delivered')).toBeVisible();
+});
+
+test('company staff add their condos and order for each of them', async ({ api, openApp }) => {
+  const staff = await api.createUser('Cláudia Ferraz', 'company');
+  const company = await staff.post('/companies', {
+    name: 'Horizonte',
+    taxId: '12.ABC.345/01DE-35',
+  });
+  for (const name of ['Acácias', 'Aurora']) {
+    const details = { name, city: 'Santos', state: 'SP', units: [{ number: '1' }] };
+    await staff.post(`/companies/${company.id}/condos`, details);
+  }
+  const page = await openApp(staff, '/joint-purchases');
+  await openJointPurchase(page);
+  await commitCondo(page, 7000);
+
+  await tap(page, 'Add 1 company condo');
+  await tap(page, 'Add and notify');
+  await tap(page, 'No order');
+  await commitCondo(page, 8000);
+
+  await expect(findText(page, '2 condos')).toBeVisible();
+  await expect(findText(page, 'Minimum reached')).toBeVisible();
 });

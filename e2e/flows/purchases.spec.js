@@ -1,4 +1,4 @@
-import { expect, findField, findText, payByCard, tap, test } from '../support/fixtures';
+import { expect, fillFields, findField, findText, payByCard, tap, test } from '../support/fixtures';
 
 function openCampaign({ manager, path }) {
   const deadline = new Date(Date.now() + 2 * 86_400_000).toISOString();
@@ -16,13 +16,10 @@ async function proposeProduct(page) {
 /** Opens the proposal at R$25 from 4 units, and at R$20 from 8. */
 async function launchTieredCampaign(page) {
   await tap(page, 'Open a purchase');
-  await findField(page, 'Unit price').fill('2500');
-  await findField(page, 'Minimum quantity').fill('4');
-  await findField(page, 'Shop price').fill('3000');
+  await fillFields(page, { 'Unit price': '2500', 'Minimum quantity': '4', 'Shop price': '3000' });
   await tap(page, 'Photos, tiers and more');
   await tap(page, 'Add a tier');
-  await findField(page, 'From quantity').fill('8');
-  await findField(page, 'Tier price').fill('2000');
+  await fillFields(page, { 'From quantity': '8', 'Tier price': '2000' });
   await tap(page, 'Open and notify neighbors');
   await expect(findText(page, '4 more to make it happen')).toBeVisible();
 }

@@ -98,7 +98,7 @@ export function GoalProgress({ campaign, ownQty }: { campaign: Campaign; ownQty?
         ratio={committedQty / ((isOpen && goal?.minQty) || minQty)}
         color={getProgressColor(campaign)}
       />
-      <Row gap="sm">
+      <Row gap="sm" stack>
         <Column gap="none" fill>
           <Text variant="captionBold">{summary}</Text>
           {isOpen && (

@@ -1,4 +1,4 @@
-import { Callout, Card, DetailRow, Text } from '@varanda/ui';
+import { Callout, Card, DetailRow, Divider, Section, Text } from '@varanda/ui';
 import { formatDate, formatNumber } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
 import type { Campaign } from './campaign';
@@ -21,26 +21,34 @@ export function OutcomeCallout({ campaign }: { campaign: CampaignDetail }) {
 }
 
 interface AboutCardProps {
-  campaign: CampaignDetail;
+  campaign: CampaignDetail & { deliveryDetails?: string };
   /** Label and value of further rows. A row without a value is omitted. */
-  extraRows: [string, string | number | null][];
+  extraRows?: [string, string | number | null][];
 }
 
-export function AboutCard({ campaign, extraRows }: AboutCardProps) {
-  const rows: AboutCardProps['extraRows'] = [
+export function AboutCard({ campaign, extraRows = [] }: AboutCardProps) {
+  const { description, deliveryDetails } = campaign;
+  const rows: typeof extraRows = [
     [t('deadline'), formatDate(campaign.deadline, 'dateTime', useCondo().timeZone)],
     [t('supplier'), campaign.supplier],
     ...extraRows,
   ];
   return (
-    <Card gap="sm">
-      <Text variant="subheading" role="heading">
-        {t('about')}
-      </Text>
-      {campaign.description ? <Text>{campaign.description}</Text> : null}
-      {rows.map(([label, value]) =>
-        value ? <DetailRow key={label} label={label} value={String(value)} /> : null,
-      )}
-    </Card>
+    <Section title={t('about')}>
+      <Card>
+        {description ? (
+          <>
+            <Text>{description}</Text>
+            <Divider />
+          </>
+        ) : null}
+        {rows.map(([label, value]) =>
+          value ? <DetailRow key={label} label={label} value={String(value)} /> : null,
+        )}
+        {deliveryDetails ? (
+          <Callout icon="cube" title={t('delivery')} text={deliveryDetails} />
+        ) : null}
+      </Card>
+    </Section>
   );
 }

@@ -44,7 +44,7 @@ export function CommitmentBar({ purchase }: { purchase: GroupPurchaseDetail }) {
   const { expectedCents, maxCents } = estimateCost(purchase, myQty ?? 0, qty);
   return (
     <>
-      <Row align="flex-end">
+      <Row align="flex-end" stack>
         <QuantityStepper value={qty} max={limit} onChange={setChosenQty} />
         {qty === myQty ? (
           <Button fill variant="secondary" label={t('withdraw')} onPress={sheet.open} />

@@ -1,5 +1,16 @@
 import { type GroupPurchaseLine, useListGroupPurchases } from '@varanda/api';
-import { Card, Column, ProgressBar, Row, radius, Section, sizes, spacing, Text } from '@varanda/ui';
+import {
+  Card,
+  Column,
+  ProgressBar,
+  Row,
+  radius,
+  Section,
+  sizes,
+  spacing,
+  Text,
+  useIsLargeText,
+} from '@varanda/ui';
 import { router } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { joinParts } from '@/i18n/format';
@@ -14,13 +25,15 @@ const MAX_CAMPAIGN_COUNT = 6;
 function CampaignTile({ purchase }: { purchase: GroupPurchaseLine }) {
   const { committedQty, minQty } = purchase;
   const isConfirmed = committedQty >= minQty;
+  const isLargeText = useIsLargeText();
+  const lineLimit = isLargeText ? undefined : 1;
   const timeLeft = getStatusBadge(purchase, useNow()).label;
   return (
     <Card onPress={() => router.push(`/purchases/${purchase.id}`)}>
       <Row>
-        <ProductImage photo={purchase.photos[0]} style={styles.image} />
+        {!isLargeText && <ProductImage photo={purchase.photos[0]} style={styles.image} />}
         <Column gap="xs" fill>
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={lineLimit}>
             {purchase.title}
           </Text>
           <PriceTag
@@ -29,7 +42,7 @@ function CampaignTile({ purchase }: { purchase: GroupPurchaseLine }) {
             variant="subheading"
           />
           <ProgressBar ratio={committedQty / minQty} color={isConfirmed ? 'success' : 'primary'} />
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
+          <Text variant="caption" color="textMuted" numberOfLines={lineLimit}>
             {joinParts(timeLeft, !isConfirmed && `${committedQty}/${minQty}`)}
           </Text>
         </Column>

@@ -1,7 +1,7 @@
 import type { GroupPurchaseDetail, PurchaseOrder } from '@varanda/api';
 import { Amount, Badge, Button, Card, Column, DetailRow, Divider, Row, Text } from '@varanda/ui';
 import { router } from 'expo-router';
-import { formatMoney, formatNumber } from '@/i18n/format';
+import { formatMoney } from '@/i18n/format';
 import { formatQuantity } from './campaign';
 import { t } from './messages';
 
@@ -19,7 +19,7 @@ export function OwnOrderCard(props: { purchase: GroupPurchaseDetail; order: Purc
   const dueCents = order.payment === 'cancelled' ? 0 : order.amountCents - order.manualRefundCents;
   return (
     <Card gap="sm">
-      <Row align="flex-start" gap="xs">
+      <Row align="flex-start" gap="xs" stack>
         <Column gap="none" fill>
           <Text variant="caption" color="textMuted">
             {t('yourOrder')}
@@ -34,7 +34,11 @@ export function OwnOrderCard(props: { purchase: GroupPurchaseDetail; order: Purc
       <Divider />
       <DetailRow label={t('ordered')} value={formatQuantity(order.qty, unitLabel)} />
       {deliveredQty < order.qty && (
-        <DetailRow label={t('delivered')} value={formatNumber(deliveredQty)} color="warning" />
+        <DetailRow
+          label={t('delivered')}
+          value={formatQuantity(deliveredQty, unitLabel)}
+          color="warning"
+        />
       )}
       {order.refundedCents > 0 && (
         <DetailRow label={t('refunded')} value={formatMoney(order.refundedCents)} />

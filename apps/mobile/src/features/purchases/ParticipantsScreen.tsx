@@ -1,16 +1,15 @@
-import { useListPurchaseParticipantsInfinite } from '@varanda/api';
+import { type GroupPurchaseDetail, useListPurchaseParticipantsInfinite } from '@varanda/api';
 import { ListRow } from '@varanda/ui';
-import { useLocalSearchParams } from 'expo-router';
 import { PagedList } from '@/components/PagedList';
 import { PersonAvatar } from '@/components/PersonAvatar';
 import { ScreenFrame } from '@/components/Screen';
 import { PAGED } from '@/data/queryClient';
 import { formatQuantity } from './campaign';
 import { t } from './messages';
+import { PurchaseRoute } from './PurchaseRoute';
 
-export function ParticipantsScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useListPurchaseParticipantsInfinite(id, {}, PAGED);
+function Participants({ purchase }: { purchase: GroupPurchaseDetail }) {
+  const query = useListPurchaseParticipantsInfinite(purchase.id, {}, PAGED);
   return (
     <ScreenFrame title={t('whoJoined')}>
       <PagedList
@@ -20,11 +19,19 @@ export function ParticipantsScreen() {
             leading={<PersonAvatar person={person} />}
             title={person.name}
             subtitle={unitLabel}
-            value={formatQuantity(qty)}
+            value={formatQuantity(qty, purchase.unitLabel)}
           />
         )}
         empty={{ icon: 'people', title: t('nobodyJoined') }}
       />
     </ScreenFrame>
+  );
+}
+
+export function ParticipantsScreen() {
+  return (
+    <PurchaseRoute title={t('whoJoined')}>
+      {(purchase) => <Participants purchase={purchase} />}
+    </PurchaseRoute>
   );
 }

@@ -55,7 +55,7 @@ export function ProposeSheet({ onProposed, ...sheet }: SheetState & { onProposed
         control={control}
         name="description"
         label={t('description')}
-        hint={tCommon('optional')}
+        placeholder={tCommon('optional')}
         multiline
       />
       <FormInteger control={control} name="qty" label={t('howMany')} />
@@ -88,7 +88,7 @@ function InterestButton({ proposal }: { proposal: ProposalLine }) {
         mutation={save}
         onConfirm={() => save.mutate({ proposalId, data: { qty } })}
       >
-        <Row>
+        <Row stack>
           <Text variant="label" fill>
             {t('howMany')}
           </Text>
@@ -145,7 +145,7 @@ function ProposalCard({ proposal }: { proposal: ProposalLine }) {
         />
         <Badge label={formatQuantity(proposal.totalQty)} />
       </Row>
-      <Row gap="sm">
+      <Row gap="sm" stack>
         {units.length > 0 && <InterestButton proposal={proposal} />}
         {isManager && (
           <Button

@@ -7,10 +7,10 @@ import { GoalProgress, PriceTag, ProductImage, StatusBadge } from './CampaignPar
 export function PurchaseCard({ purchase }: { purchase: GroupPurchaseLine }) {
   return (
     <Card onPress={() => router.push(`/purchases/${purchase.id}`)}>
-      <Row>
+      <Row stack>
         <ProductImage photo={purchase.photos[0]} style={styles.image} />
         <Column gap="xs" fill>
-          <Text variant="subheading" numberOfLines={2}>
+          <Text variant="subheading" numberOfLines={3}>
             {purchase.title}
           </Text>
           <PriceTag

@@ -13,6 +13,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useIsLargeText,
 } from '@varanda/ui';
 import { router } from 'expo-router';
 import { View } from 'react-native';
@@ -66,6 +67,8 @@ function Hero({ purchase }: PurchaseProps) {
 function Links({ purchase }: PurchaseProps) {
   const styles = useStyles();
   const { id, participantCount, questionCount, unansweredCount, orderTotals } = purchase;
+  const isOpen = purchase.status === 'open';
+  const isLargeText = useIsLargeText();
   const avatars = purchase.firstParticipants.map(({ person }) => (
     <View key={person.id} style={styles.avatar}>
       <PersonAvatar person={person} size={32} />
@@ -76,7 +79,7 @@ function Links({ purchase }: PurchaseProps) {
     t('paidCount', { paid: orderTotals.paidCount, total: orderTotals.orderCount });
   return (
     <ListGroup>
-      {orderTotals && participantCount > 0 && (
+      {orderTotals && (
         <ListRow
           icon="receipt"
           tone="success"
@@ -86,11 +89,12 @@ function Links({ purchase }: PurchaseProps) {
         />
       )}
       {participantCount === 0 ? (
-        <ListRow icon="people" title={t('nobodyJoined')} />
+        <ListRow icon="people" title={t(isOpen ? 'nobodyJoined' : 'nobodyTookPart')} />
       ) : (
         <ListRow
-          leading={<View style={styles.avatars}>{avatars}</View>}
-          title={t('joined', { count: participantCount })}
+          icon="people"
+          leading={isLargeText ? undefined : <View style={styles.avatars}>{avatars}</View>}
+          title={t(isOpen ? 'joined' : 'tookPart', { count: participantCount })}
           onPress={() => router.push(`/purchases/${id}/participants`)}
         />
       )}
@@ -169,10 +173,9 @@ function Purchase({ purchase }: PurchaseProps) {
       <AboutCard
         campaign={purchase}
         extraRows={[
-          [t('delivery'), purchase.deliveryDetails],
           [t('perPersonCap'), purchase.maxQtyPerPerson],
           [t('totalCap'), purchase.maxQty],
-          [t('delivered'), purchase.deliveredQty],
+          [t('totalDelivered'), purchase.deliveredQty],
         ]}
       />
     </Screen>

@@ -7,11 +7,9 @@ import {
   Amount,
   Button,
   Card,
-  Column,
   IconButton,
   ListGroup,
   ListRow,
-  Row,
   SegmentedControl,
   Text,
 } from '@varanda/ui';
@@ -41,27 +39,15 @@ function SavingsCard() {
   if (!data?.campaignCount) return null;
   const hasOwnSavings = data.myCents !== 0;
   return (
-    <Card variant="savings" gap="xs">
-      <Row align="flex-end" justify="space-between" wrap>
-        <Column gap="none">
-          <Text variant="caption" color="onSummaryMuted">
-            {t(hasOwnSavings ? 'youSaved' : 'buildingSaved')}
-          </Text>
-          <Amount value={formatMoney(data.myCents || data.buildingCents)} color="onSummary" />
-        </Column>
-        {hasOwnSavings && (
-          <Column gap="xs" align="flex-end">
-            <Text variant="caption" color="onSummaryMuted">
-              {t('buildingSaved')}
-            </Text>
-            <Text variant="heading" color="onSummary" numeric>
-              {formatRoundMoney(data.buildingCents)}
-            </Text>
-          </Column>
-        )}
-      </Row>
+    <Card variant="savings" gap="none">
       <Text variant="caption" color="onSummaryMuted">
-        {t('savingsBasis', { count: data.campaignCount })}
+        {t(hasOwnSavings ? 'ownSavingsBasis' : 'buildingSaved')}
+      </Text>
+      <Amount value={formatMoney(data.myCents || data.buildingCents)} color="onSummary" />
+      <Text color="onSummary">
+        {hasOwnSavings
+          ? t('buildingTotal', { amount: formatRoundMoney(data.buildingCents) })
+          : t('savingsBasis', { count: data.campaignCount })}
       </Text>
     </Card>
   );

@@ -71,7 +71,7 @@ function QuestionCard({ question }: { question: PurchaseQuestionLine }) {
         title={t('answer')}
         text={question.text}
         noteLabel={t('yourAnswer')}
-        confirmLabel={t('send')}
+        confirmLabel={tCommon('send')}
         mutation={reply}
         onConfirm={(text) => reply.mutate({ questionId, data: { text } })}
       />
@@ -120,7 +120,7 @@ export function QuestionsScreen() {
         key={sentCount}
         title={t('ask')}
         noteLabel={t('yourQuestion')}
-        confirmLabel={t('send')}
+        confirmLabel={tCommon('send')}
         mutation={ask}
         onConfirm={(text) => ask.mutate({ purchaseId, data: { text } })}
       />

@@ -9,6 +9,7 @@ import {
   spacing,
   Text,
   useColors,
+  useIsLargeText,
 } from '@varanda/ui';
 import { View } from 'react-native';
 import { formatMoney, formatNumber } from '@/i18n/format';
@@ -43,14 +44,17 @@ function TierTrack({ campaign }: { campaign: Campaign }) {
   const accent = getProgressColor(campaign);
   const { committedQty, minQty } = campaign;
   const steps = listPriceSteps(campaign);
-  const hasMarkers = steps.length > 1 && steps.length <= MAX_HORIZONTAL_STEP_COUNT;
+  const isLargeText = useIsLargeText();
+  const isHorizontal =
+    steps.length > 1 && steps.length <= MAX_HORIZONTAL_STEP_COUNT && !isLargeText;
   const goalQty = steps.at(-1)?.minQty ?? minQty;
-  const ratio = hasMarkers ? getTrackRatio(steps, committedQty) : committedQty / goalQty;
+  const ratio = isHorizontal ? getTrackRatio(steps, committedQty) : committedQty / goalQty;
   const current = steps.filter((step) => step.minQty <= committedQty).at(-1);
   return (
     <Column gap="sm">
       <View
         role="progressbar"
+        aria-label={t('committed', { quantity: formatQuantity(committedQty, campaign.unitLabel) })}
         aria-valuemin={0}
         aria-valuemax={goalQty}
         aria-valuenow={Math.min(committedQty, goalQty)}
@@ -64,7 +68,7 @@ function TierTrack({ campaign }: { campaign: Campaign }) {
         />
       </View>
       {steps.length > 1 && (
-        <View style={hasMarkers ? styles.columns : styles.rows}>
+        <View style={isHorizontal ? styles.columns : styles.rows}>
           {steps.map((step) => {
             const price = formatMoney(step.unitPriceCents);
             const qty = formatNumber(step.minQty);
@@ -73,11 +77,12 @@ function TierTrack({ campaign }: { campaign: Campaign }) {
                 key={step.minQty}
                 accessible
                 aria-label={t('tierLabel', { price, qty })}
-                style={hasMarkers ? styles.column : styles.row}
+                style={isHorizontal ? styles.column : styles.row}
               >
                 <View
                   style={[
                     styles.marker,
+                    isHorizontal && styles.trackMarker,
                     step.minQty <= committedQty && { borderColor: colors[accent] },
                   ]}
                 />
@@ -99,20 +104,22 @@ function TierTrack({ campaign }: { campaign: Campaign }) {
 export function TierCard({ campaign }: { campaign: Campaign }) {
   const styles = useStyles();
   const { committedQty, minQty, unitLabel } = campaign;
+  const isOpen = campaign.status === 'open';
   return (
     <Card>
-      <Row gap="sm">
+      <Row gap="sm" stack>
         <Text variant="label" fill aria-live="polite">
           {t('committed', { quantity: formatQuantity(committedQty, unitLabel) })}
         </Text>
-        {committedQty >= minQty ? (
-          <Badge tone="success" icon="checkmark" label={t('minimumReached')} />
-        ) : (
+        {committedQty < minQty && (
           <Badge label={t('minimumValue', { qty: formatNumber(minQty) })} />
+        )}
+        {committedQty >= minQty && isOpen && (
+          <Badge tone="success" icon="checkmark" label={t('minimumReached')} />
         )}
       </Row>
       <TierTrack campaign={campaign} />
-      {campaign.status === 'open' && (
+      {isOpen && (
         <Row gap="sm" style={styles.goal}>
           <Icon name="sparkles" size={16} color="primary" />
           <Text variant="label" fill>
@@ -136,15 +143,15 @@ const useStyles = createStyles((colors) => ({
   columns: { flexDirection: 'row', marginTop: -spacing.sm - (TRACK_HEIGHT + MARKER_SIZE) / 2 },
   column: { flex: 1, alignItems: 'center' },
   rows: { gap: spacing.xs, paddingTop: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   marker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,
-    marginBottom: spacing.xs,
     borderRadius: radius.pill,
     borderWidth: 4,
-    borderColor: colors.border,
+    borderColor: colors.textMuted,
     backgroundColor: colors.surface,
   },
+  trackMarker: { marginBottom: spacing.xs },
   goal: { padding: spacing.md, borderRadius: radius.tile, backgroundColor: colors.background },
 }));

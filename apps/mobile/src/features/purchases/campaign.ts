@@ -18,7 +18,7 @@ export type Campaign = Omit<GroupPurchaseLine, 'photos' | 'shopPriceCents' | 'ma
 export type PriceStep = Campaign['tiers'][number];
 
 /** The unit price if the campaign succeeds with `totalQty`, or with its minimum. */
-export function getTierPrice(campaign: Campaign, totalQty: number): number {
+function getTierPrice(campaign: Campaign, totalQty: number): number {
   const qty = Math.max(totalQty, campaign.minQty);
   const reached = campaign.tiers.filter((tier) => tier.minQty <= qty);
   return Math.min(campaign.unitPriceCents, ...reached.map((tier) => tier.unitPriceCents));

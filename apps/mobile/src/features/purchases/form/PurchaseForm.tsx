@@ -1,5 +1,5 @@
 import type { GroupPurchaseInput, Photo } from '@varanda/api';
-import { Button, Callout, Column, Row } from '@varanda/ui';
+import { Button, Callout, Column, Row, Section } from '@varanda/ui';
 import { useState } from 'react';
 import { FormAttachments } from '@/components/files/AttachmentField';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -17,12 +17,13 @@ interface PurchaseFormProps {
   title: string;
   submitLabel: string;
   draft: PurchaseDraft;
-  warning?: string;
+  /** Shown above the fields. */
+  notice?: string;
   mutation: MutationState & { isSuccess: boolean };
   onSubmit: (values: GroupPurchaseInput) => void;
 }
 
-export function PurchaseForm({ draft, warning, ...screen }: PurchaseFormProps) {
+export function PurchaseForm({ draft, notice, ...screen }: PurchaseFormProps) {
   const { timeZone } = useCondo();
   const { photos = [], ...values } = draft;
   const [isExpanded, setIsExpanded] = useState(draft.unitPriceCents !== undefined);
@@ -36,7 +37,7 @@ export function PurchaseForm({ draft, warning, ...screen }: PurchaseFormProps) {
   const { control } = form;
   return (
     <FormScreen {...screen} form={form}>
-      {warning && <Callout tone="info" text={warning} />}
+      {notice && <Callout tone="info" text={notice} />}
       <FormText
         control={control}
         name="title"
@@ -53,23 +54,41 @@ export function PurchaseForm({ draft, warning, ...screen }: PurchaseFormProps) {
       />
       {isExpanded ? (
         <>
+          <TierFields control={control} />
+          <Section title={t('aboutProduct')} />
           <FormAttachments
             control={control}
             name="photoIds"
             label={t('photos')}
             initialFiles={photos}
           />
-          <TierFields control={control} />
           <DescriptionFields control={control} />
-          <Row align="flex-start">
+          <Section title={t('limitsAndDelivery')} />
+          <Row align="flex-start" stack>
             <Column fill>
-              <FormInteger control={control} name="maxQty" label={t('totalCap')} />
+              <FormInteger
+                control={control}
+                name="maxQty"
+                label={t('totalCap')}
+                placeholder={t('noLimit')}
+              />
             </Column>
             <Column fill>
-              <FormInteger control={control} name="maxQtyPerPerson" label={t('perPersonCap')} />
+              <FormInteger
+                control={control}
+                name="maxQtyPerPerson"
+                label={t('perPersonCap')}
+                placeholder={t('noLimit')}
+              />
             </Column>
           </Row>
-          <FormText control={control} name="deliveryDetails" label={t('delivery')} multiline />
+          <FormText
+            control={control}
+            name="deliveryDetails"
+            label={t('delivery')}
+            placeholder={t('deliveryPlaceholder')}
+            multiline
+          />
         </>
       ) : (
         <Button

@@ -1,7 +1,9 @@
-import { Button, Column, Field, IconButton, Row } from '@varanda/ui';
+import { Button, Column, IconButton, Row, Section, Text } from '@varanda/ui';
 import { type Control, type FieldValues, useFieldArray } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { type Binding, FormInteger, FormMoney, FormText, useField } from '@/components/form/fields';
 import { DateField } from '@/components/form/pickers';
+import { tCommon } from '@/i18n/common';
 import { formatApiDate, formatDate } from '@/i18n/format';
 import { buildTimestamp } from '@/i18n/timeZones';
 import { useCondo } from '@/session/AccountProvider';
@@ -27,7 +29,7 @@ export function DeadlineFields<Values extends FieldValues>(
   }
 
   return (
-    <Row align="flex-start">
+    <Row align="flex-start" stack>
       <Column fill>
         <DateField
           label={t('closingDay')}
@@ -37,7 +39,7 @@ export function DeadlineFields<Values extends FieldValues>(
           onChange={(newDay) => changeDeadline(newDay, time)}
         />
       </Column>
-      <Column style={{ minWidth: 116 }}>
+      <Column style={styles.time}>
         <DateField
           mode="time"
           label={t('closingTime')}
@@ -52,7 +54,7 @@ export function DeadlineFields<Values extends FieldValues>(
 export function OfferFields({ control }: CampaignFieldsProps) {
   return (
     <>
-      <Row align="flex-start">
+      <Row align="flex-start" stack>
         <Column fill>
           <FormMoney control={control} name="unitPriceCents" label={t('unitPrice')} />
         </Column>
@@ -68,19 +70,22 @@ export function OfferFields({ control }: CampaignFieldsProps) {
 export function TierFields({ control }: CampaignFieldsProps) {
   const { fields, append, remove } = useFieldArray({ control, name: 'tiers' });
   return (
-    <Field label={t('tiers')} hint={t('tiersHint')}>
+    <Section title={t('tiers')}>
+      <Text color="textMuted">{t('tiersHint')}</Text>
       {fields.map(({ id }, index) => (
         <Row key={id} gap="sm" align="flex-end">
-          <Column fill>
-            <FormInteger control={control} name={`tiers.${index}.minQty`} label={t('tierQty')} />
-          </Column>
-          <Column fill>
-            <FormMoney
-              control={control}
-              name={`tiers.${index}.unitPriceCents`}
-              label={t('tierPrice')}
-            />
-          </Column>
+          <Row gap="sm" align="flex-start" stack fill>
+            <Column fill>
+              <FormInteger control={control} name={`tiers.${index}.minQty`} label={t('tierQty')} />
+            </Column>
+            <Column fill>
+              <FormMoney
+                control={control}
+                name={`tiers.${index}.unitPriceCents`}
+                label={t('tierPrice')}
+              />
+            </Column>
+          </Row>
           <IconButton
             plain
             icon="trash-outline"
@@ -98,15 +103,27 @@ export function TierFields({ control }: CampaignFieldsProps) {
           onPress={() => append({ minQty: null, unitPriceCents: 0 }, { shouldFocus: false })}
         />
       )}
-    </Field>
+    </Section>
   );
 }
 
 export function DescriptionFields({ control }: CampaignFieldsProps) {
   return (
     <>
-      <FormText control={control} name="description" label={t('description')} multiline />
-      <FormText control={control} name="supplier" label={t('supplier')} />
+      <FormText
+        control={control}
+        name="description"
+        label={t('description')}
+        placeholder={tCommon('optional')}
+        multiline
+      />
+      <FormText
+        control={control}
+        name="supplier"
+        label={t('supplier')}
+        placeholder={tCommon('optional')}
+        autoCapitalize="words"
+      />
       <FormText
         control={control}
         name="unitLabel"
@@ -117,3 +134,5 @@ export function DescriptionFields({ control }: CampaignFieldsProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ time: { minWidth: 116 } });

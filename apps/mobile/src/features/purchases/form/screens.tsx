@@ -23,6 +23,7 @@ function NewPurchaseForm({ draft }: { draft: PurchaseDraft }) {
       title={t('newPurchase')}
       submitLabel={t('publish')}
       draft={draft}
+      notice={t('openHint')}
       mutation={open}
       onSubmit={(data) => open.mutate({ condoId, data })}
     />
@@ -68,7 +69,7 @@ export function EditPurchaseScreen() {
           title={t('editPurchase')}
           submitLabel={tCommon('save')}
           draft={purchase}
-          warning={purchase.committedQty > 0 ? t('editWarning') : undefined}
+          notice={purchase.committedQty > 0 ? t('editWarning') : undefined}
           mutation={edit}
           onSubmit={(data) => edit.mutate({ purchaseId: purchase.id, data })}
         />

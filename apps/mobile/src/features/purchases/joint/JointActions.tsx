@@ -7,7 +7,7 @@ import {
   useWithdrawJointCommitment,
 } from '@varanda/api';
 import { RecordJointDeliveryBody, SetJointCommitmentBody } from '@varanda/api/validation';
-import { Button, Text } from '@varanda/ui';
+import { Button, Callout, Text } from '@varanda/ui';
 import { useWatch } from 'react-hook-form';
 import { FormInteger, FormMoney } from '@/components/form/fields';
 import { useAppForm } from '@/components/form/useAppForm';
@@ -38,7 +38,7 @@ export function JointMenu({ purchase }: JointProps) {
       }}
       cancel={{
         mutation: cancel,
-        text: t('cancelOpenText'),
+        text: tJoint('cancelText'),
         run: (note, options) => cancel.mutate({ ...target, data: { note } }, options),
       }}
     />
@@ -46,7 +46,8 @@ export function JointMenu({ purchase }: JointProps) {
 }
 
 export function JointCommitAction({ purchase }: JointProps) {
-  const target = { condoId: useCondo().id, purchaseId: purchase.id };
+  const condo = useCondo();
+  const target = { condoId: condo.id, purchaseId: purchase.id };
   const sheet = useSheet();
   const options = { mutation: { onSuccess: sheet.onClose } };
   const commit = useSetJointCommitment(options);
@@ -64,9 +65,13 @@ export function JointCommitAction({ purchase }: JointProps) {
   return (
     <>
       <Button label={label} onPress={sheet.open} />
+      <Text variant="caption" color="textMuted" align="center">
+        {condo.name}
+      </Text>
       <ConfirmSheet
         {...sheet}
         title={label}
+        text={condo.name}
         confirmLabel={tCommon('save')}
         mutation={commit}
         onConfirm={handleSubmit((data) => commit.mutate({ ...target, data }))}
@@ -78,7 +83,7 @@ export function JointCommitAction({ purchase }: JointProps) {
           label={tJoint('previousPrice')}
           hint={tJoint('previousPriceHint')}
         />
-        {maxCents > 0 && <Text>{t('payAtMost', { amount: formatMoney(maxCents) })}</Text>}
+        {maxCents > 0 && <Callout text={t('payAtMost', { amount: formatMoney(maxCents) })} />}
         {purchase.qty > 0 && (
           <SubmitButton
             variant="plain"

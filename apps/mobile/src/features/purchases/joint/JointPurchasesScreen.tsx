@@ -1,10 +1,6 @@
-import {
-  type JointPurchaseLine,
-  useJoinJointPurchase,
-  useListJointPurchasesInfinite,
-} from '@varanda/api';
+import { useJoinJointPurchase, useListJointPurchasesInfinite } from '@varanda/api';
 import { JoinJointPurchaseBody } from '@varanda/api/validation';
-import { Badge, Button, Card, Column, IconTile, Row, Text } from '@varanda/ui';
+import { Button, Card, Row } from '@varanda/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { FormText } from '@/components/form/fields';
@@ -13,35 +9,12 @@ import { PagedList } from '@/components/PagedList';
 import { ScreenFrame } from '@/components/Screen';
 import { ConfirmSheet } from '@/components/sheets';
 import { PAGED } from '@/data/queryClient';
-import { getCategoryTile } from '@/features/spending/categories';
 import { tCommon } from '@/i18n/common';
 import { useCondo } from '@/session/AccountProvider';
-import { GoalProgress, PriceTag, StatusBadge } from '../CampaignParts';
+import { GoalProgress } from '../CampaignParts';
 import { useLiveCampaigns } from '../hooks';
+import { JointHeading } from './JointHeading';
 import { tJoint } from './messages';
-
-export function JointHeading(props: { purchase: JointPurchaseLine; isLarge?: boolean }) {
-  const { purchase, isLarge } = props;
-  return (
-    <>
-      <Row>
-        {!isLarge && <IconTile {...getCategoryTile(purchase.category)} size={56} />}
-        <Column gap="none" fill>
-          <Text variant={isLarge ? 'heading' : 'subheading'}>{purchase.title}</Text>
-          <PriceTag
-            priceCents={purchase.priceCents}
-            comparisonCents={purchase.previousPriceCents}
-            variant={isLarge ? 'amount' : 'heading'}
-          />
-        </Column>
-      </Row>
-      <Row gap="xs" wrap>
-        <StatusBadge campaign={purchase} />
-        <Badge tone="info" label={tJoint('condoCount', { count: purchase.participantCount })} />
-      </Row>
-    </>
-  );
-}
 
 function FooterActions() {
   const condo = useCondo();
@@ -57,19 +30,21 @@ function FooterActions() {
     },
   });
   return (
-    <Row>
-      <Button
-        fill
-        variant="secondary"
-        label={tJoint('enterCode')}
-        onPress={() => setIsOpen(true)}
-      />
-      <Button fill label={tJoint('create')} onPress={() => router.push('/joint-purchases/new')} />
+    <>
+      <Row stack>
+        <Button
+          fill
+          variant="secondary"
+          label={tJoint('enterCode')}
+          onPress={() => setIsOpen(true)}
+        />
+        <Button fill label={tJoint('create')} onPress={() => router.push('/joint-purchases/new')} />
+      </Row>
       <ConfirmSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        title={condo.name}
-        text={tJoint('codeText')}
+        title={tJoint('joinTitle')}
+        text={tJoint('codeText', { condo: condo.name })}
         confirmLabel={tCommon('continue')}
         mutation={join}
         onConfirm={handleSubmit((data) => join.mutate({ condoId: condo.id, data }))}
@@ -83,7 +58,7 @@ function FooterActions() {
           autoCorrect={false}
         />
       </ConfirmSheet>
-    </Row>
+    </>
   );
 }
 

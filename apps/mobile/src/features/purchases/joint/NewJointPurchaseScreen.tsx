@@ -1,5 +1,6 @@
 import { useOpenJointPurchase } from '@varanda/api';
 import { OpenJointPurchaseBody } from '@varanda/api/validation';
+import { Callout, Section } from '@varanda/ui';
 import { router } from 'expo-router';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormText } from '@/components/form/fields';
@@ -9,6 +10,7 @@ import { CATEGORY_OPTIONS } from '@/features/spending/categories';
 import { useCondo } from '@/session/AccountProvider';
 import { DescriptionFields, OfferFields, TierFields } from '../form/fields';
 import { checkCampaign, getDefaultDeadline } from '../form/schemas';
+import { t } from '../messages';
 import { tJoint } from './messages';
 
 const JointPurchaseForm = OpenJointPurchaseBody.superRefine(checkCampaign);
@@ -29,7 +31,13 @@ export function NewJointPurchaseScreen() {
       submitLabel={tJoint('createConfirm')}
       onSubmit={(data) => open.mutate({ condoId, data })}
     >
-      <FormText control={control} name="title" label={tJoint('product')} />
+      <Callout tone="info" text={tJoint('openHint')} />
+      <FormText
+        control={control}
+        name="title"
+        label={tJoint('product')}
+        placeholder={tJoint('productPlaceholder')}
+      />
       <FormSelect
         control={control}
         name="category"
@@ -38,6 +46,7 @@ export function NewJointPurchaseScreen() {
       />
       <OfferFields control={control} />
       <TierFields control={control} />
+      <Section title={t('about')} />
       <DescriptionFields control={control} />
     </FormScreen>
   );
