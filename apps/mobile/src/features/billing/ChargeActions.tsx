@@ -1,5 +1,6 @@
 import { type ChargeDetail, useCancelCharge, useSettleCharge, useWaiveLateFee } from '@varanda/api';
 import { SettleChargeBody } from '@varanda/api/validation';
+import { useWatch } from 'react-hook-form';
 import { FormAttachments } from '@/components/files/AttachmentField';
 import { FormMoney, FormText } from '@/components/form/fields';
 import { useAppForm } from '@/components/form/useAppForm';
@@ -19,6 +20,7 @@ export function ChargeActions({ charge }: { charge: ChargeDetail }) {
   const waive = useWaiveLateFee({ mutation: { onSuccess: waiveSheet.onClose } });
   const lateFeeCents = charge.lateFee.fineCents + charge.lateFee.interestCents;
   const { control, handleSubmit } = useAppForm(SettleChargeBody, {});
+  const receivedLateFeeCents = useWatch({ control, name: 'lateFeeCents' }) ?? 0;
   const amount = formatMoney(charge.amountCents);
   return (
     <>
@@ -26,7 +28,11 @@ export function ChargeActions({ charge }: { charge: ChargeDetail }) {
         title={t('charge')}
         actions={[
           { label: t('settle'), icon: 'cash', onPress: settleSheet.open },
-          lateFeeCents > 0 && { label: t('waive'), icon: 'heart', onPress: waiveSheet.open },
+          lateFeeCents > 0 && {
+            label: t('waive'),
+            icon: 'remove-circle',
+            onPress: waiveSheet.open,
+          },
           {
             label: t('cancelCharge'),
             icon: 'close-circle',
@@ -57,7 +63,7 @@ export function ChargeActions({ charge }: { charge: ChargeDetail }) {
       <ConfirmSheet
         {...settleSheet}
         title={t('settle')}
-        text={t('settleText', { amount })}
+        text={t('settleText', { amount: formatMoney(charge.amountCents + receivedLateFeeCents) })}
         confirmLabel={t('settleConfirm')}
         mutation={settle}
         onConfirm={handleSubmit((data) => settle.mutate({ chargeId: charge.id, data }))}
@@ -67,7 +73,7 @@ export function ChargeActions({ charge }: { charge: ChargeDetail }) {
             control={control}
             name="lateFeeCents"
             label={t('lateFeeReceived')}
-            hint={tCommon('optional')}
+            hint={t('lateFeeOwed', { amount: formatMoney(lateFeeCents) })}
           />
         )}
         <FormAttachments
@@ -81,7 +87,7 @@ export function ChargeActions({ charge }: { charge: ChargeDetail }) {
           control={control}
           name="note"
           label={t('note')}
-          hint={tCommon('optional')}
+          placeholder={tCommon('optional')}
           nullable
         />
       </ConfirmSheet>

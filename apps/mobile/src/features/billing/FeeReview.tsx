@@ -6,7 +6,6 @@ import {
   Column,
   DetailRow,
   EmptyState,
-  ListRow,
   SearchField,
   StepIndicator,
   Text,
@@ -16,37 +15,9 @@ import { ScreenFrame } from '@/components/Screen';
 import { type MutationState, SubmitButton } from '@/components/SubmitButton';
 import { useSearch } from '@/data/useSearch';
 import { tCommon } from '@/i18n/common';
-import {
-  capitalize,
-  foldText,
-  formatDate,
-  formatMoney,
-  formatMoneyChange,
-  formatPercent,
-  joinParts,
-} from '@/i18n/format';
+import { capitalize, foldText, formatDate, formatMoney, joinParts } from '@/i18n/format';
+import { FeeShareRow } from './FeeShareRow';
 import { t } from './messages';
-
-export function ShareRow({ share }: { share: FeeShare }) {
-  const change = share.amountCents - (share.previousCents ?? share.amountCents);
-  return (
-    <ListRow
-      title={share.unitLabel}
-      subtitle={joinParts(
-        formatPercent(Number(share.fraction), 4),
-        share.roundingCents !== 0 && t('rounding', { amount: formatMoney(share.roundingCents) }),
-      )}
-      value={formatMoney(share.amountCents)}
-      trailing={
-        change !== 0 && (
-          <Text variant="caption" color={change < 0 ? 'success' : 'warning'} numeric>
-            {formatMoneyChange(change)}
-          </Text>
-        )
-      }
-    />
-  );
-}
 
 interface FeeReviewProps {
   details: FeeRunInput;
@@ -71,7 +42,7 @@ export function FeeReview({ details, shares, mutation, onIssue, onBack }: FeeRev
       <VirtualList
         items={shares.filter(({ unitLabel }) => foldText(unitLabel).includes(foldText(search)))}
         getKey={(share) => share.unitId}
-        renderItem={(share) => <ShareRow share={share} />}
+        renderItem={(share) => <FeeShareRow share={share} />}
         placeholder={<EmptyState {...NO_SEARCH_RESULTS} />}
         header={
           <>

@@ -80,8 +80,7 @@ function FeeRun({ run }: { run: FeeRunSummary }) {
       <NoteSheet
         {...sheet}
         title={t('cancelRun')}
-        text={t('cancelRunText', {
-          count: run.chargeCount,
+        text={t(run.collectedCents > 0 ? 'cancelPaidRunText' : 'cancelRunText', {
           amount: formatMoney(run.collectedCents),
         })}
         noteLabel={t('reason')}

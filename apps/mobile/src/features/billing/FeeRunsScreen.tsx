@@ -5,20 +5,22 @@ import { PagedList } from '@/components/PagedList';
 import { ScreenFrame } from '@/components/Screen';
 import { PAGED } from '@/data/queryClient';
 import { BillingMenu } from '@/features/collections/BillingMenu';
-import { formatDate, formatRoundMoney } from '@/i18n/format';
+import { formatApiDate, formatRoundMoney } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
 import { getFeeTitle } from './chargeDisplay';
+import { formatDay } from './formatDay';
 import { t } from './messages';
 
 function FeeRunCard({ run }: { run: FeeRunSummary }) {
   const paidLabel = t('paidOfCount', { paid: run.collectedCount, total: run.chargeCount });
+  const isPastDue = run.dueDate < formatApiDate(new Date(), useCondo().timeZone);
   return (
     <Card onPress={() => router.push(`/fees/${run.id}`)}>
-      <Row>
+      <Row stack>
         <Column gap="none" fill>
           <Text variant="subheading">{getFeeTitle(run.title, run.referenceMonth)}</Text>
           <Text variant="caption" color="textMuted">
-            {t('dueOn', { date: formatDate(run.dueDate, 'day') })}
+            {t(isPastDue ? 'wasDueOn' : 'dueOn', { date: formatDay(run.dueDate) })}
           </Text>
         </Column>
         <Badge
@@ -29,7 +31,7 @@ function FeeRunCard({ run }: { run: FeeRunSummary }) {
       {!run.cancelledAt && (
         <>
           <ProgressBar ratio={run.collectedCents / run.totalCents} color="success" />
-          <Row>
+          <Row stack>
             <Stat label={t('collected')} value={formatRoundMoney(run.collectedCents)} />
             <Stat label={t('open')} value={formatRoundMoney(run.openCents)} />
             <Stat

@@ -19,32 +19,33 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { PagedList } from '@/components/PagedList';
 import { PAGED } from '@/data/queryClient';
-import { formatMoney, joinParts } from '@/i18n/format';
+import { formatMoney } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
 import { ChargeRow } from './ChargeRow';
 import { describeTiming, getFeeTitle, STATUS_FILTERS } from './chargeDisplay';
 import { t } from './messages';
 
-function BalanceCard({
-  balance: { nextCharge, unpaidCents, overdueCents },
-}: {
-  balance: ChargeBalance;
-}) {
+function BalanceCard({ balance }: { balance: ChargeBalance }) {
+  const { nextCharge, unpaidCents, unpaidCount, overdueCents } = balance;
   if (!nextCharge) return <Callout tone="success" text={t('allPaid')} />;
+  const title = getFeeTitle(nextCharge.description, nextCharge.referenceMonth);
   return (
-    <Card variant="summary" gap="lg">
-      <Column gap="xs">
+    <Card variant="summary">
+      <Column gap="none">
         <Text variant="caption" color="onSummaryMuted">
-          {t('toPay')}
+          {t('toPay', { count: unpaidCount })}
         </Text>
         <Amount value={formatMoney(unpaidCents)} color="onSummary" />
-        <Text color="onSummaryMuted">
-          {overdueCents > 0
-            ? t('overduePart', { amount: formatMoney(overdueCents) })
-            : joinParts(
-                getFeeTitle(nextCharge.description, nextCharge.referenceMonth),
-                describeTiming(nextCharge),
-              )}
+        {overdueCents > 0 && (
+          <Text color="onSummary">{t('overduePart', { amount: formatMoney(overdueCents) })}</Text>
+        )}
+      </Column>
+      <Column gap="none">
+        <Text variant="label" color="onSummary">
+          {unpaidCount > 1 ? t('firstCharge', { title }) : title}
+        </Text>
+        <Text variant="caption" color="onSummaryMuted">
+          {describeTiming(nextCharge)}
         </Text>
       </Column>
       <Button

@@ -13,7 +13,7 @@ import { showSuccessToast } from '@/components/toast';
 import { useIsOnline } from '@/data/connectivity';
 import { tCommon } from '@/i18n/common';
 import { getErrorCodeText } from '@/i18n/errors';
-import { formatDate } from '@/i18n/format';
+import { formatDate, formatMoney } from '@/i18n/format';
 import { t } from './messages';
 
 const METHOD_BUTTONS = {
@@ -21,18 +21,21 @@ const METHOD_BUTTONS = {
   card: { label: t('payWithCard'), icon: 'card' },
 } as const;
 
-function PixCard({ payload, expiresAt }: { payload: string; expiresAt: string }) {
+function PixCard({ payload, payment }: { payload: string; payment: PaymentAttempt }) {
   async function copyPayload() {
     await setStringAsync(payload);
     showSuccessToast(tCommon('copied'));
   }
   return (
     <Card>
+      <Text variant="heading" role="heading" align="center">
+        {t('pixTitle', { amount: formatMoney(payment.amountCents) })}
+      </Text>
       <QrCode value={payload} label={t('pixQr')} />
       <Text color="textMuted" align="center">
-        {t('pixText', { time: formatDate(expiresAt, 'time') })}
+        {t('pixText', { time: formatDate(payment.expiresAt, 'time') })}
       </Text>
-      <Button variant="soft" icon="copy-outline" label={t('copyPix')} onPress={copyPayload} />
+      <Button icon="copy-outline" label={t('copyPix')} onPress={copyPayload} />
     </Card>
   );
 }
@@ -45,7 +48,7 @@ export function PaymentProgress({ payment }: { payment: PaymentAttempt }) {
   if (payment.status === 'returned') return <Callout tone="warning" text={t('returned')} />;
   return (
     <>
-      {pixPayload && <PixCard payload={pixPayload} expiresAt={payment.expiresAt} />}
+      {pixPayload && <PixCard payload={pixPayload} payment={payment} />}
       <Callout tone="info" icon="time" title={t('processing')} text={t('processingText')} />
       {checkoutUrl && (
         <Button

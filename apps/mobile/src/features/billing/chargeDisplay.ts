@@ -1,7 +1,7 @@
 import type { ChargeKind, ChargeLine, ChargeStatus } from '@varanda/api';
 import type { BadgeProps, IconName, Tone } from '@varanda/ui';
-import { tCommon } from '@/i18n/common';
 import { formatDate } from '@/i18n/format';
+import { formatDay } from './formatDay';
 import { t } from './messages';
 
 export const KIND_TILES: Record<ChargeKind, { icon: IconName; tone: Tone }> = {
@@ -19,7 +19,7 @@ const STATUS_TONES: Record<ChargeStatus, Tone> = {
 };
 
 export const STATUS_FILTERS = [
-  { value: undefined, label: tCommon('all') },
+  { value: undefined, label: t('allCharges') },
   ...(['open', 'overdue', 'paid'] as const).map((value) => ({ value, label: t(value) })),
 ];
 
@@ -40,6 +40,6 @@ export function getStatusBadge({ status, cancelReason }: ChargeLine): BadgeProps
 }
 
 export function describeTiming({ status, dueDate, paidAt }: ChargeLine): string {
-  if (status === 'paid' && paidAt) return t('paidOn', { date: formatDate(paidAt, 'day') });
-  return t(status === 'open' ? 'dueOn' : 'wasDueOn', { date: formatDate(dueDate, 'day') });
+  if (status === 'paid' && paidAt) return t('paidOn', { date: formatDay(paidAt) });
+  return t(status === 'open' ? 'dueOn' : 'wasDueOn', { date: formatDay(dueDate) });
 }

@@ -1,5 +1,5 @@
 import { type DebtPreview, previewDebtFile, useImportDebts } from '@varanda/api';
-import { Amount, Badge, Button, Card, EmptyState, ListRow, Text } from '@varanda/ui';
+import { Amount, Badge, Button, Card, Column, EmptyState, ListRow, Text } from '@varanda/ui';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useFileImport } from '@/components/files/transfers';
@@ -53,13 +53,15 @@ export function DebtImportScreen() {
         getKey={(_, index) => String(index)}
         header={
           debts.length > 0 && (
-            <Card gap="xs">
-              <Text variant="caption" color="textMuted">
-                {t('toImport')}
-              </Text>
-              <Amount
-                value={formatMoney(newDebts.reduce((sum, debt) => sum + debt.amountCents, 0))}
-              />
+            <Card>
+              <Column gap="none">
+                <Text variant="caption" color="textMuted">
+                  {t('toImport')}
+                </Text>
+                <Amount
+                  value={formatMoney(newDebts.reduce((sum, debt) => sum + debt.amountCents, 0))}
+                />
+              </Column>
               <Button
                 variant="soft"
                 compact

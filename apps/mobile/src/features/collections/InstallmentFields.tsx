@@ -21,7 +21,7 @@ export function InstallmentFields<Values extends InstallmentPlan>({
     <>
       <FormMoney {...bindField('totalCents')} label={t('total')} large />
       <Field label={t('installments')}>
-        <Row>
+        <Row stack>
           <Stepper
             value={count}
             onChange={countField.onChange}
@@ -31,7 +31,9 @@ export function InstallmentFields<Values extends InstallmentPlan>({
             increaseLabel={tCommon('increase')}
           />
           <Text color="textMuted" fill>
-            {count > 1 ? t('installmentAmount', { count, amount }) : amount}
+            {count > 1
+              ? t(totalCents % count ? 'unevenInstallments' : 'evenInstallments', { count, amount })
+              : amount}
           </Text>
         </Row>
       </Field>

@@ -53,7 +53,7 @@ function RatesForm({ rates }: { rates: LateFeeRatesOutput }) {
         label={t('interest')}
         hint={t('interestHint')}
       />
-      <Callout text={t('ratesText')} />
+      <Callout title={t('ratesTitle')} text={t('ratesText')} />
     </FormScreen>
   );
 }

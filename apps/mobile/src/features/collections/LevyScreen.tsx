@@ -10,7 +10,7 @@ import { goBack } from '@/components/ScreenHeader';
 import { SubmitButton } from '@/components/SubmitButton';
 import { showSuccessToast } from '@/components/toast';
 import { SKIP_REFETCH } from '@/data/queryClient';
-import { ShareRow } from '@/features/billing/FeeReview';
+import { FeeShareRow } from '@/features/billing/FeeShareRow';
 import { formatDate, formatMoney } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
 import { getDefaultDueDate } from './defaults';
@@ -22,7 +22,7 @@ function LevyReview({ levy, preview }: { levy: LevyInput; preview: LevyPreview }
     <VirtualList
       items={preview.shares}
       getKey={(share) => share.unitId}
-      renderItem={(share) => <ShareRow share={{ ...share, previousCents: null }} />}
+      renderItem={(share) => <FeeShareRow share={{ ...share, previousCents: null }} />}
       header={
         <>
           <Card>
@@ -90,6 +90,7 @@ export function LevyScreen() {
             control={form.control}
             name="title"
             label={t('levyTitle')}
+            placeholder={t('levyPlaceholder')}
             hint={t('levyHint')}
           />
           <InstallmentFields control={form.control} />

@@ -20,19 +20,20 @@ import { NO_SEARCH_RESULTS, PagedList } from '@/components/PagedList';
 import { ScreenFrame } from '@/components/Screen';
 import { PAGED } from '@/data/queryClient';
 import { useSearch } from '@/data/useSearch';
+import { formatDay } from '@/features/billing/formatDay';
 import { tCommon } from '@/i18n/common';
-import { formatDate, formatMoney, joinParts } from '@/i18n/format';
+import { formatMoney } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
 import { BillingMenu } from './BillingMenu';
 import { t } from './messages';
 
-const SERIOUS_DAY_COUNT = 60;
+const SEVERE_DELAY_DAYS = 60;
 
 function describeBand({ minDays, maxDays }: AgeBand): string {
   return maxDays ? t('band', { min: minDays, max: maxDays }) : t('lastBand', { days: minDays - 1 });
 }
 
-function AgeingCard({ summary }: { summary: OverdueSummary }) {
+function AgingCard({ summary }: { summary: OverdueSummary }) {
   return (
     <Card>
       <Column gap="none">
@@ -46,7 +47,7 @@ function AgeingCard({ summary }: { summary: OverdueSummary }) {
           <DetailRow label={describeBand(band)} value={formatMoney(band.amountCents)} />
           <ProgressBar
             ratio={band.amountCents / summary.totalCents}
-            color={band.minDays > SERIOUS_DAY_COUNT ? 'chart4' : 'chart3'}
+            color={band.minDays > SEVERE_DELAY_DAYS ? 'chart4' : 'chart3'}
           />
         </Column>
       ))}
@@ -67,7 +68,7 @@ export function OverdueScreen() {
           summary &&
           summary.unitCount > 0 && (
             <>
-              <AgeingCard summary={summary} />
+              <AgingCard summary={summary} />
               <SearchField label={tCommon('findUnit')} onChangeText={onSearch} />
             </>
           )
@@ -77,19 +78,22 @@ export function OverdueScreen() {
             icon="home"
             tone="neutral"
             title={unit.label}
-            subtitle={joinParts(
-              t('chargeCount', { count: unit.chargeCount }),
-              unit.remindedOn && t('remindedOn', { date: formatDate(unit.remindedOn, 'day') }),
-            )}
+            subtitle={t('chargeCount', { count: unit.chargeCount })}
             value={formatMoney(unit.overdueCents)}
             trailing={
               <Badge
-                tone={unit.dayCount > SERIOUS_DAY_COUNT ? 'danger' : 'warning'}
+                tone={unit.dayCount > SEVERE_DELAY_DAYS ? 'danger' : 'warning'}
                 label={t('daysLate', { count: unit.dayCount })}
               />
             }
             onPress={() => router.push(`/units/${unit.id}`)}
-          />
+          >
+            {unit.remindedOn && (
+              <Text variant="caption" color="textMuted">
+                {t('remindedOn', { date: formatDay(unit.remindedOn) })}
+              </Text>
+            )}
+          </ListRow>
         )}
         empty={
           search

@@ -32,7 +32,12 @@ export function UnitChargeScreen() {
     >
       <FormMoney control={control} name="amountCents" label={t('amount')} large />
       <FormUnit control={control} name="unitId" />
-      <FormText control={control} name="description" label={t('description')} />
+      <FormText
+        control={control}
+        name="description"
+        label={t('description')}
+        placeholder={t('chargePlaceholder')}
+      />
       <FormDate control={control} name="dueDate" label={t('dueDate')} />
       <ListGroup>
         <FormSwitch

@@ -22,6 +22,7 @@ import { PersonAvatar } from '@/components/PersonAvatar';
 import { QueryScreen } from '@/components/QueryScreen';
 import { ScreenFrame } from '@/components/Screen';
 import { showSuccessToast } from '@/components/toast';
+import { useIsOnline } from '@/data/connectivity';
 import { PAGED } from '@/data/queryClient';
 import { ChargeRow } from '@/features/billing/ChargeRow';
 import { tCommon } from '@/i18n/common';
@@ -39,7 +40,7 @@ function BalanceCard({ unit }: { unit: UnitAccount }) {
         </Text>
         <Amount value={formatMoney(unit.overdueCents)} color="onSummary" />
       </Column>
-      <Row gap="xs" align="flex-end">
+      <Row gap="xs" align="flex-end" stack>
         <Stat color="onSummary" label={t('lateFee')} value={formatMoney(unit.lateFeeCents)} />
         <Stat color="onSummary" label={t('open')} value={formatMoney(unit.openCents)} />
         <Stat
@@ -53,15 +54,17 @@ function BalanceCard({ unit }: { unit: UnitAccount }) {
 }
 
 function FollowUpButtons({ unit }: { unit: UnitAccount }) {
+  const isOnline = useIsOnline();
   const remind = useRemindUnit({ mutation: { onSuccess: () => showSuccessToast(t('reminded')) } });
   return (
-    <Row>
+    <Row stack>
       <Button
         fill
         variant="secondary"
         icon="notifications-outline"
         label={t('remind')}
         isBusy={remind.isPending}
+        disabled={!isOnline}
         onPress={() => remind.mutate({ unitId: unit.id })}
       />
       {unit.negotiableCents > 0 && (

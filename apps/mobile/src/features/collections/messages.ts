@@ -2,15 +2,15 @@ import { defineMessages } from '@/i18n/messages';
 
 export const t = defineMessages({
   overdueTitle: ['Overdue units', 'Inadimplência'],
-  overdueIn_one: ['Overdue in {{count}} unit', 'Em atraso em {{count}} unidade'],
-  overdueIn_other: ['Overdue in {{count}} units', 'Em atraso em {{count}} unidades'],
+  overdueIn_one: ['Overdue in {{count}} unit', 'Em atraso, de {{count}} unidade'],
+  overdueIn_other: ['Overdue in {{count}} units', 'Em atraso, de {{count}} unidades'],
   band: ['{{min}}–{{max}} days', '{{min}} a {{max}} dias'],
   lastBand: ['Over {{days}} days', 'Mais de {{days}} dias'],
   daysLate_one: ['{{count}} day', '{{count}} dia'],
   daysLate_other: ['{{count}} days', '{{count}} dias'],
   chargeCount_one: ['{{count}} charge', '{{count}} cobrança'],
   chargeCount_other: ['{{count}} charges', '{{count}} cobranças'],
-  remindedOn: ['reminded {{date}}', 'lembrada em {{date}}'],
+  remindedOn: ['Reminded {{date}}', 'Aviso em {{date}}'],
   noOverdue: ['Nobody is overdue', 'Ninguém em atraso'],
   noOverdueText: [
     'Moving from another system? Bring its debts with you.',
@@ -32,8 +32,8 @@ export const t = defineMessages({
   statementCsv: ['Export statement (CSV)', 'Exportar extrato (CSV)'],
   certificate: ['No-debt certificate', 'Declaração de quitação'],
   noCharges: ['No charges yet', 'Nenhuma cobrança ainda'],
-  remind: ['Remind', 'Lembrar'],
-  reminded: ['Reminder sent', 'Lembrete enviado'],
+  remind: ['Remind', 'Avisar'],
+  reminded: ['Reminder sent', 'Aviso enviado'],
   moveOut_owner: ['Owners moved out', 'Saída dos proprietários'],
   moveOut_tenant: ['Tenants moved out', 'Saída dos inquilinos'],
   moveOutText: [
@@ -55,11 +55,13 @@ export const t = defineMessages({
   makeAgreement: ['Make agreement', 'Fechar acordo'],
   total: ['Total', 'Valor total'],
   installments: ['Installments', 'Parcelas'],
-  installmentAmount: ['{{count}} × about {{amount}}', '{{count}} × de cerca de {{amount}}'],
+  evenInstallments: ['{{count}} × {{amount}}', '{{count}}× de {{amount}}'],
+  unevenInstallments: ['{{count}} × about {{amount}}', '{{count}}× de cerca de {{amount}}'],
   firstDueDate: ['First due date', 'Primeiro vencimento'],
 
   levy: ['Extra levy', 'Taxa extra'],
-  levyTitle: ['What is it for?', 'Para que é?'],
+  levyTitle: ['What is it for?', 'Finalidade'],
+  levyPlaceholder: ['E.g. Painting the façade', 'Ex.: Pintura da fachada'],
   levyHint: [
     'It is split by fraction and addressed to owners.',
     'É rateada pela fração ideal e cobrada dos proprietários.',
@@ -74,6 +76,7 @@ export const t = defineMessages({
 
   chargeUnit: ['Charge a unit', 'Cobrança avulsa'],
   description: ['Description', 'Descrição'],
+  chargePlaceholder: ['E.g. Gate remote', 'Ex.: Controle do portão'],
   amount: ['Amount', 'Valor'],
   dueDate: ['Due date', 'Vencimento'],
   ownerOnly: ['Address it to the owner', 'Cobrar do proprietário'],
@@ -101,8 +104,12 @@ export const t = defineMessages({
     'Counted by the day. Use the rate in your bylaws.',
     'Contados por dia. Use a taxa da convenção.',
   ],
+  ratesTitle: [
+    'They also apply to charges already overdue',
+    'Valem também para cobranças já vencidas',
+  ],
   ratesText: [
-    'These apply to every late charge, including those already overdue. A charge due on a weekend or national holiday can be paid on the next business day without them.',
-    'Valem para toda cobrança em atraso, inclusive as já vencidas. Se o vencimento cair em fim de semana ou feriado nacional, não incidem até o próximo dia útil.',
+    'A charge due on a weekend or national holiday can be paid on the next business day without them.',
+    'Se o vencimento cair em fim de semana ou feriado nacional, não incidem até o próximo dia útil.',
   ],
 });

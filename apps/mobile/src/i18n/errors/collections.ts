@@ -5,7 +5,7 @@ export const collectionsErrors = {
   ],
   unit_reminded_today: [
     'This unit was already reminded today.',
-    'Esta unidade já foi lembrada hoje.',
+    'Esta unidade já foi avisada hoje.',
   ],
   certificate_unavailable: [
     'A certificate is only for the owner of a unit with nothing overdue.',
