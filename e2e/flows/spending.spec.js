@@ -1,7 +1,9 @@
 import { addDays, format, subMonths } from 'date-fns';
 import {
+  buildCsvFile,
   chooseFile,
   expect,
+  fillFields,
   findField,
   findText,
   selectOption,
@@ -55,11 +57,7 @@ test('a manager goes from an imported file to a published report', async ({ api,
 
   const page = await openApp(building.manager, '/finance?segment=spending');
   await tap(page, 'Import a file');
-  await chooseFile(page, 'Choose file', {
-    name: 'despesas.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(ledger, 'latin1'),
-  });
+  await chooseFile(page, 'Choose file', buildCsvFile(ledger));
   await tap(page, 'Tinta');
   await tap(page, 'Building works');
   await tap(page, 'Import 2 expenses');
@@ -106,8 +104,7 @@ test('an alert leads through three bids to a saving that a resident sees per mon
     Vertical: '299000',
   })) {
     await tap(page, 'Add bid');
-    await findField(page, 'Supplier').fill(supplier);
-    await findField(page, 'Monthly amount').fill(cents);
+    await fillFields(page, { Supplier: supplier, 'Monthly amount': cents });
     await tap(page, 'Save bid');
     await expect(findText(page, supplier)).toBeVisible();
   }
@@ -124,9 +121,11 @@ test('an alert leads through three bids to a saving that a resident sees per mon
   await expect(findText(page, 'Why Ascenda was chosen')).toBeVisible();
 
   await page.goto('/expenses/new');
-  await findField(page, 'Amount').fill('228000');
-  await findField(page, 'Supplier').fill('Ascenda');
-  await findField(page, 'Description').fill('Elevator maintenance');
+  await fillFields(page, {
+    Amount: '228000',
+    Supplier: 'Ascenda',
+    Description: 'Elevator maintenance',
+  });
   await selectOption(page, 'Category', 'Elevators');
   await tap(page, 'Save expense');
   await expect(findText(page, 'Recorded by')).toBeVisible();
@@ -164,4 +163,53 @@ test('an adopted idea gets its baseline from the bills, and a budget its fee', a
   await findField(page, 'Energy').fill('1200000');
   await tap(page, 'Save');
   await expect(findText(page, 'R$250.00 a month')).toBeVisible();
+});
+
+test('sliding along the year chart finds a month and opens it', async ({ api, openApp }) => {
+  const { manager, path } = await api.createBuilding();
+  const year = new Date().getFullYear() - 1;
+  const bill = { category: 'water', description: 'Water bill', amountCents: 86_000 };
+  await manager.post(`${path}/expenses`, { ...bill, date: `${year}-09-08` });
+  const page = await openApp(
+    manager,
+    `/spending/category?category=water&month=${year}-01&period=year`,
+  );
+  const { x, y, width } = await page.getByRole('slider').boundingBox();
+  const getBarX = (monthNumber) => x + (width * (monthNumber - 0.5)) / 12;
+
+  await page.mouse.click(getBarX(2), y + 50);
+  await expect(findText(page, 'See February · R$0.00')).toBeVisible();
+  await page.mouse.down();
+  await page.mouse.move(getBarX(9), y + 50, { steps: 10 });
+  await page.mouse.up();
+  await tap(page, 'See September · R$860.00');
+
+  await expect(page.getByRole('radio', { name: /^September/ })).toBeChecked();
+});
+
+test('a manager confirms before ending a recurring bill', async ({ api, openApp }) => {
+  const { manager, path } = await api.createBuilding();
+  const date = format(subMonths(new Date(), 1), 'yyyy-MM-01');
+  const bill = { category: 'garden', description: 'Pool care', amountCents: 78_000, date };
+  await manager.post(`${path}/expenses`, { ...bill, isRecurring: true });
+  const page = await openApp(manager, '/expenses/drafts');
+
+  await tap(page, 'More actions');
+  await tap(page, 'Stop repeating');
+  await expect(findText(page, /^Pool care will no longer come up/)).toBeVisible();
+  await tap(page, 'Stop repeating');
+
+  await expect(findText(page, 'Nothing to confirm')).toBeVisible();
+});
+
+test('leaving an import asks before discarding an excluded row', async ({ api, openApp }) => {
+  const page = await openApp((await api.createBuilding()).manager, '/finance?segment=spending');
+  await tap(page, 'Import a file');
+  await chooseFile(page, 'Choose file', buildCsvFile('Data;Histórico;Valor\n05/01/2025;Tinta;700'));
+  await tap(page, 'Tinta');
+  await page.getByRole('switch', { name: 'Import this row' }).click();
+
+  await tap(page, 'Back');
+
+  await expect(findText(page, 'Discard your changes?')).toBeVisible();
 });

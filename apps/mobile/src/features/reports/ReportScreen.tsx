@@ -16,14 +16,13 @@ import { useShareFile } from '@/components/files/transfers';
 import { MonthStepper } from '@/components/MonthStepper';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
-import { BarChart } from '@/features/spending/BarChart';
 import { Byline } from '@/features/spending/Byline';
 import { getCategoryLabel, getCategoryTile } from '@/features/spending/categories';
+import { SeriesLegend, SpendingChart } from '@/features/spending/chart/SpendingChart';
 import { BalanceCard, FundCards } from '@/features/spending/FundCards';
 import { MeterRow } from '@/features/spending/MeterRow';
 import { t as tSpending } from '@/features/spending/messages';
 import { openCategory, openExpenses } from '@/features/spending/navigation';
-import { buildChartBar } from '@/features/spending/SummaryCard';
 import { ShareRow } from '@/features/spending/share';
 import { formatApiMonth, formatMoney, formatMoneyChange, formatRoundMoney } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
@@ -85,7 +84,7 @@ function ReportContent({ report }: { report: MonthlyReportDetail }) {
       <BalanceCard funds={funds} />
       {publication && (
         <Card gap="sm">
-          <Row>
+          <Row stack>
             <Column fill>
               <Byline person={publication.publisher} timestamp={publication.createdAt} />
             </Column>
@@ -97,12 +96,8 @@ function ReportContent({ report }: { report: MonthlyReportDetail }) {
       {reopenReason && <Callout tone="info" title={t('reopened')} text={reopenReason} />}
       <Section title={t('byMonth')}>
         <Card>
-          <BarChart
-            bars={spending.bars.map(buildChartBar)}
-            selectedMonth={report.month}
-            onSelect={selectMonth}
-            referenceLabel={tSpending('budget')}
-          />
+          <SpendingChart bars={spending.bars} selectedMonth={report.month} onSelect={selectMonth} />
+          <SeriesLegend />
           <ShareRow cents={spending.totalCents} />
         </Card>
       </Section>

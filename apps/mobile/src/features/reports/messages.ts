@@ -30,13 +30,13 @@ export const t = defineMessages({
   publishTitle: ['Publish {{month}}?', 'Publicar {{month}}?'],
   publishText: [
     'Its {{amount}} in expenses will be locked, and every member will be notified.',
-    'As despesas, de {{amount}}, serão bloqueadas, e todos serão avisados.',
+    'As despesas do mês, que somam {{amount}}, não poderão mais ser alteradas. Todos serão avisados.',
   ],
   note: ['Note to residents', 'Recado aos moradores'],
   confirmPublish: ['Publish report', 'Publicar prestação de contas'],
   reopen: ['Reopen month', 'Reabrir mês'],
   reopenText: [
     'The report is withdrawn until you publish it again. Every member is told the reason.',
-    'A prestação de contas sai do ar até nova publicação. Todos recebem o motivo.',
+    'A prestação de contas fica suspensa até nova publicação. Todos recebem o motivo.',
   ],
 });

@@ -1,9 +1,16 @@
 import type { AlertLine } from '@varanda/api';
-import { Badge, Button, Card, Column, IconTile, Row, Text } from '@varanda/ui';
+import { Badge, Button, Callout, Card, Column, IconTile, Row, Text } from '@varanda/ui';
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { useShare } from '@/features/spending/share';
 import { describeAlert, tAlert } from './alertText';
-import { BenchmarkScale, describeBenchmark, PotentialBadge, useBenchmark } from './Benchmark';
+import {
+  BenchmarkScale,
+  describeBenchmark,
+  isAbovePeers,
+  PotentialBadge,
+  useBenchmark,
+} from './Benchmark';
 import { tContract } from './contractMessages';
 
 export function AlertHeading({ alert, text }: { alert: AlertLine; text?: string }) {
@@ -23,7 +30,7 @@ export function AlertCard({ alert }: { alert: AlertLine }) {
   const share = useShare();
   const { status, tenderId } = alert;
   const benchmark = useBenchmark(alert.kind === 'contract_renewal' ? alert.category : null);
-  const isAbovePeers = benchmark && benchmark.ownCents > benchmark.upperQuartileCents;
+  const isExpensive = benchmark && isAbovePeers(benchmark);
   const action = tenderId
     ? {
         label: alert.bidCount
@@ -34,12 +41,18 @@ export function AlertCard({ alert }: { alert: AlertLine }) {
     : { label: tAlert('review'), path: `/savings/alerts/${alert.id}` };
   return (
     <Card>
-      <AlertHeading alert={alert} text={isAbovePeers ? describeBenchmark(benchmark) : undefined} />
-      {isAbovePeers && <BenchmarkScale benchmark={benchmark} />}
-      {status !== 'open' && !tenderId && <Text>{`${tAlert(status)}: ${alert.note}`}</Text>}
-      <Row gap="sm">
-        <Column align="flex-start" fill>
-          {isAbovePeers ? (
+      <AlertHeading alert={alert} text={isExpensive ? describeBenchmark(benchmark) : undefined} />
+      {isExpensive && <BenchmarkScale benchmark={benchmark} />}
+      {status !== 'open' && !tenderId && (
+        <Callout
+          tone={status === 'acted' ? 'success' : 'neutral'}
+          title={tAlert(status)}
+          text={alert.note ?? ''}
+        />
+      )}
+      <Row gap="sm" wrap>
+        <Row style={styles.figure}>
+          {isExpensive ? (
             <PotentialBadge benchmark={benchmark} />
           ) : (
             share && (
@@ -49,14 +62,22 @@ export function AlertCard({ alert }: { alert: AlertLine }) {
               />
             )
           )}
+        </Row>
+        <Column style={styles.action}>
+          <Button
+            compact
+            variant="soft"
+            label={action.label}
+            onPress={() => router.push(action.path)}
+          />
         </Column>
-        <Button
-          compact
-          variant="soft"
-          label={action.label}
-          onPress={() => router.push(action.path)}
-        />
       </Row>
     </Card>
   );
 }
+
+// The badge takes the free width of a shared line. A button that wraps takes its whole line.
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1000, maxWidth: '100%' },
+  action: { flexGrow: 1, maxWidth: '100%' },
+});

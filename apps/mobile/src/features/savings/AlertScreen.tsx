@@ -22,9 +22,9 @@ import { NoteSheet } from '@/components/NoteSheet';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { ActionMenu } from '@/components/sheets';
-import { TrendChart } from '@/features/spending/BarChart';
 import { Byline } from '@/features/spending/Byline';
 import { getCategoryLabel, getSeries } from '@/features/spending/categories';
+import { TrendChart } from '@/features/spending/chart/TrendChart';
 import { ExpenseRow } from '@/features/spending/ExpenseRow';
 import { useShare } from '@/features/spending/share';
 import { tCommon } from '@/i18n/common';
@@ -32,8 +32,7 @@ import { formatMoney } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
 import { AlertHeading } from './AlertCard';
 import { formatAlertValue, tAlert } from './alertText';
-import { useBenchmark } from './Benchmark';
-import { BenchmarkCard } from './ComparisonScreen';
+import { BenchmarkCard, useBenchmark } from './Benchmark';
 import { tContract } from './contractMessages';
 import { t } from './messages';
 
@@ -105,8 +104,8 @@ function AlertContent({ alert }: { alert: AlertDetail }) {
       <Card>
         <AlertHeading alert={alert} />
         <Divider />
-        <Row>
-          <Stat label={tAlert('atStake')} value={formatMoney(alert.costCents)} />
+        <Row stack>
+          <Stat label={tAlert('amountInvolved')} value={formatMoney(alert.costCents)} />
           {share && <Stat label={tAlert('perUnit')} value={share.formatPerUnit(alert.costCents)} />}
         </Row>
       </Card>
@@ -138,7 +137,7 @@ function AlertContent({ alert }: { alert: AlertDetail }) {
           />
         </Card>
       )}
-      <Callout text={tAlert(`${alert.kind}Rule`)} />
+      <Callout title={tAlert('ruleTitle')} text={tAlert(`${alert.kind}Rule`)} />
       {alert.expenses.length > 0 && (
         <Section title={tAlert('evidence')}>
           <ListGroup>

@@ -26,7 +26,9 @@ export function AwardSheet({ tenderId, bid, ...sheet }: BidProps & SheetState) {
     <ConfirmSheet
       {...sheet}
       title={tContract('awardTitle', { supplier: bid.supplier })}
-      text={tContract('awardText', { amount: formatMoney(bid.yearlyCents) })}
+      text={tContract(bid.monthlyCents > 0 ? 'awardText' : 'awardOneOffText', {
+        amount: formatMoney(bid.yearlyCents),
+      })}
       confirmLabel={tContract('confirmAward')}
       mutation={award}
       onConfirm={handleSubmit((data) => award.mutate({ tenderId, data }))}

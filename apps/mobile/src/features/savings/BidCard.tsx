@@ -5,7 +5,7 @@ import { useSheet } from '@/components/sheets';
 import { useIsOnline } from '@/data/connectivity';
 import { t as tSpending } from '@/features/spending/messages';
 import { useShare } from '@/features/spending/share';
-import { formatMoney, formatRoundMoney, joinParts } from '@/i18n/format';
+import { formatMoney, formatRoundMoney } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
 import { AwardSheet, BidMenu } from './BidActions';
 import { tContract } from './contractMessages';
@@ -23,22 +23,22 @@ export function BidCard({ tender, bid }: { tender: TenderDetail; bid: BidLine })
   const highestCents = Math.max(currentCents, ...tender.bids.map((item) => item.yearlyCents));
   const isLowest = tender.bids.length > 1 && yearlyCents === tender.bids[0]?.yearlyCents;
   const savingCents = currentCents - yearlyCents;
+  const priceParts = [
+    isMonthly && tSpending('aMonth', { amount: formatMoney(monthlyCents) }),
+    upfrontCents > 0 && tContract('upfrontOf', { amount: formatMoney(upfrontCents) }),
+  ];
   return (
     <Card>
       <Row>
         <Column gap="none" fill>
           <Text variant="subheading">{bid.supplier}</Text>
           <Text variant="caption" color="textMuted">
-            {joinParts(
-              isMonthly && tSpending('aMonth', { amount: formatMoney(monthlyCents) }),
-              upfrontCents > 0 && tContract('upfrontOf', { amount: formatMoney(upfrontCents) }),
-            )}
+            {priceParts.filter(Boolean).join(' + ')}
           </Text>
         </Column>
-        {bid.isAwarded && <Badge tone="success" icon="trophy" label={tContract('awarded')} />}
         {canManage && <BidMenu tenderId={tender.id} bid={bid} />}
       </Row>
-      <Row align="flex-end">
+      <Row align="flex-end" stack>
         <Stat
           label={tContract(isMonthly ? 'firstYear' : 'total')}
           value={formatRoundMoney(yearlyCents)}
@@ -51,8 +51,9 @@ export function BidCard({ tender, bid }: { tender: TenderDetail; bid: BidLine })
         )}
       </Row>
       <ProgressBar ratio={yearlyCents / highestCents} color={isLowest ? 'success' : 'chart1'} />
-      {(isLowest || currentCents > 0) && (
-        <Row gap="sm" wrap>
+      {(bid.isAwarded || isLowest || currentCents > 0) && (
+        <Row gap="xs" wrap>
+          {bid.isAwarded && <Badge tone="success" icon="trophy" label={tContract('awarded')} />}
           {isLowest && <Badge tone="info" label={tContract('lowest')} />}
           {currentCents > 0 && (
             <Badge
@@ -66,7 +67,7 @@ export function BidCard({ tender, bid }: { tender: TenderDetail; bid: BidLine })
       )}
       {bid.notes ? <Text color="textMuted">{bid.notes}</Text> : null}
       {bid.attachments.length > 0 && <AttachmentList attachments={bid.attachments} />}
-      <Row gap="sm">
+      <Row gap="sm" stack>
         <Text variant="label" fill>
           {tContract('voteCount', { count: bid.voteCount })}
         </Text>

@@ -1,31 +1,11 @@
-import { type CostBenchmark, useGetCostComparison, useSetComparisonConsent } from '@varanda/api';
-import { Card, Column, EmptyState, IconTile, ListGroup, Row, SwitchRow, Text } from '@varanda/ui';
+import { useGetCostComparison, useSetComparisonConsent } from '@varanda/api';
+import { Callout, EmptyState, ListGroup, SwitchRow } from '@varanda/ui';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { useIsOnline } from '@/data/connectivity';
-import { getCategoryLabel, getCategoryTile } from '@/features/spending/categories';
 import { useCondo } from '@/session/AccountProvider';
-import { BenchmarkScale, describeBenchmark, PotentialBadge } from './Benchmark';
+import { BenchmarkCard } from './Benchmark';
 import { t } from './messages';
-
-export function BenchmarkCard({ benchmark }: { benchmark: CostBenchmark }) {
-  const { category } = benchmark;
-  return (
-    <Card>
-      <Row align="flex-start">
-        <IconTile
-          {...(category ? getCategoryTile(category) : { icon: 'business', tone: 'success' })}
-        />
-        <Column gap="xs" align="flex-start" fill>
-          <Text variant="label">{category ? getCategoryLabel(category) : t('allCosts')}</Text>
-          <Text color="textMuted">{describeBenchmark(benchmark)}</Text>
-          <PotentialBadge benchmark={benchmark} />
-        </Column>
-      </Row>
-      <BenchmarkScale benchmark={benchmark} />
-    </Card>
-  );
-}
 
 export function ComparisonScreen() {
   const condo = useCondo();
@@ -38,9 +18,7 @@ export function ComparisonScreen() {
         {({ status, benchmarks }) => (
           <>
             {status === 'ready' ? (
-              <Text variant="caption" color="textMuted">
-                {t('comparisonMethod')}
-              </Text>
+              <Callout title={t('comparisonTitle')} text={t('comparisonMethod')} />
             ) : (
               <EmptyState
                 icon="business"

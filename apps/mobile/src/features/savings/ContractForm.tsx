@@ -31,7 +31,12 @@ function ContractForm({ contract, ...screen }: ContractFormProps) {
   const { control } = form;
   return (
     <FormScreen {...screen} form={form} submitLabel={tCommon('save')}>
-      <FormText control={control} name="title" label={tContract('service')} />
+      <FormText
+        control={control}
+        name="title"
+        label={tContract('service')}
+        placeholder={tContract('servicePlaceholder')}
+      />
       <FormText
         control={control}
         name="supplier"

@@ -6,8 +6,10 @@ import {
   Card,
   Column,
   DetailRow,
+  IconTile,
   ListGroup,
   ListRow,
+  Row,
   Text,
 } from '@varanda/ui';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -15,13 +17,13 @@ import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { goBack } from '@/components/ScreenHeader';
 import { ActionMenu, ConfirmSheet, useSheet } from '@/components/sheets';
+import { getCategoryTile } from '@/features/spending/categories';
 import { t as tSpending } from '@/features/spending/messages';
 import { openExpenses } from '@/features/spending/navigation';
 import { ShareRow } from '@/features/spending/share';
 import { formatDate, formatMoney } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
-import { useBenchmark } from './Benchmark';
-import { BenchmarkCard } from './ComparisonScreen';
+import { BenchmarkCard, useBenchmark } from './Benchmark';
 import { tContract } from './contractMessages';
 
 function ContractContent({ contract }: { contract: ContractLine }) {
@@ -69,8 +71,16 @@ function ContractContent({ contract }: { contract: ContractLine }) {
       }
     >
       <Card>
+        <Row>
+          <IconTile {...getCategoryTile(category)} size={48} />
+          <Text variant="subheading" fill>
+            {title}
+          </Text>
+        </Row>
         <Column gap="none">
-          <Text variant="subheading">{title}</Text>
+          <Text variant="caption" color="textMuted">
+            {tContract('monthlyAmount')}
+          </Text>
           <Amount value={formatMoney(monthlyCents)} />
         </Column>
         <ShareRow cents={monthlyCents} isMonthly />

@@ -2,26 +2,18 @@ import {
   type IdeaLine,
   useDeclineSavingIdea,
   useListSavingIdeasInfinite,
-  useProposeSavingIdea,
   useSupportSavingIdea,
 } from '@varanda/api';
-import { ProposeSavingIdeaBody } from '@varanda/api/validation';
 import { Badge, Button, Callout, Card, Column, Row, Text } from '@varanda/ui';
 import { router } from 'expo-router';
-import { FormScreen } from '@/components/form/FormScreen';
-import { FormText } from '@/components/form/fields';
-import { useAppForm } from '@/components/form/useAppForm';
 import { NoteSheet } from '@/components/NoteSheet';
 import { PagedList } from '@/components/PagedList';
 import { ScreenFrame } from '@/components/Screen';
-import { goBack } from '@/components/ScreenHeader';
 import { ActionMenu, useSheet } from '@/components/sheets';
 import { useIsOnline } from '@/data/connectivity';
 import { PAGED } from '@/data/queryClient';
 import { Byline } from '@/features/spending/Byline';
 import { getCategoryLabel, getCategoryTile } from '@/features/spending/categories';
-import { FormCategory } from '@/features/spending/FormCategory';
-import { tCommon } from '@/i18n/common';
 import { useCondo } from '@/session/AccountProvider';
 import { t } from './messages';
 
@@ -66,11 +58,11 @@ function IdeaCard({ idea }: { idea: IdeaLine }) {
         <Column fill>
           <Byline person={idea.author} timestamp={idea.createdAt} />
         </Column>
-        {status === 'adopted' && <Badge tone="success" icon="checkmark" label={t('adopted')} />}
         {status === 'proposed' && isManager && <IdeaDecision idea={idea} />}
       </Row>
       <Text variant="subheading">{idea.title}</Text>
       {idea.text ? <Text color="textMuted">{idea.text}</Text> : null}
+      {status === 'adopted' && <Callout tone="success" text={t('adopted')} />}
       {idea.decisionNote && <Callout title={t('declined')} text={idea.decisionNote} />}
       <Row justify="space-between" wrap>
         <Badge {...getCategoryTile(idea.category)} label={getCategoryLabel(idea.category)} />
@@ -117,30 +109,5 @@ export function IdeasScreen() {
         empty={{ icon: 'bulb', title: t('noIdeas'), text: t('noIdeasText') }}
       />
     </ScreenFrame>
-  );
-}
-
-export function NewIdeaScreen() {
-  const condoId = useCondo().id;
-  const form = useAppForm(ProposeSavingIdeaBody, { title: '', text: '' });
-  const propose = useProposeSavingIdea({ mutation: { onSuccess: goBack } });
-  return (
-    <FormScreen
-      title={t('proposeIdea')}
-      form={form}
-      mutation={propose}
-      submitLabel={t('sendIdea')}
-      onSubmit={(data) => propose.mutate({ condoId, data })}
-    >
-      <FormText control={form.control} name="title" label={t('title')} />
-      <FormCategory control={form.control} name="category" />
-      <FormText
-        control={form.control}
-        name="text"
-        label={t('details')}
-        placeholder={tCommon('optional')}
-        multiline
-      />
-    </FormScreen>
   );
 }

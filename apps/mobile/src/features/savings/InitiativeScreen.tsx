@@ -1,16 +1,65 @@
 import { type InitiativeResult, useEndInitiative, useGetInitiative } from '@varanda/api';
-import { Amount, Button, Callout, Card, ListGroup, ListRow, Text } from '@varanda/ui';
+import {
+  Amount,
+  Button,
+  Callout,
+  Card,
+  Column,
+  Divider,
+  ListGroup,
+  ListRow,
+  Row,
+  Section,
+  Stat,
+  Text,
+} from '@varanda/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { ActionMenu, ConfirmSheet, useSheet } from '@/components/sheets';
-import { TrendChart } from '@/features/spending/BarChart';
+import { TrendChart } from '@/features/spending/chart/TrendChart';
 import { openExpenses } from '@/features/spending/navigation';
-import { ShareRow } from '@/features/spending/share';
+import { useShare } from '@/features/spending/share';
 import { capitalize, formatDate, formatMoney, joinParts } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
 import { tContract } from './contractMessages';
 import { t } from './messages';
+
+function describeMethod({ expenseId, baselineCents }: InitiativeResult): string {
+  return t(expenseId ? 'purchaseMethod' : 'method', { amount: formatMoney(baselineCents) });
+}
+
+function ResultCard({ initiative }: { initiative: InitiativeResult }) {
+  const { title, savedCents, months, lastMonth, expenseId } = initiative;
+  const share = useShare();
+  return (
+    <Card variant={savedCents < 0 ? 'summary' : 'savings'}>
+      <Text variant="subheading" color="onSummary">
+        {title}
+      </Text>
+      <Column gap="none">
+        <Text variant="caption" color="onSummaryMuted">
+          {lastMonth
+            ? t('endedIn', { month: formatDate(lastMonth, 'monthYear') })
+            : t('savedSoFar')}
+        </Text>
+        <Amount color="onSummary" value={formatMoney(savedCents)} />
+      </Column>
+      {months.length > 0 && (
+        <Row align="flex-end" stack>
+          {!expenseId && (
+            <Stat
+              color="onSummary"
+              label={t('monthlyAverage')}
+              value={formatMoney(Math.round(savedCents / months.length))}
+            />
+          )}
+          {share && <Stat color="onSummary" label={share.label} value={share.format(savedCents)} />}
+        </Row>
+      )}
+    </Card>
+  );
+}
 
 function Measurements({ initiative }: { initiative: InitiativeResult }) {
   const { months, baselineCents, category, expenseId } = initiative;
@@ -20,38 +69,45 @@ function Measurements({ initiative }: { initiative: InitiativeResult }) {
       : openExpenses({ category, fromMonth: month, toMonth: month });
   return (
     <>
-      <Card>
-        <TrendChart
-          points={months.slice(-12).map(({ month, spentCents }) => ({ month, value: spentCents }))}
-          color="success"
-          formatValue={formatMoney}
-          reference={baselineCents}
-          referenceLabel={t('baseline')}
-        />
-        <ShareRow cents={initiative.savedCents / months.length} isMonthly={!expenseId} />
-      </Card>
-      <ListGroup>
-        {[...months].reverse().map(({ month, spentCents, billCount }) => (
-          <ListRow
-            key={month}
-            icon={spentCents > baselineCents ? 'trending-up' : 'trending-down'}
-            tone={spentCents > baselineCents ? 'warning' : 'success'}
-            title={capitalize(formatDate(month, 'monthYear'))}
-            subtitle={joinParts(
-              t('paid', { amount: formatMoney(spentCents) }),
-              t('billCount', { count: billCount }),
-            )}
-            value={formatMoney(baselineCents - spentCents)}
-            onPress={() => openBills(month)}
+      <Section title={t('billsPaid')}>
+        <Card>
+          <TrendChart
+            points={months
+              .slice(-12)
+              .map(({ month, spentCents }) => ({ month, value: spentCents }))}
+            color="success"
+            formatValue={formatMoney}
+            reference={baselineCents}
+            referenceLabel={t('baseline')}
           />
-        ))}
-      </ListGroup>
+          <Divider />
+          <Text color="textMuted">{describeMethod(initiative)}</Text>
+        </Card>
+      </Section>
+      <Section title={t('savedByMonth')}>
+        <ListGroup>
+          {[...months].reverse().map(({ month, spentCents, billCount }) => (
+            <ListRow
+              key={month}
+              icon={spentCents > baselineCents ? 'trending-up' : 'trending-down'}
+              tone={spentCents > baselineCents ? 'warning' : 'success'}
+              title={capitalize(formatDate(month, 'monthYear'))}
+              subtitle={joinParts(
+                t('paid', { amount: formatMoney(spentCents) }),
+                billCount > 1 && t('billCount', { count: billCount }),
+              )}
+              value={formatMoney(baselineCents - spentCents)}
+              onPress={() => openBills(month)}
+            />
+          ))}
+        </ListGroup>
+      </Section>
     </>
   );
 }
 
 function InitiativeContent({ initiative }: { initiative: InitiativeResult }) {
-  const { id, title, savedCents, firstMonth, lastMonth, expenseId, tenderId } = initiative;
+  const { id, title, firstMonth, lastMonth, expenseId, tenderId } = initiative;
   const canEnd = useCondo().isManager && !lastMonth && !expenseId;
   const sheet = useSheet();
   const end = useEndInitiative({ mutation: { onSuccess: sheet.onClose } });
@@ -67,29 +123,19 @@ function InitiativeContent({ initiative }: { initiative: InitiativeResult }) {
         />
       }
     >
-      <Card variant={savedCents < 0 ? 'summary' : 'savings'} gap="xs">
-        <Text variant="subheading" color="onSummary">
-          {title}
-        </Text>
-        <Text variant="caption" color="onSummaryMuted">
-          {lastMonth
-            ? t('endedIn', { month: formatDate(lastMonth, 'monthYear') })
-            : t('savedSoFar')}
-        </Text>
-        <Amount color="onSummary" value={formatMoney(savedCents)} />
-        <Text color="onSummaryMuted">
-          {t(expenseId ? 'purchaseMethod' : 'method', {
-            amount: formatMoney(initiative.baselineCents),
-          })}
-        </Text>
-      </Card>
+      <ResultCard initiative={initiative} />
       {initiative.months.length > 0 ? (
         <Measurements initiative={initiative} />
       ) : (
-        <Callout
-          tone="info"
-          text={t('noBillsYet', { month: formatDate(firstMonth, 'monthYear') })}
-        />
+        <>
+          <Callout
+            tone="info"
+            text={t('noBillsYet', { month: formatDate(firstMonth, 'monthYear') })}
+          />
+          <Card>
+            <Text color="textMuted">{describeMethod(initiative)}</Text>
+          </Card>
+        </>
       )}
       {tenderId && (
         <Button

@@ -47,7 +47,12 @@ export function NewInitiativeScreen() {
       submitLabel={t('startMeasuring')}
       onSubmit={(data) => start.mutate({ condoId, data })}
     >
-      <FormText control={control} name="title" label={t('title')} />
+      <FormText
+        control={control}
+        name="title"
+        label={t('title')}
+        placeholder={t('titlePlaceholder')}
+      />
       <FormCategory control={control} name="category" />
       <Field label={t('firstMonth')}>
         <MonthStepper value={firstMonth} onChange={(month) => form.setValue('firstMonth', month)} />

@@ -4,17 +4,31 @@ import {
   useGetCostComparison,
   useGetSavingsOverview,
 } from '@varanda/api';
-import { Amount, Badge, Callout, Card, ListGroup, ListRow, Section, Text } from '@varanda/ui';
+import {
+  Amount,
+  Badge,
+  Callout,
+  Card,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Section,
+  Text,
+} from '@varanda/ui';
 import { router } from 'expo-router';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
+import { getShareLink } from '@/data/http';
+import { tJoint } from '@/features/purchases/joint/messages';
 import { CATEGORY_ICONS } from '@/features/spending/categories';
 import type { SegmentProps } from '@/features/spending/SpendingSegment';
 import { useShare } from '@/features/spending/share';
+import { tCommon } from '@/i18n/common';
 import { formatDate, formatRoundMoney, joinParts } from '@/i18n/format';
+import { useServices } from '@/platform/services';
 import { useCondo } from '@/session/AccountProvider';
 import { AlertCard } from './AlertCard';
-import { BenchmarkCard } from './ComparisonScreen';
+import { BenchmarkCard } from './Benchmark';
 import { tContract } from './contractMessages';
 import { t } from './messages';
 
@@ -138,11 +152,32 @@ function ComparisonPreview() {
   );
 }
 
+function ShareButton({ overview }: { overview: SavingsOverview }) {
+  const { files } = useServices();
+  const condo = useCondo();
+  const text = t('shareText', {
+    condo: condo.name,
+    amount: formatRoundMoney(overview.savedCents),
+    count: overview.monthCount,
+    link: getShareLink(`/finance?segment=savings&condoId=${condo.id}`),
+  });
+  return (
+    <IconButton
+      icon="share-outline"
+      label={tCommon('share')}
+      onPress={() => files.shareText(text)}
+    />
+  );
+}
+
 export function SavingsSegment({ frame, header }: SegmentProps) {
   const condo = useCondo();
   const query = useGetSavingsOverview(condo.id);
   return (
-    <Screen {...frame}>
+    <Screen
+      {...frame}
+      actions={query.data && query.data.savedCents > 0 && <ShareButton overview={query.data} />}
+    >
       {header}
       <QueryBoundary query={query} skeleton="summary">
         {(overview) => (
@@ -175,11 +210,18 @@ export function SavingsSegment({ frame, header }: SegmentProps) {
             subtitle={tContract('contractsText')}
             onPress={() => router.push('/contracts')}
           />
+          <ListRow
+            icon="business"
+            title={tJoint('purchases')}
+            subtitle={tJoint('empty')}
+            onPress={() => router.push('/joint-purchases')}
+          />
           {condo.isManager && (
             <ListRow
               icon="trending-down"
               tone="success"
               title={t('startInitiative')}
+              subtitle={t('startInitiativeText')}
               onPress={() => router.push('/savings/measure')}
             />
           )}

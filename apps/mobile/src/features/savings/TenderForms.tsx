@@ -1,5 +1,6 @@
 import { type ExpenseCategory, useAddBid, useOpenTender } from '@varanda/api';
 import { AddBidBody, OpenTenderBody } from '@varanda/api/validation';
+import { Callout } from '@varanda/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import { FormAttachments } from '@/components/files/AttachmentField';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -49,7 +50,13 @@ export function NewTenderScreen() {
       submitLabel={tContract('openTender')}
       onSubmit={(data) => open.mutate({ condoId, data })}
     >
-      <FormText control={control} name="title" label={tContract('service')} />
+      <Callout tone="info" icon="podium" text={tContract('tenderHint')} />
+      <FormText
+        control={control}
+        name="title"
+        label={tContract('service')}
+        placeholder={tContract('servicePlaceholder')}
+      />
       <FormCategory control={control} name="category" />
       <FormMoney
         control={control}

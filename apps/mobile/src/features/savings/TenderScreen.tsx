@@ -12,13 +12,12 @@ import { BidCard } from './BidCard';
 import { tContract } from './contractMessages';
 import { t } from './messages';
 
-function TenderSummary({
-  tender: { title, scope, currentMonthlyCents, bids },
-}: {
-  tender: TenderDetail;
-}) {
+function TenderSummary({ tender }: { tender: TenderDetail }) {
+  const { title, scope, status, currentMonthlyCents, bids } = tender;
   const currentCents = 12 * (currentMonthlyCents ?? 0);
-  const savingCents = currentCents - (bids[0]?.yearlyCents ?? currentCents);
+  // `bids` is sorted by cost, so an open comparison shows its best case.
+  const basis = status === 'open' ? bids[0] : bids.find((bid) => bid.isAwarded);
+  const savingCents = currentCents - (basis?.yearlyCents ?? currentCents);
   return (
     <Card variant="summary">
       <Column gap="xs">
@@ -28,10 +27,10 @@ function TenderSummary({
         {scope ? <Text color="onSummaryMuted">{scope}</Text> : null}
       </Column>
       {currentCents > 0 && (
-        <Row align="flex-end">
+        <Row align="flex-end" stack>
           <Stat
             color="onSummary"
-            label={tContract('todayYearly')}
+            label={tContract(status === 'awarded' ? 'previousYearly' : 'todayYearly')}
             value={formatRoundMoney(currentCents)}
           />
           {savingCents > 0 && (

@@ -23,6 +23,14 @@ export const t = defineMessages({
     'Compare bids or adopt an idea. The bills that follow will show what it saved.',
     'Depois de uma cotação ou de uma ideia adotada, as contas mostram quanto economizamos.',
   ],
+  shareText_one: [
+    '{{condo}} saved {{amount}} in the last month: {{link}}',
+    '{{condo}} economizou {{amount}} no último mês: {{link}}',
+  ],
+  shareText_other: [
+    '{{condo}} saved {{amount}} in the last {{count}} months: {{link}}',
+    '{{condo}} economizou {{amount}} nos últimos {{count}} meses: {{link}}',
+  ],
   worthALook: ['Worth a look', 'Vale conferir'],
   openCount_one: ['{{count}} open', '{{count}} aberto'],
   openCount_other: ['{{count}} open', '{{count}} abertos'],
@@ -44,6 +52,9 @@ export const t = defineMessages({
 
   initiative: ['Measured saving', 'Economia medida'],
   savedSoFar: ['Saved so far', 'Economizado até agora'],
+  monthlyAverage: ['Monthly average', 'Média mensal'],
+  billsPaid: ['Bills paid', 'Contas pagas'],
+  savedByMonth: ['Saved by month', 'Economia mês a mês'],
   baseline: ['Baseline', 'Referência'],
   paid: ['Paid {{amount}}', 'Pago {{amount}}'],
   method: [
@@ -65,8 +76,10 @@ export const t = defineMessages({
     'Este é o último mês medido. O que já foi economizado continua valendo.',
   ],
   startInitiative: ['Measure a saving', 'Medir uma economia'],
+  startInitiativeText: ['Check a change against the bills', 'Confira uma mudança nas contas'],
   startMeasuring: ['Start measuring', 'Começar a medir'],
   title: ['Title', 'Título'],
+  titlePlaceholder: ['E.g. LED lights in the garage', 'Ex.: Lâmpadas LED na garagem'],
   monthlyBaseline: ['Monthly baseline', 'Referência mensal'],
   baselineHint_one: ['The month before cost {{amount}}.', 'O mês anterior custou {{amount}}.'],
   baselineHint_other: [
@@ -82,6 +95,10 @@ export const t = defineMessages({
   ideas: ['Saving ideas', 'Ideias de economia'],
   ideasText: ['Propose one or back a neighbor’s', 'Proponha ou apoie a de um vizinho'],
   proposeIdea: ['Propose an idea', 'Propor uma ideia'],
+  ideaHint: [
+    'Neighbors can support your idea. If it is adopted, the bills show what it saved.',
+    'Os vizinhos podem apoiar sua ideia. Se ela for adotada, as contas mostram quanto economizou.',
+  ],
   sendIdea: ['Send idea', 'Enviar ideia'],
   details: ['Details', 'Detalhes'],
   noIdeas: ['No ideas yet', 'Nenhuma ideia ainda'],
@@ -102,15 +119,16 @@ export const t = defineMessages({
   allCosts: ['All costs', 'Todos os custos'],
   benchmark: [
     'We pay {{own}} per unit. Similar buildings pay {{median}}.',
-    'Pagamos {{own}} por unidade. Prédios parecidos pagam {{median}}.',
+    'Pagamos {{own}} por unidade; prédios parecidos, {{median}}.',
   ],
   peerCount: ['{{count}} similar buildings', '{{count}} prédios parecidos'],
   median: ['Median', 'Mediana'],
   us: ['Us', 'Nós'],
-  couldSave: ['Est. saving {{amount}}/month', 'Economia est. {{amount}}/mês'],
+  couldSave: ['Est. saving {{amount}}/month', 'Economia estimada: {{amount}}/mês'],
+  comparisonTitle: ['Monthly cost per unit', 'Custo mensal por unidade'],
   comparisonMethod: [
-    'Monthly averages of the last 12 months. The green band holds the middle half of the buildings. Possible savings are estimates.',
-    'Médias mensais dos últimos 12 meses. A faixa verde reúne a metade central dos prédios. Economias possíveis são estimativas.',
+    'Averages of the last 12 months. Half of the buildings fall in the green band.',
+    'Médias dos últimos 12 meses. Metade dos prédios fica na faixa verde.',
   ],
   optIn: ['Take part in comparisons', 'Participar das comparações'],
   optInText: [

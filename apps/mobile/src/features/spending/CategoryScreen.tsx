@@ -4,23 +4,22 @@ import {
   type SpendingSummary,
   useGetSpendingBreakdown,
 } from '@varanda/api';
-import { Card, ListGroup, Section, Text } from '@varanda/ui';
+import { Card, DetailRow, Divider, ListGroup, Section } from '@varanda/ui';
 import { useLocalSearchParams } from 'expo-router';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
-import { formatDate, formatMoney, formatNumber, formatPercent } from '@/i18n/format';
+import { formatDate, formatMoney, formatNumber } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
-import { TrendChart } from './BarChart';
+import { ChangesSection } from './ChangesSection';
 import { CONSUMPTION_UNITS, getCategoryLabel, getSeries } from './categories';
+import { formatChangeRatio } from './changes';
+import { TrendChart } from './chart/TrendChart';
 import { MeterRow } from './MeterRow';
 import { t } from './messages';
 import { openExpenses } from './navigation';
-import { Changes, type Selection, SummaryCard, useSummary } from './SummaryCard';
+import { SummaryCard } from './SummaryCard';
 import { useShare } from './share';
-
-function formatChange(current: number, previous: number): string {
-  return `${current >= previous ? '+' : '−'}${formatPercent(Math.abs(current / previous - 1))}`;
-}
+import { type Selection, useSummary } from './useSummary';
 
 function getTariff({ amountCents, consumption }: MeteredMonth): number {
   return amountCents / consumption;
@@ -38,16 +37,22 @@ function Consumption({ category, months }: { category: ExpenseCategory; months: 
           color={getSeries(category).color}
           formatValue={(value) => `${formatNumber(value)} ${unit}`}
         />
+        <Divider />
+        <DetailRow
+          label={t('tariff', { unit, month: formatDate(last.month, 'month') })}
+          value={formatMoney(Math.round(getTariff(last)))}
+        />
         {previous && (
-          <Text color="textMuted">
-            {t('consumptionChange', {
-              unit,
-              period: formatDate(previous.month, 'month'),
-              use: formatChange(last.consumption, previous.consumption),
-              price: formatChange(getTariff(last), getTariff(previous)),
-              tariff: formatMoney(Math.round(getTariff(last))),
-            })}
-          </Text>
+          <>
+            <DetailRow
+              label={t('tariffChange', { period: formatDate(previous.month, 'month') })}
+              value={formatChangeRatio(getTariff(last), getTariff(previous))}
+            />
+            <DetailRow
+              label={t('consumptionChange', { period: formatDate(previous.month, 'month') })}
+              value={formatChangeRatio(last.consumption, previous.consumption)}
+            />
+          </>
         )}
       </Card>
     </Section>
@@ -72,7 +77,8 @@ function Breakdown({ category, summary }: { category: ExpenseCategory; summary: 
                 {suppliers.map(({ supplier, amountCents, expenseCount }) => (
                   <MeterRow
                     key={supplier}
-                    {...getSeries(category)}
+                    tone={getSeries(category).tone}
+                    color={getSeries(category).color}
                     icon="storefront"
                     title={supplier || t('noSupplier')}
                     value={formatMoney(amountCents)}
@@ -97,15 +103,15 @@ export function CategoryScreen() {
     Selection & { category: ExpenseCategory }
   >();
   const category = ExpenseCategory[params.category] ?? 'other';
-  const { query, select } = useSummary({ category, month, period });
+  const { query, ...controls } = useSummary({ category, month, period });
   return (
     <Screen title={getCategoryLabel(category)}>
       <QueryBoundary query={query} skeleton="summary">
         {(summary) => (
           <>
-            <SummaryCard summary={summary} onSelect={select} />
+            <SummaryCard summary={summary} {...controls} />
             <Breakdown category={category} summary={summary} />
-            <Changes summary={summary} />
+            <ChangesSection summary={summary} />
           </>
         )}
       </QueryBoundary>

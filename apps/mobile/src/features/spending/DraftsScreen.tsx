@@ -3,24 +3,33 @@ import { Button, Card, EmptyState, ListRow, Row } from '@varanda/ui';
 import { router } from 'expo-router';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
-import { ActionMenu } from '@/components/sheets';
-import { formatDate, formatMoney, joinParts } from '@/i18n/format';
+import { ActionMenu, ConfirmSheet, useSheet } from '@/components/sheets';
+import { showSuccessToast } from '@/components/toast';
+import { formatMoney } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
 import { getCategoryTile } from './categories';
+import { DatedCaption } from './DatedCaption';
 import { t } from './messages';
 
 function DraftCard({ draft }: { draft: ExpenseDraft }) {
-  const skip = useSkipExpenseDraft();
-  const skipDraft = (endsSeries: boolean) =>
-    skip.mutate({ expenseId: draft.id, data: { date: draft.date, endsSeries } });
+  const sheet = useSheet();
+  const skip = useSkipExpenseDraft({
+    mutation: { onSuccess: () => showSuccessToast(t('skipped')) },
+  });
+  const endSeries = useSkipExpenseDraft({ mutation: { onSuccess: sheet.onClose } });
+  const buildVariables = (endsSeries: boolean) => ({
+    expenseId: draft.id,
+    data: { date: draft.date, endsSeries },
+  });
   return (
     <Card gap="xs">
       <ListRow
         {...getCategoryTile(draft.category)}
         title={draft.description}
-        subtitle={joinParts(formatDate(draft.date, 'day'), draft.supplier)}
         value={formatMoney(draft.amountCents)}
-      />
+      >
+        <DatedCaption date={draft.date} text={draft.supplier} />
+      </ListRow>
       <Row gap="sm">
         <Button
           compact
@@ -32,16 +41,29 @@ function DraftCard({ draft }: { draft: ExpenseDraft }) {
         <ActionMenu
           title={draft.description}
           actions={[
-            { icon: 'play-skip-forward', label: t('skipDraft'), onPress: () => skipDraft(false) },
+            {
+              icon: 'play-skip-forward',
+              label: t('skipDraft'),
+              onPress: () => skip.mutate(buildVariables(false)),
+            },
             {
               icon: 'stop-circle',
               label: t('endSeries'),
               isDestructive: true,
-              onPress: () => skipDraft(true),
+              onPress: sheet.open,
             },
           ]}
         />
       </Row>
+      <ConfirmSheet
+        {...sheet}
+        isDestructive
+        title={t('endSeries')}
+        text={t('endSeriesText', { description: draft.description })}
+        confirmLabel={t('endSeries')}
+        mutation={endSeries}
+        onConfirm={() => endSeries.mutate(buildVariables(true))}
+      />
     </Card>
   );
 }

@@ -81,7 +81,12 @@ export function ExpenseForm({
         allowPdf
       />
       <SupplierField {...supplier} value={String(supplier.value ?? '')} onMatch={fillEmptyFields} />
-      <FormText control={control} name="description" label={tForm('description')} />
+      <FormText
+        control={control}
+        name="description"
+        label={tForm('description')}
+        placeholder={tForm('descriptionPlaceholder')}
+      />
       <FormCategory control={control} name="category" />
       {consumptionUnit && (
         <FormInteger

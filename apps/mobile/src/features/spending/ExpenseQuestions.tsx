@@ -7,6 +7,7 @@ import {
 import { Badge, Button, Card, Divider, Row, Section, Text } from '@varanda/ui';
 import { NoteSheet } from '@/components/NoteSheet';
 import { useSheet } from '@/components/sheets';
+import { tCommon } from '@/i18n/common';
 import { useCondo } from '@/session/AccountProvider';
 import { Byline } from './Byline';
 import { t } from './messages';
@@ -36,7 +37,7 @@ function QuestionCard({ question }: { question: ExpenseQuestionLine }) {
         title={t('answer')}
         text={question.text}
         noteLabel={t('yourAnswer')}
-        confirmLabel={t('send')}
+        confirmLabel={tCommon('send')}
         mutation={answer}
         onConfirm={(note) => answer.mutate({ questionId: question.id, data: { note } })}
       />
@@ -64,7 +65,7 @@ export function ExpenseQuestions({ expense }: { expense: ExpenseDetail }) {
         title={t('askQuestion')}
         text={t('askText')}
         noteLabel={t('yourQuestion')}
-        confirmLabel={t('send')}
+        confirmLabel={tCommon('send')}
         mutation={ask}
         onConfirm={(note) => ask.mutate({ expenseId: expense.id, data: { note } })}
       />

@@ -1,20 +1,18 @@
 import type { ExpenseLine } from '@varanda/api';
 import { Badge, ListRow, Text } from '@varanda/ui';
-import { differenceInMonths, parseISO } from 'date-fns';
 import { router } from 'expo-router';
-import { formatDate, formatMoney, joinParts } from '@/i18n/format';
+import { formatMoney } from '@/i18n/format';
 import { getCategoryTile } from './categories';
+import { DatedCaption } from './DatedCaption';
 import { t } from './messages';
 import { useShare } from './share';
 
 export function ExpenseRow({ expense }: { expense: ExpenseLine }) {
   const share = useShare();
-  const isRecent = Math.abs(differenceInMonths(new Date(), parseISO(expense.date))) < 10;
   return (
     <ListRow
       {...getCategoryTile(expense.category)}
       title={expense.description}
-      subtitle={joinParts(formatDate(expense.date, isRecent ? 'day' : 'date'), expense.supplier)}
       value={formatMoney(expense.amountCents)}
       trailing={
         expense.voidedAt ? (
@@ -27,6 +25,7 @@ export function ExpenseRow({ expense }: { expense: ExpenseLine }) {
       }
       onPress={() => router.push(`/expenses/${expense.id}`)}
     >
+      <DatedCaption date={expense.date} text={expense.supplier} />
       {expense.receiptCount === 0 && !expense.voidedAt && (
         <Text variant="caption" color="warning">
           {t('withoutReceipt')}

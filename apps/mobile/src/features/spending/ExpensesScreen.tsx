@@ -60,7 +60,7 @@ export function ExpensesScreen() {
             <ActiveFilters filter={filter} onChange={changeFilter} />
             {total && total.expenseCount > 0 && (
               <Card variant="summary">
-                <Row align="flex-end">
+                <Row align="flex-end" stack>
                   <Stat
                     color="onSummary"
                     label={t('expenseCount', { count: total.expenseCount })}

@@ -15,7 +15,7 @@ export function BalanceCard({ funds }: { funds: FundBalance[] }) {
         </Text>
         <Amount color="onSummary" value={formatMoneyChange(incomeCents - expenseCents)} />
       </Column>
-      <Row>
+      <Row stack>
         <Stat color="onSummary" label={t('income')} value={formatMoney(incomeCents)} />
         <Stat color="onSummary" label={t('expenses')} value={formatMoney(expenseCents)} />
       </Row>
@@ -25,7 +25,7 @@ export function BalanceCard({ funds }: { funds: FundBalance[] }) {
 
 export function FundCards({ funds }: { funds: FundBalance[] }) {
   return funds.map(({ fund, openingCents, incomeCents, expenseCents, closingCents }) => (
-    <Card key={fund} gap="sm">
+    <Card key={fund}>
       <Row>
         <IconTile
           size={32}

@@ -41,7 +41,12 @@ export function OtherIncomeSheet(sheet: SheetState) {
       onConfirm={handleSubmit((data) => record.mutate({ condoId: condo.id, data }))}
     >
       <FormMoney control={control} name="amountCents" label={tForm('amount')} />
-      <FormText control={control} name="description" label={tForm('description')} />
+      <FormText
+        control={control}
+        name="description"
+        label={tForm('description')}
+        placeholder={t('incomePlaceholder')}
+      />
       <FormDate
         control={control}
         name="receivedOn"

@@ -5,9 +5,10 @@ import { MonthStepper } from '@/components/MonthStepper';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { ActionMenu, useSheet } from '@/components/sheets';
-import { formatApiMonth, formatDate, formatMoneyChange, joinParts } from '@/i18n/format';
+import { formatApiMonth, formatMoneyChange } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
 import { getFundLabel } from './categories';
+import { DatedCaption } from './DatedCaption';
 import { BalanceCard, FundCards } from './FundCards';
 import { OpeningBalancesSheet, OtherIncomeSheet } from './FundSheets';
 import { t } from './messages';
@@ -56,9 +57,10 @@ export function FundsScreen() {
                       icon="cash"
                       tone="success"
                       title={description}
-                      subtitle={joinParts(formatDate(receivedOn, 'day'), getFundLabel(fund))}
                       value={formatMoneyChange(amountCents)}
-                    />
+                    >
+                      <DatedCaption date={receivedOn} text={getFundLabel(fund)} />
+                    </ListRow>
                   ))}
                 </ListGroup>
               </Section>

@@ -8,9 +8,10 @@ import { goBack } from '@/components/ScreenHeader';
 import { SubmitButton } from '@/components/SubmitButton';
 import { AppSheet } from '@/components/sheets';
 import { showSuccessToast } from '@/components/toast';
-import { formatDate, formatMoney, joinParts } from '@/i18n/format';
+import { formatMoney } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
 import { CATEGORY_OPTIONS, getCategoryLabel, getCategoryTile } from './categories';
+import { DatedCaption } from './DatedCaption';
 import { t } from './messages';
 
 type ReviewedRow = ImportedExpense & { isIncluded: boolean };
@@ -38,9 +39,11 @@ interface ImportReviewProps {
 
 export function ImportReview({ importId, rows: previewRows, onBack }: ImportReviewProps) {
   const condoId = useCondo().id;
-  const [rows, setRows] = useState<ReviewedRow[]>(() =>
+  const [initialRows] = useState<ReviewedRow[]>(() =>
     previewRows.map((row) => ({ ...row, isIncluded: isEditable(row) && !row.isSimilar })),
   );
+  const [rows, setRows] = useState(initialRows);
+  const isEdited = rows !== initialRows;
   const [openIndex, setOpenIndex] = useState(-1);
   const openRow = rows[openIndex];
   const included = rows.filter((row) => row.isIncluded);
@@ -69,7 +72,7 @@ export function ImportReview({ importId, rows: previewRows, onBack }: ImportRevi
   return (
     <ScreenFrame
       title={t('importFile')}
-      onBack={corrections.length > 0 ? undefined : onBack}
+      onBack={isEdited ? undefined : onBack}
       footer={
         <SubmitButton
           label={t('importCount', { count: included.length })}
@@ -98,11 +101,12 @@ export function ImportReview({ importId, rows: previewRows, onBack }: ImportRevi
           <ListRow
             {...getCategoryTile(row.category)}
             title={row.description}
-            subtitle={joinParts(formatDate(row.date), getCategoryLabel(row.category))}
             value={formatMoney(row.amountCents)}
             trailing={<RowStatus row={row} />}
             onPress={isEditable(row) ? () => setOpenIndex(row.index) : undefined}
-          />
+          >
+            <DatedCaption date={row.date} text={getCategoryLabel(row.category)} />
+          </ListRow>
         )}
       />
       <AppSheet
@@ -124,7 +128,7 @@ export function ImportReview({ importId, rows: previewRows, onBack }: ImportRevi
           onChange={(category) => changeOpenRow({ category })}
         />
       </AppSheet>
-      <DiscardGuard isActive={corrections.length > 0 && !apply.isPending && !apply.isSuccess} />
+      <DiscardGuard isActive={isEdited && !apply.isPending && !apply.isSuccess} />
     </ScreenFrame>
   );
 }

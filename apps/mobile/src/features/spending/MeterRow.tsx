@@ -40,16 +40,14 @@ export function MeterRow({
     <Touchable style={styles.row} onPress={onPress}>
       <IconTile icon={icon} tone={tone} />
       <Column gap="xs" fill>
-        <Row gap="sm">
-          <Text variant="label" fill>
-            {title}
-          </Text>
+        <Row gap="sm" justify="space-between" wrap style={styles.line}>
+          <Text variant="label">{title}</Text>
           <Text variant="label" numeric>
             {value}
           </Text>
         </Row>
         <ProgressBar ratio={ratio} color={color} />
-        <Row gap="sm" justify="space-between">
+        <Row gap="sm" justify="space-between" wrap style={styles.line}>
           <Text variant="caption" color="textMuted" numeric>
             {startNote}
           </Text>
@@ -63,5 +61,6 @@ export function MeterRow({
 }
 
 const styles = StyleSheet.create({
+  line: { rowGap: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
 });

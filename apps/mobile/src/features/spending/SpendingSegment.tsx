@@ -20,6 +20,7 @@ import { Screen } from '@/components/Screen';
 import type { ScreenHeaderProps } from '@/components/ScreenHeader';
 import { formatMoney, formatPercent } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
+import { ChangesSection } from './ChangesSection';
 import { getCategoryLabel, getCategoryTile, getSeries } from './categories';
 import { isYearSummary } from './changes';
 import { ExpenseRow } from './ExpenseRow';
@@ -28,8 +29,9 @@ import { tForm } from './formMessages';
 import { MeterRow } from './MeterRow';
 import { t } from './messages';
 import { openCategory, openExpenses } from './navigation';
-import { Changes, SummaryCard, useSummary } from './SummaryCard';
+import { SummaryCard } from './SummaryCard';
 import { useShare } from './share';
+import { useSummary } from './useSummary';
 
 const COLLAPSED_CATEGORY_COUNT = 5;
 
@@ -139,9 +141,48 @@ function LatestExpenses() {
   );
 }
 
+function AccountLinks() {
+  const { isManager } = useCondo();
+  return (
+    <Section title={t('accounts')}>
+      <ListGroup>
+        <ListRow
+          icon="document-text"
+          tone="info"
+          title={t('reports')}
+          subtitle={t('reportsText')}
+          onPress={() => router.push('/reports')}
+        />
+        <ListRow
+          icon="wallet"
+          tone="success"
+          title={t('funds')}
+          subtitle={t('fundsText')}
+          onPress={() => router.push('/spending/funds')}
+        />
+        <ListRow
+          icon="calculator"
+          tone="warning"
+          title={t('annualBudget')}
+          subtitle={t('budgetText')}
+          onPress={() => router.push('/spending/budget')}
+        />
+        {isManager && (
+          <ListRow
+            icon="cloud-upload"
+            title={t('importFile')}
+            subtitle="CSV, XLSX, OFX"
+            onPress={() => router.push('/expenses/import')}
+          />
+        )}
+      </ListGroup>
+    </Section>
+  );
+}
+
 export function SpendingSegment({ frame, header }: SegmentProps) {
   const { isManager } = useCondo();
-  const { query, select } = useSummary();
+  const { query, ...controls } = useSummary();
   const addExpense = { label: tForm('addExpense'), onPress: () => router.push('/expenses/new') };
   const period = { fromMonth: query.data?.fromMonth, toMonth: query.data?.toMonth };
   return (
@@ -155,11 +196,10 @@ export function SpendingSegment({ frame, header }: SegmentProps) {
         {(summary) =>
           summary.hasExpenses ? (
             <>
-              <SummaryCard summary={summary} onSelect={select} />
+              <SummaryCard summary={summary} {...controls} />
               {isManager && <ManagerTasks />}
               <Categories summary={summary} />
-              <Changes summary={summary} />
-              <LatestExpenses />
+              <ChangesSection summary={summary} />
             </>
           ) : (
             <EmptyState
@@ -171,36 +211,8 @@ export function SpendingSegment({ frame, header }: SegmentProps) {
           )
         }
       </QueryBoundary>
-      <Section title={t('accounts')}>
-        <ListGroup>
-          {isManager && (
-            <ListRow
-              icon="cloud-upload"
-              title={t('importFile')}
-              subtitle="CSV, XLSX, OFX"
-              onPress={() => router.push('/expenses/import')}
-            />
-          )}
-          <ListRow
-            icon="document-text"
-            tone="info"
-            title={t('reports')}
-            onPress={() => router.push('/reports')}
-          />
-          <ListRow
-            icon="wallet"
-            tone="success"
-            title={t('funds')}
-            onPress={() => router.push('/spending/funds')}
-          />
-          <ListRow
-            icon="calculator"
-            tone="warning"
-            title={t('annualBudget')}
-            onPress={() => router.push('/spending/budget')}
-          />
-        </ListGroup>
-      </Section>
+      <AccountLinks />
+      {query.data?.hasExpenses && <LatestExpenses />}
     </Screen>
   );
 }

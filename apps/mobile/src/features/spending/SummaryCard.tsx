@@ -1,71 +1,27 @@
-import { keepPreviousData } from '@tanstack/react-query';
-import {
-  type GetSpendingSummaryParams,
-  type SpendingBar,
-  type SpendingPeriod,
-  type SpendingSummary,
-  useGetSpendingSummary,
-} from '@varanda/api';
+import type { SpendingPeriod, SpendingSummary } from '@varanda/api';
 import {
   Amount,
   Badge,
   Card,
   Column,
-  Icon,
   IconButton,
   Row,
-  Section,
   SegmentedControl,
   Text,
+  useChangeAnnouncement,
 } from '@varanda/ui';
-import { useState } from 'react';
-import { View } from 'react-native';
 import { shiftMonth } from '@/components/MonthStepper';
-import { formatApiMonth, formatDate, formatMoney, formatPercent, joinParts } from '@/i18n/format';
-import { useCondo } from '@/session/AccountProvider';
-import { BarChart, type ChartBar } from './BarChart';
-import { getSeries, SERIES } from './categories';
-import { describeChanges, isYearSummary } from './changes';
+import { formatApiMonth, formatDate, formatMoney, formatPercent } from '@/i18n/format';
+import { isYearSummary } from './changes';
+import { SpendingChart, YearChart } from './chart/SpendingChart';
 import { t } from './messages';
 import { ShareRow } from './share';
-
-export type Selection = Pick<GetSpendingSummaryParams, 'month' | 'period'>;
+import type { Selection } from './useSummary';
 
 const PERIODS = [
   { value: 'month', label: t('month') },
   { value: 'year', label: t('year') },
 ] as const;
-
-/** Loads the summary of a selected period, keeping the previous one on screen meanwhile. */
-export function useSummary({ category, ...initial }: GetSpendingSummaryParams = {}) {
-  const [selection, select] = useState<Selection>(initial);
-  const options = { query: { placeholderData: keepPreviousData } };
-  const query = useGetSpendingSummary(useCondo().id, { ...selection, category }, options);
-  return { query, select };
-}
-
-export function buildChartBar({
-  month,
-  totalCents,
-  budgetCents,
-  centsByCategory,
-}: SpendingBar): ChartBar {
-  return {
-    month,
-    reference: budgetCents,
-    description: joinParts(
-      formatMoney(totalCents),
-      budgetCents > 0 && t('budgetAmount', { amount: formatMoney(budgetCents) }),
-    ),
-    segments: SERIES.map((series) => ({
-      color: series.color,
-      value: Object.entries(centsByCategory).reduce(
-        (sum, [category, cents]) => sum + (getSeries(category) === series ? cents : 0),
-        0,
-      ),
-    })),
-  };
-}
 
 function TrendBadge({ summary }: { summary: SpendingSummary }) {
   const isYear = isYearSummary(summary);
@@ -80,13 +36,13 @@ function TrendBadge({ summary }: { summary: SpendingSummary }) {
     period,
   });
   return (
-    <View accessible aria-label={`${t(ratio > 0 ? 'rose' : 'fell')} ${label}`}>
+    <Row accessible aria-label={`${t(ratio > 0 ? 'rose' : 'fell')} ${label}`}>
       <Badge
         label={label}
         tone={ratio > 0 ? 'warning' : 'success'}
         icon={ratio > 0 ? 'arrow-up' : 'arrow-down'}
       />
-    </View>
+    </Row>
   );
 }
 
@@ -97,85 +53,80 @@ function describePeriod(summary: SpendingSummary): string {
   return formatDate(summary.month, isRecent ? 'month' : 'monthYear');
 }
 
-export function SummaryCard({
-  summary,
-  onSelect,
-}: {
-  summary: SpendingSummary;
+interface PeriodControlsProps {
+  month: string;
+  period: SpendingPeriod;
   onSelect: (selection: Selection) => void;
-}) {
-  const isYear = isYearSummary(summary);
-  const period = isYear ? 'year' : 'month';
+}
+
+function PeriodControls({ month, period, onSelect }: PeriodControlsProps) {
   const currentMonth = formatApiMonth(new Date());
+  const isYear = period === 'year';
+  const lastMonth = isYear ? `${month.slice(0, 4)}-12` : month;
 
   function shiftPeriod(direction: number) {
-    const month = shiftMonth(summary.month, direction * (isYear ? 12 : 1));
-    const isFuture = month > currentMonth;
-    onSelect({ period, month: isFuture ? currentMonth : month });
+    const shifted = shiftMonth(month, direction * (isYear ? 12 : 1));
+    const isFuture = shifted > currentMonth;
+    onSelect({ period, month: isFuture ? currentMonth : shifted });
   }
 
   return (
-    <Card>
-      <Column gap="none" aria-live="polite">
-        <Row justify="space-between" gap="sm">
-          <Text variant="caption" color="textMuted">
-            {t(summary.isInProgress ? 'spentSoFar' : 'spentIn', {
-              period: describePeriod(summary),
-            })}
-          </Text>
-          <TrendBadge summary={summary} />
-        </Row>
-        <Amount value={formatMoney(summary.totalCents)} />
+    <Row gap="sm">
+      <IconButton plain icon="chevron-back" label={t('earlier')} onPress={() => shiftPeriod(-1)} />
+      <Column fill>
+        <SegmentedControl<SpendingPeriod>
+          options={PERIODS}
+          value={period}
+          onChange={(value) => onSelect({ month, period: value })}
+        />
       </Column>
-      <BarChart
-        bars={summary.bars.map(buildChartBar)}
-        selectedMonth={isYear ? undefined : summary.month}
-        onSelect={(month) => onSelect({ month, period: 'month' })}
-        referenceLabel={t('budget')}
+      <IconButton
+        plain
+        icon="chevron-forward"
+        label={t('later')}
+        disabled={lastMonth >= currentMonth}
+        onPress={() => shiftPeriod(1)}
       />
-      <ShareRow cents={summary.totalCents} />
-      <Row gap="sm">
-        <IconButton
-          plain
-          icon="chevron-back"
-          label={t('earlier')}
-          onPress={() => shiftPeriod(-1)}
-        />
-        <Column fill>
-          <SegmentedControl<SpendingPeriod>
-            options={PERIODS}
-            value={period}
-            onChange={(value) => onSelect({ month: summary.month, period: value })}
-          />
-        </Column>
-        <IconButton
-          plain
-          icon="chevron-forward"
-          label={t('later')}
-          disabled={summary.isInProgress}
-          onPress={() => shiftPeriod(1)}
-        />
-      </Row>
-    </Card>
+    </Row>
   );
 }
 
-export function Changes({ summary }: { summary: SpendingSummary }) {
-  const changes = describeChanges(summary);
-  if (changes.length === 0) return null;
+interface SummaryCardProps {
+  summary: SpendingSummary;
+  /** The requested period. `summary` is that of the previous one until it has loaded. */
+  selection: Selection;
+  onSelect: (selection: Selection) => void;
+}
+
+export function SummaryCard({ summary, selection, onSelect }: SummaryCardProps) {
+  const caption = t(summary.isInProgress ? 'spentSoFar' : 'spentIn', {
+    period: describePeriod(summary),
+  });
+  const total = formatMoney(summary.totalCents);
+  useChangeAnnouncement(`${caption}: ${total}`);
+  const selectMonth = (month: string) => onSelect({ month, period: 'month' });
   return (
-    <Section title={t('whatChanged')}>
-      <Card>
-        {changes.map(({ text, differenceCents }) => (
-          <Row key={text}>
-            <Icon
-              name={differenceCents > 0 ? 'trending-up' : 'trending-down'}
-              color={differenceCents > 0 ? 'warning' : 'success'}
-            />
-            <Text fill>{text}</Text>
-          </Row>
-        ))}
-      </Card>
-    </Section>
+    <Card>
+      <Column gap="none">
+        <Row justify="space-between" gap="sm" stack>
+          <Text variant="caption" color="textMuted">
+            {caption}
+          </Text>
+          <TrendBadge summary={summary} />
+        </Row>
+        <Amount value={total} />
+      </Column>
+      {isYearSummary(summary) ? (
+        <YearChart bars={summary.bars} onOpen={selectMonth} />
+      ) : (
+        <SpendingChart bars={summary.bars} selectedMonth={summary.month} onSelect={selectMonth} />
+      )}
+      <ShareRow cents={summary.totalCents} />
+      <PeriodControls
+        month={selection.month ?? summary.month}
+        period={selection.period ?? 'month'}
+        onSelect={onSelect}
+      />
+    </Card>
   );
 }

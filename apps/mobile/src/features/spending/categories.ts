@@ -57,15 +57,16 @@ export const FUND_OPTIONS: Option<Fund>[] = Object.values(Fund).map((value) => (
 }));
 
 interface Series {
+  label: string;
   color: ColorName;
   tone: Tone;
 }
 
-const OTHER_SERIES: Series = { color: 'chart4', tone: 'primary' };
+const OTHER_SERIES: Series = { label: getCategoryLabel('other'), color: 'chart4', tone: 'primary' };
 const NAMED_SERIES: Record<string, Series> = {
-  staff: { color: 'chart1', tone: 'neutral' },
-  water: { color: 'chart2', tone: 'info' },
-  energy: { color: 'chart3', tone: 'warning' },
+  staff: { label: getCategoryLabel('staff'), color: 'chart1', tone: 'neutral' },
+  water: { label: getCategoryLabel('water'), color: 'chart2', tone: 'info' },
+  energy: { label: getCategoryLabel('energy'), color: 'chart3', tone: 'warning' },
 };
 
 /** The chart's series, from the bottom of a bar to its top. */

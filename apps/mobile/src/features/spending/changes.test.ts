@@ -1,5 +1,5 @@
 import type { SpendingSummary } from '@varanda/api';
-import { describeChanges } from './changes';
+import { describeChanges, formatChangeRatio } from './changes';
 
 const DECEMBER: SpendingSummary = {
   month: '2026-12',
@@ -54,4 +54,12 @@ test('compares a year in progress by its complete months', () => {
   expect(listSentences({ ...year, completeCents: 800_000, yearAgoCents: 750_000 })).toEqual([
     'We spent R$500 more than in the same months of 2025.',
   ]);
+});
+
+test.each([
+  [139, '+39%'],
+  [80, '−20%'],
+  [99.9, 'Unchanged'],
+])('a change from 100 to %d reads %s', (current, expected) => {
+  expect(formatChangeRatio(current, 100)).toBe(expected);
 });

@@ -1,6 +1,6 @@
 import type { SpendingSummary } from '@varanda/api';
 import { shiftMonth } from '@/components/MonthStepper';
-import { formatDate, formatRoundMoney } from '@/i18n/format';
+import { formatDate, formatPercent, formatRoundMoney } from '@/i18n/format';
 import { getCategoryLabel } from './categories';
 import { t } from './messages';
 
@@ -15,6 +15,13 @@ export interface Change {
 
 export function isYearSummary(summary: SpendingSummary): boolean {
   return summary.fromMonth !== summary.toMonth;
+}
+
+/** A signed whole percentage, or words if it rounds to zero. */
+export function formatChangeRatio(current: number, previous: number): string {
+  const percent = Math.round((current / previous - 1) * 100);
+  if (percent === 0) return t('unchanged');
+  return `${percent > 0 ? '+' : '−'}${formatPercent(Math.abs(percent) / 100)}`;
 }
 
 function describeTotal(differenceCents: number, period: string): Change {

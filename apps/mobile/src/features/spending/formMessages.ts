@@ -6,6 +6,7 @@ export const tForm = defineMessages({
   amount: ['Amount', 'Valor'],
   supplier: ['Supplier', 'Fornecedor'],
   description: ['Description', 'Descrição'],
+  descriptionPlaceholder: ['E.g. Water bill', 'Ex.: Conta de água'],
   category: ['Category', 'Categoria'],
   date: ['Date paid', 'Data do pagamento'],
   fund: ['Paid from', 'Pago com'],

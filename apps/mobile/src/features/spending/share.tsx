@@ -31,16 +31,17 @@ export function ShareRow({ cents, isMonthly }: { cents: number; isMonthly?: bool
   return (
     <Row gap="sm" accessible style={styles.row}>
       <Icon name="home" size={16} color="primary" />
-      <Text variant="caption" fill>
-        {share.label}
-      </Text>
-      <Text variant="label" numeric>
-        {isMonthly ? t('aMonth', { amount }) : amount}
-      </Text>
+      <Row gap="sm" justify="space-between" wrap fill style={styles.figure}>
+        <Text variant="caption">{share.label}</Text>
+        <Text variant="label" numeric>
+          {isMonthly ? t('aMonth', { amount }) : amount}
+        </Text>
+      </Row>
     </Row>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  figure: { rowGap: 0 },
   row: { padding: spacing.md, borderRadius: radius.input, backgroundColor: colors.background },
 }));

@@ -17,7 +17,7 @@ export const spendingErrors = {
     'Esta pergunta já foi respondida.',
   ],
   opening_balance_locked: [
-    'Opening balances can’t change while a report is published.',
+    'Starting balances can’t change while a report is published.',
     'Os saldos iniciais não podem mudar enquanto houver prestação de contas publicada.',
   ],
   import_expired: [
@@ -28,7 +28,7 @@ export const spendingErrors = {
     'The statement is incomplete. Download it from the bank again.',
     'O extrato está incompleto. Baixe-o do banco novamente.',
   ],
-  alert_resolved: ['This alert was already handled.', 'Este alerta já foi tratado.'],
+  alert_resolved: ['This alert was already handled.', 'Este alerta já foi resolvido.'],
   contract_ended: ['This contract has ended.', 'Este contrato foi encerrado.'],
   tender_already_open: [
     'Bids are already being collected for this contract.',

@@ -1,4 +1,4 @@
-import { NewIdeaScreen } from '@/features/savings/IdeasScreen';
+import { NewIdeaScreen } from '@/features/savings/NewIdeaScreen';
 import { requireCondo } from '@/session/requireCondo';
 
 export default requireCondo(NewIdeaScreen);

@@ -1,4 +1,4 @@
-import { EditBudgetScreen } from '@/features/spending/BudgetScreen';
+import { EditBudgetScreen } from '@/features/spending/EditBudgetScreen';
 import { requireCondo } from '@/session/requireCondo';
 
 export default requireCondo(EditBudgetScreen, { role: 'isManager' });
