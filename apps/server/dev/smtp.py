@@ -12,9 +12,18 @@ from dev.processes import find_free_port
 
 
 class Mailbox:
+    """`recipient_reply` replaces the server's answer to RCPT, to imitate a refusal."""
+
     def __init__(self) -> None:
         self.port = find_free_port()
         self.messages: list[Message] = []
+        self.recipient_reply = "250 OK"
+
+    async def handle_RCPT(  # noqa: N802
+        self, _server: object, _session: object, envelope: Envelope, address: str, _options: object
+    ) -> str:
+        envelope.rcpt_tos.append(address)
+        return self.recipient_reply
 
     async def handle_DATA(self, _server: object, _session: object, envelope: Envelope) -> str:  # noqa: N802
         content = envelope.original_content or b""
@@ -25,7 +34,7 @@ class Mailbox:
 @contextmanager
 def run_smtp_server() -> Iterator[Mailbox]:
     mailbox = Mailbox()
-    controller = Controller(mailbox, hostname="127.0.0.1", port=mailbox.port)
+    controller = Controller(mailbox, hostname="127.0.0.1", port=mailbox.port, enable_SMTPUTF8=False)
     controller.start()
     try:
         yield mailbox

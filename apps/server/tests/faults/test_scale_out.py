@@ -2,10 +2,11 @@
 
 import resource
 import subprocess
-from contextlib import ExitStack
+from contextlib import ExitStack, suppress
 from uuid import UUID, uuid4
 
 import pytest
+import redis
 
 from dev.processes import find_free_port, wait_until
 from dev.sockets import DISCONNECT, SocketClient
@@ -17,15 +18,37 @@ from varanda.identity.tokens import encode_token
 SOCKET_COUNT = 1000
 
 
+class RedisServer:
+    def __init__(self):
+        self.port = find_free_port()
+
+    def start(self):
+        command = ["redis-server", "--bind", "127.0.0.1", "--port", str(self.port), "--save", ""]
+        self.process = subprocess.Popen(command, stdout=subprocess.DEVNULL)
+
+    def stop(self):
+        self.process.kill()
+        self.process.wait()
+
+    def count_subscribers(self):
+        with suppress(redis.ConnectionError):
+            return redis.Redis("127.0.0.1", self.port).pubsub_numsub("flask-socketio")[0][1]
+
+
 @pytest.fixture
-def start_pair(start_server):
+def redis_server():
+    server = RedisServer()
+    server.start()
+    yield server
+    server.stop()
+
+
+@pytest.fixture
+def start_pair(start_server, redis_server):
     _, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
     resource.setrlimit(resource.RLIMIT_NOFILE, (min(4 * SOCKET_COUNT, hard_limit), hard_limit))
-    port = str(find_free_port())
-    command = ["redis-server", "--bind", "127.0.0.1", "--port", port, "--save", ""]
-    with subprocess.Popen(command, stdout=subprocess.DEVNULL) as redis:
-        yield lambda: [start_server(REDIS_URL=f"redis://127.0.0.1:{port}") for _ in range(2)]
-        redis.terminate()
+    url = f"redis://127.0.0.1:{redis_server.port}"
+    return lambda: [start_server(REDIS_URL=url) for _ in range(2)]
 
 
 def add_residents(app, building, count):
@@ -84,3 +107,26 @@ def test_chat_crosses_between_processes(resident, neighbor, start_pair):
         sender.emit("message", {"threadId": thread["id"], "text": "Olá"})
 
         assert recipient.receive_event("message")["text"] == "Olá"
+
+
+def test_chat_crosses_again_after_redis_restarts(resident, neighbor, start_pair, redis_server):
+    thread = resident.post("/threads", {"userId": str(neighbor.user_id)})
+    first, second = start_pair()
+    with (
+        SocketClient(first, resident.token) as sender,
+        SocketClient(second, neighbor.token) as recipient,
+    ):
+        redis_server.stop()
+        redis_server.start()
+        wait_until(lambda: redis_server.count_subscribers() == 2)
+
+        sender.emit("message", {"threadId": thread["id"], "text": "Olá"})
+
+        assert recipient.receive_event("message")["text"] == "Olá"
+
+
+def test_rate_limited_request_gets_503_while_redis_is_down(resident, start_pair, redis_server):
+    server, _ = start_pair()
+    redis_server.stop()
+
+    assert send_request(server, resident, "GET", "/invites/VARANDA2").status_code == 503

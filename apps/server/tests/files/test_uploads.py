@@ -2,7 +2,7 @@ from datetime import timedelta
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageCms
 
 from tests.support.client import encode_image
 
@@ -28,6 +28,32 @@ def test_rotated_photo_comes_out_upright(phone_photo):
 
 def test_photo_loses_its_metadata(phone_photo):
     assert dict(phone_photo.getexif()) == {}
+
+
+def test_photo_keeps_its_color_profile(resident, anonymous):
+    profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    photo = encode_image(Image.new("RGB", (40, 30)), icc_profile=profile)
+
+    thumbnail = download_image(anonymous, resident.upload("/files", photo)["thumbnailUrl"])
+
+    assert thumbnail.info["icc_profile"] == profile
+
+
+@pytest.mark.parametrize("mode", ["1", "P"])
+def test_thin_lines_of_a_scan_survive_downscaling(resident, anonymous, mode):
+    stripes = Image.frombytes("L", (4096, 8), b"\x00\xff" * 2048 * 8).convert(mode)
+
+    upload = resident.upload("/files", encode_image(stripes, "PNG"))
+
+    assert download_image(anonymous, upload["url"]).getpixel((99, 2))[0] == pytest.approx(
+        128, abs=5
+    )
+
+
+def test_16_bit_scan_keeps_its_grey_levels(resident, anonymous):
+    upload = resident.upload("/files", encode_image(Image.new("I;16", (40, 30), 0x8080), "PNG"))
+
+    assert download_image(anonymous, upload["url"]).getpixel((0, 0)) == (128, 128, 128)
 
 
 def test_thumbnail_is_smaller(resident, anonymous):

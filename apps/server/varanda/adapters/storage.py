@@ -1,6 +1,9 @@
+import os
 from dataclasses import dataclass
 from pathlib import Path
 from typing import Protocol
+
+from varanda.core.runtime import run_in_thread
 
 
 class FileStorage(Protocol):
@@ -21,7 +24,11 @@ class DirectoryStorage:
 
     def write(self, key: str, content: bytes) -> None:
         self.directory.mkdir(parents=True, exist_ok=True)
-        (self.directory / key).write_bytes(content)
+        with (self.directory / key).open("wb") as file:
+            file.write(content)
+            file.flush()
+            # The row that names the file is committed next, and must not outlive it.
+            run_in_thread(lambda: os.fsync(file.fileno()))
 
     def read(self, key: str) -> bytes:
         return (self.directory / key).read_bytes()

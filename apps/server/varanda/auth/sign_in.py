@@ -1,7 +1,6 @@
 """Sign-in by a single-use code sent by mail."""
 
 import hmac
-import logging
 import secrets
 from datetime import timedelta
 from urllib.parse import urlencode
@@ -9,20 +8,17 @@ from urllib.parse import urlencode
 from sqlalchemy import ColumnElement, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from varanda.adapters.mail import MailDeliveryError
-from varanda.adapters.registry import get_adapters
 from varanda.auth.models import SignInCode
 from varanda.auth.schemas import CodeRequest, CodeVerification
 from varanda.core.clock import get_now
 from varanda.core.database import commit, insert_row, session
-from varanda.core.errors import RateLimitedError, UnauthorizedError, UnavailableError
+from varanda.core.errors import ApiError, RateLimitedError, UnauthorizedError
 from varanda.core.i18n import Text
 from varanda.core.runtime import get_settings
 from varanda.identity.models import User, UserSession
 from varanda.identity.tokens import encode_token
+from varanda.notifications.mail import send_mail
 from varanda.realtime.server import close_socket
-
-logger = logging.getLogger(__name__)
 
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_FAILED_ATTEMPTS = 5
@@ -65,16 +61,15 @@ def send_code(request: CodeRequest) -> None:
     query = urlencode({"email": request.email, "code": code})
     link = f"{get_settings().public_url}/open/verify?{query}"
     try:
-        get_adapters().mail.send(
+        send_mail(
             request.email,
             SUBJECT.format(code=code).get(request.language),
             BODY.format(code=code, link=link).get(request.language),
         )
-    except MailDeliveryError as error:
-        logger.error("Sign-in mail was not sent: %s", error)
+    except ApiError:
         session.execute(delete(SignInCode).where(SignInCode.id == row.id))
         commit()
-        raise UnavailableError("mail_unavailable", "The mail server is unavailable") from error
+        raise
 
 
 def consume_code(email: str, code: str) -> None:

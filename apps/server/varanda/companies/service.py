@@ -1,14 +1,11 @@
 """A company and its staff."""
 
-import logging
 from uuid import UUID
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from stdnum.br import cnpj
 
-from varanda.adapters.mail import MailDeliveryError
-from varanda.adapters.registry import get_adapters
 from varanda.companies import access, texts
 from varanda.companies.models import CompanyStaff, LinkRequest, StaffInvitation
 from varanda.companies.schemas import (
@@ -21,16 +18,15 @@ from varanda.companies.schemas import (
     StaffLine,
 )
 from varanda.core.database import commit, fetch_all, get_row, insert_row, lock_row, session
-from varanda.core.errors import ConflictError, InvalidInputError, NotFoundError, UnavailableError
+from varanda.core.errors import ConflictError, InvalidInputError, NotFoundError
 from varanda.core.rate_limits import enforce_client_rate_limit
 from varanda.core.search import fold_column
 from varanda.files.schemas import bundle_person
 from varanda.identity.callers import Caller
 from varanda.identity.models import Company, Membership, User
+from varanda.notifications.mail import send_mail
 from varanda.notifications.models import Topic
 from varanda.notifications.service import NotificationContent, notify_users
-
-logger = logging.getLogger(__name__)
 
 
 def normalize_tax_id(tax_id: str) -> str:
@@ -101,11 +97,7 @@ def invite_staff(caller: Caller, company: Company, email: str) -> None:
     commit()
     language = (invitee or caller).language
     body = texts.INVITATION_MAIL.format(name=caller.name, company=company.name)
-    try:
-        get_adapters().mail.send(email, title.get(language), body.get(language))
-    except MailDeliveryError as error:
-        logger.error("Staff invitation mail was not sent: %s", error)
-        raise UnavailableError("mail_unavailable", "The mail server is unavailable") from error
+    send_mail(email, title.get(language), body.get(language))
 
 
 def withdraw_invitation(caller: Caller, company: Company, invitation_id: UUID) -> None:

@@ -22,6 +22,7 @@ from varanda.core.errors import NotFoundError
 from varanda.core.settings import Settings
 
 AnySelect = sa.Select[*tuple[Any, ...]]
+INSERT_BATCH_SIZE = 2000
 UUID_ARRAY = ARRAY(sa.Uuid)
 Cents = Annotated[int, mapped_column(sa.BigInteger)]
 
@@ -164,22 +165,22 @@ def insert_row(row: AnyRow) -> AnyRow:
 
 
 def insert_rows(model: type[Base], rows: list[dict[str, Any]]) -> None:
-    """Insert `rows`, which all have the same keys, as one JSON parameter.
-
-    That costs a tenth of `executemany`. Column defaults other than `id` are evaluated once.
-    """
+    """Insert `rows`, which all have the same keys. Column defaults other than `id` are evaluated
+    once per batch. A batch travels as one JSON parameter, which is faster than `executemany`."""
     if not rows:
         return
     table = Base.metadata.tables[model.__tablename__]
     if issubclass(model, Entity):
         rows = [{"id": uuid7(), **row} for row in rows]
-    columns = [sa.column(name, table.c[name].type) for name in rows[0]]
     records = (
-        sa.func.json_to_recordset(sa.cast(sa.literal(to_json(rows).decode()), sa.JSON))
-        .table_valued(*columns)
+        sa.func.json_to_recordset(sa.cast(sa.bindparam("batch", type_=sa.Text), sa.JSON))
+        .table_valued(*(sa.column(name, table.c[name].type) for name in rows[0]))
         .render_derived(with_types=True)
     )
-    session.execute(sa.insert(table).from_select(list(rows[0]), sa.select(records)))
+    statement = sa.insert(table).from_select(list(rows[0]), sa.select(records))
+    for start in range(0, len(rows), INSERT_BATCH_SIZE):
+        batch = to_json(rows[start : start + INSERT_BATCH_SIZE]).decode()
+        session.execute(statement, {"batch": batch})
 
 
 def get_row(model: type[AnyEntity], row_id: UUID) -> AnyEntity:

@@ -20,11 +20,22 @@ class EncodedImage:
     thumbnail: bytes
 
 
+def convert_for_resampling(image: Image.Image) -> Image.Image:
+    """Pillow resizes palette and 1-bit images by dropping pixels, which breaks up scanned text,
+    and converts 16-bit grey by clipping it to white."""
+    if image.mode == "I;16":
+        return image.point(lambda value: value / 257).convert("L")
+    if image.mode == "1":
+        return image.convert("L")
+    return image.convert("RGBA") if image.mode == "P" else image
+
+
 def decode_image(content: bytes) -> Image.Image:
     try:
-        image = Image.open(BytesIO(content), formats=("JPEG", "PNG", "WEBP"))
+        image: Image.Image = Image.open(BytesIO(content), formats=("JPEG", "PNG", "WEBP"))
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError(f"image is {image.width}x{image.height} pixels")
+        image = convert_for_resampling(image)
         image.thumbnail(FULL_SIZE)
         upright = ImageOps.exif_transpose(image).convert("RGBA")
     except Image.DecompressionBombError as error:
@@ -35,12 +46,15 @@ def decode_image(content: bytes) -> Image.Image:
     # Pasting onto a new canvas flattens transparency and leaves EXIF, XMP and comments behind.
     canvas = Image.new("RGB", upright.size, "white")
     canvas.paste(upright, mask=upright)
+    if image.mode in ("RGB", "RGBA"):
+        # Phones shoot in Display P3, which looks washed out without its profile.
+        canvas.info["icc_profile"] = image.info.get("icc_profile")
     return canvas
 
 
 def encode_jpeg(image: Image.Image) -> bytes:
     output = BytesIO()
-    image.save(output, "JPEG", quality=82)
+    image.save(output, "JPEG", quality=82, icc_profile=image.info.get("icc_profile"))
     return output.getvalue()
 
 

@@ -27,6 +27,10 @@ export const coreErrors = {
     "We couldn't send the e-mail right now.",
     'Não conseguimos enviar o e-mail agora.',
   ],
+  email_refused: [
+    "We can't send mail to that address. Check it, or use another one.",
+    'Não conseguimos enviar para esse e-mail. Confira o endereço ou use outro.',
+  ],
   code_wrong: ["That code isn't right.", 'Esse código não está correto.'],
   code_expired: ['That code has expired. Ask for a new one.', 'O código expirou. Peça um novo.'],
   code_locked: [
