@@ -84,6 +84,6 @@ test('posts move down when the campaigns above them load late', async ({ api, op
   await heldRoutes[0].continue();
 
   const getTop = async (text) => (await findText(page, text).boundingBox()).y;
-  const getGap = async () => (await getTop('Marcos Ribeiro')) - (await getTop(/^Closes in/));
+  const getGap = async () => (await getTop(/^Manager · /)) - (await getTop(/^Closes in/));
   await expect.poll(getGap).toBeGreaterThan(40);
 });
