@@ -1,4 +1,5 @@
-import { expect, findField, findText, selectOption, tap, test } from '../support/fixtures';
+import { generateFourUnits, submitCondoDetails } from '../support/condos';
+import { expect, findField, findText, tap, test } from '../support/fixtures';
 
 test('a new user creates a condo with 4 units and gets its invite', async ({ api, openApp }) => {
   const email = `founder-${Date.now()}@varanda.example`;
@@ -12,14 +13,8 @@ test('a new user creates a condo with 4 units and gets its invite', async ({ api
   await tap(page, 'Manager');
   await tap(page, 'Continue');
 
-  await findField(page, 'Condo name').fill('Edifício Acácias');
-  await findField(page, 'City').fill('Santos');
-  await selectOption(page, 'State', 'São Paulo');
-  await tap(page, 'Continue');
-  await tap(page, 'Generate from floors');
-  await findField(page, 'Floors').fill('2');
-  await findField(page, 'Units per floor').fill('2');
-  await tap(page, 'Use this list');
+  await submitCondoDetails(page, 'Edifício Acácias');
+  await generateFourUnits(page);
   await tap(page, 'Create with 4 units');
 
   await expect(page.getByTestId('invite-code')).toHaveText(/^[A-Z0-9]{8}$/);

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
-import { cleanupAsync, configure } from '@testing-library/react-native';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
 import { queryClient } from '@/data/queryClient';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -23,10 +23,12 @@ jest.mock('expo-image', () => ({
   Image: Object.assign(() => null, { clearDiskCache: async () => true }),
 }));
 jest.mock('socket.io-client', () => ({ io: () => require('./socket').fakeSocket }));
-// Jest has no layout, so FlashList would measure no room for its rows.
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('@shopify/flash-list', () => require('./FlashList'));
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// Queries notify their components from a timer, which can fire between two steps of a test.
+notifyManager.setNotifyFunction((notify) => act(() => void notify()));
 
 // Garbage collection timers would keep the Jest process alive.
 const { queries, mutations } = queryClient.getDefaultOptions();

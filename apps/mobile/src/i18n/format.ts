@@ -1,4 +1,4 @@
-import { differenceInMinutes, format, parseISO } from 'date-fns';
+import { differenceInDays, differenceInMinutes, format, parseISO } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
 import { ptBR } from 'date-fns/locale/pt-BR';
 import { tCommon } from './common';
@@ -9,6 +9,7 @@ const isPortuguese = language === 'pt';
 const dateLocale = isPortuguese ? ptBR : enUS;
 const CURRENCY_PREFIX = isPortuguese ? 'R$\u00a0' : 'R$';
 const MINUS_SIGN = '\u2212';
+const MAX_DAYS_WITHOUT_YEAR = 300;
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
 /** Style -> [English pattern, Portuguese pattern]. */
@@ -80,13 +81,19 @@ export function formatDate(
   return style === 'weekday' ? text.slice(0, 3) : text;
 }
 
+/** A day, with its year only if it is far enough from today to be ambiguous. */
+export function formatDay(value: string): string {
+  const dayCount = Math.abs(differenceInDays(new Date(), parseISO(value)));
+  return formatDate(value, dayCount < MAX_DAYS_WITHOUT_YEAR ? 'day' : 'date');
+}
+
 export function formatAge(timestamp: string): string {
   const minutes = differenceInMinutes(new Date(), parseISO(timestamp));
   if (minutes < 1) return tCommon('justNow');
   if (minutes < 60) return `${minutes} min`;
   if (minutes < 24 * 60) return `${Math.floor(minutes / 60)} h`;
   if (minutes < 7 * 24 * 60) return `${Math.floor(minutes / (24 * 60))} d`;
-  return formatDate(timestamp, minutes < 300 * 24 * 60 ? 'day' : 'date');
+  return formatDay(timestamp);
 }
 
 export function formatApiDate(date: Date, timeZone?: string): string {

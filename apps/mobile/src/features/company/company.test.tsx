@@ -83,3 +83,12 @@ test('staff who are not the owner cannot invite', async () => {
 
   expect(screen.queryByText('Invite staff')).toBeNull();
 });
+
+test('fee drafts that fail to load show no count of condos', async () => {
+  api.onGet(`${PATH}/fee-drafts`).reply(500);
+  renderAsStaff('/company/fees');
+
+  await screen.findByText('Retry');
+
+  expect(screen.queryByText('Review 0 condos')).toBeNull();
+});

@@ -47,3 +47,30 @@ test('a scanned invite link shows its condo', async () => {
 
   expect(await screen.findByText('Edifício Aurora')).toBeOnTheScreen();
 });
+
+test('a failed invite lookup offers Retry', async () => {
+  api.onGet('/invites/ABCD2345').replyOnce(503);
+  api.onGet('/invites/ABCD2345').reply(200, { name: 'Edifício Aurora', units: [] });
+  renderApp('/join?code=ABCD2345');
+
+  fireEvent.press(await screen.findByText('Retry'));
+
+  expect(await screen.findByText('Edifício Aurora')).toBeOnTheScreen();
+});
+
+test('a pending request is withdrawn only after confirmation', async () => {
+  renderApp('/feed', { profile: buildProfile({ status: 'pending' }) });
+
+  fireEvent.press(await screen.findByText('Withdraw request'));
+
+  expect(await screen.findByText('Withdraw your request?')).toBeOnTheScreen();
+  expect(api.history.post).toHaveLength(0);
+});
+
+test('a pending member can reach account deletion', async () => {
+  renderApp('/feed', { profile: buildProfile({ status: 'pending' }) });
+
+  fireEvent.press(await screen.findByText('Privacy and data'));
+
+  expect(await screen.findByText('Delete my account')).toBeOnTheScreen();
+});
