@@ -23,7 +23,11 @@ def preview_debts(building, manager):
 @pytest.fixture
 def import_debts(building, manager, preview_debts):
     path = f"{building.path}/debt-imports"
-    return lambda: manager.post(path, {"debts": preview_debts()["debts"]})["importedCount"]
+
+    def import_debts(text=DEBTS):
+        return manager.post(path, {"importId": preview_debts(text)["importId"]})["importedCount"]
+
+    return import_debts
 
 
 @pytest.fixture
@@ -140,3 +144,15 @@ def test_move_out_removes_the_tenants_and_leaves_the_debt(
     [unit] = manager.get(f"{building.path}/unit-directory", search="olga")["items"]
     assert (unit["ownerNames"], unit["tenantNames"]) == (["Olga Dias"], [])
     assert unit["overdueCents"] == 110_000
+
+
+def test_file_at_the_row_limit_is_imported_whole(import_debts):
+    assert import_debts("Unidade;Vencimento;Valor\n" + "A-101;10/12/2026;50\n" * 20_000) == 20_000
+
+
+def test_debt_preview_cannot_be_applied_as_expenses(building, manager, preview_debts):
+    body = {"importId": preview_debts()["importId"]}
+
+    error = manager.post(f"{building.path}/expense-imports", body, expect=404)
+
+    assert error["code"] == "import_expired"

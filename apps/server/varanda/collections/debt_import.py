@@ -10,7 +10,7 @@ from sqlalchemy import select
 from varanda.audit.models import AuditArea
 from varanda.audit.service import record_audit
 from varanda.billing.models import Charge, ChargeKind, ChargeStatus
-from varanda.collections.schemas import DebtPreview, DebtPreviewRow, DebtRow
+from varanda.collections.schemas import DebtPreview, DebtRow
 from varanda.condos.schemas import UnitDetail
 from varanda.condos.unit_import import COLUMNS as UNIT_COLUMNS
 from varanda.condos.unit_import import parse_unit_text
@@ -23,6 +23,7 @@ from varanda.core.search import fold_text
 from varanda.identity.callers import Member
 from varanda.identity.models import Condo
 from varanda.imports.grids import read_grids
+from varanda.imports.previews import load_preview, store_preview
 from varanda.imports.problems import ImportProblem, ProblemCode
 from varanda.imports.tables import Table, TableRow, find_table
 from varanda.imports.values import parse_cents, parse_date, parse_text
@@ -34,6 +35,7 @@ COLUMNS = {
     "amount": ("valor original", "valor", "amount", "valor devido", "debito", "saldo"),
     "description": ("descricao", "historico", "referencia", "description", "competencia"),
 }
+CHARGE_FIELDS = ("unit_id", "description", "amount_cents", "due_date")
 MAX_DESCRIPTION_LENGTH = 120
 DEFAULT_DESCRIPTION = Text("Earlier debt", "Débito anterior")
 AUDIT_IMPORTED = Text(
@@ -66,7 +68,7 @@ def list_imported_keys(condo_id: UUID) -> set[tuple[UUID, str | None]]:
 
 def read_debt(
     table: Table, row: TableRow, units: dict[str, UnitDetail], default_description: str
-) -> DebtPreviewRow | None:
+) -> DebtRow | None:
     block, number = (
         table.parse_cell(row, key, parse_unit_text, is_required=False) or ""
         for key in ("block", "number")
@@ -82,7 +84,7 @@ def read_debt(
     if unit is None or due_date is None or amount_cents is None:
         return None
     description = parse_text(row.cells.get("description", "")).strip() or default_description
-    return DebtPreviewRow(
+    return DebtRow(
         unit_id=unit.id,
         unit_label=unit.label,
         description=description[:MAX_DESCRIPTION_LENGTH],
@@ -116,19 +118,23 @@ def preview_debts(manager: Member, content: bytes) -> DebtPreview:
     preview = run_in_thread(lambda: read_debts(content, units, default_description))
     for debt, key in zip(preview.debts, build_import_keys(preview.debts), strict=True):
         debt.is_imported = key in imported_keys
+    if preview.debts:
+        preview.import_id = store_preview(manager.condo_id, DebtRow, preview.debts)
     return preview
 
 
-def import_debts(manager: Member, debts: Sequence[DebtRow]) -> int:
+def import_debts(manager: Member, import_id: UUID) -> int:
     """Insert the rows that were not imported before, and return their count. No one is notified."""
+    debts = load_preview(manager.condo_id, DebtRow, import_id)
     lock_row(Condo, manager.condo_id)
     unit_ids = {unit.id for unit in list_units(manager.condo_id)}
     if unknown_ids := {debt.unit_id for debt in debts} - unit_ids:
-        raise NotFoundError(f"Unit {min(unknown_ids)} does not exist")
+        message = f"Unit {min(unknown_ids)} was deleted after the preview"
+        raise NotFoundError(message, code="import_expired")
     imported_keys, today = list_imported_keys(manager.condo_id), manager.today
     rows = [
         {
-            **debt.model_dump(by_alias=False),
+            **{name: getattr(debt, name) for name in CHARGE_FIELDS},
             "condo_id": manager.condo_id,
             "kind": ChargeKind.OTHER,
             "status": ChargeStatus.OVERDUE if debt.due_date < today else ChargeStatus.OPEN,

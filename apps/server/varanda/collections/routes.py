@@ -48,7 +48,7 @@ def preview_debt_file(member: Member, upload: Upload) -> DebtPreview:
 
 @route("POST", "/condos/<uuid:condo_id>/debt-imports", MANAGERS, status=201)
 def import_debts(member: Member, body: DebtImport) -> DebtImportResult:
-    return DebtImportResult(imported_count=debt_import.import_debts(member, body.debts))
+    return DebtImportResult(imported_count=debt_import.import_debts(member, body.import_id))
 
 
 @route("GET", "/condos/<uuid:condo_id>/overdue-summary", MANAGERS)

@@ -7,7 +7,6 @@ from varanda.billing.schemas import FeeShare
 from varanda.core.schemas import CalendarDate, DecimalString, Name, PositiveCents, Schema
 from varanda.files.schemas import Person
 from varanda.identity.models import Occupancy, Role
-from varanda.imports.grids import MAX_ROW_COUNT
 from varanda.imports.problems import ImportProblem
 
 MAX_INSTALLMENT_COUNT = 36
@@ -58,26 +57,26 @@ class AgreementInput(InstallmentPlan):
 
 
 class DebtRow(Schema):
+    """An `isImported` row was added by an earlier import, and is skipped."""
+
     unit_id: UUID
-    description: Name
-    amount_cents: PositiveCents
-    due_date: CalendarDate
-
-
-class DebtPreviewRow(DebtRow):
     unit_label: str
+    description: str
+    amount_cents: int
+    due_date: date
     is_imported: bool = False
 
 
 class DebtPreview(Schema):
-    debts: list[DebtPreviewRow]
+    """`importId` is null if there are `errors`."""
+
+    import_id: UUID | None = None
+    debts: list[DebtRow]
     errors: list[ImportProblem]
 
 
 class DebtImport(Schema):
-    """Every row of the preview, including those already imported, which are skipped."""
-
-    debts: list[DebtRow] = Field(min_length=1, max_length=MAX_ROW_COUNT)
+    import_id: UUID
 
 
 class DebtImportResult(Schema):

@@ -9,19 +9,20 @@ from sqlalchemy import func, select
 
 from varanda.audit.models import AuditArea
 from varanda.audit.service import record_audit
-from varanda.core.database import commit, insert_row, insert_rows, session
-from varanda.core.errors import InvalidInputError, NotFoundError
+from varanda.core.database import commit, insert_rows
+from varanda.core.errors import InvalidInputError
 from varanda.core.i18n import format_money
 from varanda.core.months import start_of_month
 from varanda.core.pagination import fetch_batches
 from varanda.core.runtime import run_in_thread
 from varanda.core.search import fold_text
 from varanda.identity.callers import Member
+from varanda.imports.previews import load_preview, store_preview
 from varanda.spending import texts
 from varanda.spending.import_files import ParsedFile, parse_file
 from varanda.spending.ledger import list_closed_months, lock_books, write_expenses
 from varanda.spending.listing import list_last_expenses
-from varanda.spending.models import IS_COUNTED, Expense, ExpenseCategory, ExpenseImport
+from varanda.spending.models import IS_COUNTED, Expense, ExpenseCategory
 from varanda.spending.schemas import (
     ExpenseImportInput,
     ExpenseImportPreview,
@@ -87,22 +88,19 @@ def preview_import(member: Member, content: bytes) -> ExpenseImportPreview:
     recorded_keys = count_recorded_keys(member.condo_id, {row.date for row in rows})
     closed_months = list_closed_months(member.condo_id)
 
-    def annotate_rows() -> list[dict[str, Any]]:
+    def annotate_rows() -> None:
         apply_supplier_categories(parsed, categories)
         mark_duplicates(rows, recorded_keys)
         for row in rows:
             row.is_locked = start_of_month(row.date) in closed_months
-        return [row.model_dump(mode="json") for row in rows]
 
-    stored = insert_row(ExpenseImport(condo_id=member.condo_id, rows=run_in_thread(annotate_rows)))
-    return ExpenseImportPreview(import_id=stored.id, expenses=rows)
+    run_in_thread(annotate_rows)
+    import_id = store_preview(member.condo_id, ImportedExpense, rows)
+    return ExpenseImportPreview(import_id=import_id, expenses=rows)
 
 
 def load_rows(condo_id: UUID, details: ExpenseImportInput) -> list[ImportedExpense]:
-    stored = session.get(ExpenseImport, details.import_id)
-    if stored is None or stored.condo_id != condo_id:
-        raise NotFoundError(f"importId {details.import_id} does not exist", code="import_expired")
-    rows = run_in_thread(lambda: [ImportedExpense.model_validate(row) for row in stored.rows])
+    rows = load_preview(condo_id, ImportedExpense, details.import_id)
     for correction in details.corrections:
         if not 0 <= correction.index < len(rows):
             message = f"corrections has index {correction.index}; the import has {len(rows)} rows"

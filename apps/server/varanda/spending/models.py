@@ -93,14 +93,6 @@ class ExpenseQuestion(CondoEntity):
     answered_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
 
 
-class ExpenseImport(CondoEntity):
-    """A previewed file. It is kept here because its rows can exceed the size of a JSON body."""
-
-    __tablename__ = "expense_imports"
-
-    rows: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
-
-
 class CondoKeyed(Base):
     """A table whose primary key starts with the condo."""
 

@@ -1353,50 +1353,23 @@ export interface DeadlineInput {
   deadline: string;
 }
 
-export interface DebtRow {
-  unitId: string;
-  /**
-     * @minLength 1
-     * @maxLength 120
-     */
-  description: string;
-  /**
-     * @minimum 1
-     * @maximum 99999999999
-     */
-  amountCents: number;
-  dueDate: string;
-}
-
-/**
- * Every row of the preview, including those already imported, which are skipped.
- */
 export interface DebtImport {
-  /**
-     * @minItems 1
-     * @maxItems 20000
-     */
-  debts: DebtRow[];
+  importId: string;
 }
 
 export interface DebtImportResult {
   importedCount: number;
 }
 
-export interface DebtPreviewRow {
+/**
+ * An `isImported` row was added by an earlier import, and is skipped.
+ */
+export interface DebtRow {
   unitId: string;
-  /**
-     * @minLength 1
-     * @maxLength 120
-     */
+  unitLabel: string;
   description: string;
-  /**
-     * @minimum 1
-     * @maximum 99999999999
-     */
   amountCents: number;
   dueDate: string;
-  unitLabel: string;
   isImported: boolean;
 }
 
@@ -1431,8 +1404,12 @@ export interface ImportProblem {
   value: string | null;
 }
 
+/**
+ * `importId` is null if there are `errors`.
+ */
 export interface DebtPreview {
-  debts: DebtPreviewRow[];
+  importId: string | null;
+  debts: DebtRow[];
   errors: ImportProblem[];
 }
 

@@ -454,25 +454,9 @@ export const SetComparisonConsentBody = zod.object({
 })
 
 
-export const importDebtsBodyDebtsItemDescriptionMin = 1;
-export const importDebtsBodyDebtsItemDescriptionMax = 120;
-
-export const importDebtsBodyDebtsItemAmountCentsMin = 1;
-export const importDebtsBodyDebtsItemAmountCentsMax = 99999999999;
-
-export const importDebtsBodyDebtsMin = 1;
-export const importDebtsBodyDebtsMax = 20000;
-
-
-
 export const ImportDebtsBody = zod.object({
-  "debts": zod.array(zod.object({
-  "unitId": zod.uuid(),
-  "description": zod.string().min(importDebtsBodyDebtsItemDescriptionMin).max(importDebtsBodyDebtsItemDescriptionMax),
-  "amountCents": zod.int().min(importDebtsBodyDebtsItemAmountCentsMin).max(importDebtsBodyDebtsItemAmountCentsMax),
-  "dueDate": zod.iso.date()
-})).min(importDebtsBodyDebtsMin).max(importDebtsBodyDebtsMax)
-}).describe('Every row of the preview, including those already imported, which are skipped.')
+  "importId": zod.uuid()
+})
 
 
 export const PreviewDebtFileBody = zod.object({

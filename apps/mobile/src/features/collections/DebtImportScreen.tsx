@@ -12,9 +12,11 @@ import { formatDate, formatMoney, joinParts } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
 import { t } from './messages';
 
+const EMPTY_PREVIEW: DebtPreview = { importId: null, debts: [], errors: [] };
+
 export function DebtImportScreen() {
   const condoId = useCondo().id;
-  const [{ debts, errors }, setPreview] = useState<DebtPreview>({ debts: [], errors: [] });
+  const [{ importId, debts, errors }, setPreview] = useState(EMPTY_PREVIEW);
   const fileImport = useFileImport((body, options) => previewDebtFile(condoId, body, options));
   const chooseFile = () =>
     fileImport.mutate(undefined, { onSuccess: (preview) => preview && setPreview(preview) });
@@ -32,11 +34,11 @@ export function DebtImportScreen() {
     <ScreenFrame
       title={t('importDebts')}
       footer={
-        newDebts.length > 0 ? (
+        importId && newDebts.length > 0 ? (
           <SubmitButton
             label={t('importCount', { count: newDebts.length })}
             mutation={importDebts}
-            onPress={() => importDebts.mutate({ condoId, data: { debts } })}
+            onPress={() => importDebts.mutate({ condoId, data: { importId } })}
           />
         ) : (
           <SubmitButton
