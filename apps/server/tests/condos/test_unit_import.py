@@ -87,10 +87,29 @@ def test_fractions_follow_areas(preview_file):
     assert list_units(preview) == [("", "1", "0.25"), ("", "2", "0.75")]
 
 
-def test_sum_within_two_percent_is_normalized(preview_file):
-    preview = preview_file("Unidade;Fração\n1;0,3284\n2;0,3284\n3;0,3285")
+@pytest.mark.parametrize(
+    ("fraction", "complement", "expected"),
+    [
+        ("0,012345", "0,987655", "0.012345"),
+        ("1,2345%", "98,7655%", "0.012345"),
+        ("59/5244", "5185/5244", "0.011250953471"),
+    ],
+)
+def test_fraction_is_a_decimal_a_percentage_or_a_ratio(
+    preview_file, fraction, complement, expected
+):
+    preview = preview_file(f"Unidade;Fração\n1;{fraction}\n2;{complement}")
 
-    assert preview["originalSum"] == "0.9853"
+    assert list_units(preview)[0] == ("", "1", expected)
+
+
+@pytest.mark.parametrize(
+    ("last_fraction", "expected_sum"), [("0,3285", "0.9853"), ("0,34320038", "1.00000038")]
+)
+def test_sum_within_two_percent_is_normalized(preview_file, last_fraction, expected_sum):
+    preview = preview_file(f"Unidade;Fração\n1;0,3284\n2;0,3284\n3;{last_fraction}")
+
+    assert preview["originalSum"] == expected_sum
     assert sum(Decimal(fraction) for _, _, fraction in list_units(preview)) == 1
 
 
