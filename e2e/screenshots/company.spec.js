@@ -19,6 +19,8 @@ defineScreenshots('company', async ({ api, signIn, open, capture, pick }) => {
   await capture(page, '4-reports', '/company/reports');
   await capture(page, '5-costs', '/company/costs');
   await capture(page, '6-staff', '/company/staff');
+  await tap(page, pick('Invite staff', 'Convidar para a equipe'));
+  await capture(page, '6-invite-staff');
   await capture(page, '7-link', '/company/link');
   await capture(page, '8-checklist', '/overview');
 

@@ -22,17 +22,31 @@ defineScreenshots('onboarding', async ({ api, signIn, open, capture, pick }) => 
   await capture(page, '8-generate');
   await tap(page, pick('Use this list', 'Usar esta lista'));
   await capture(page, '9-units');
+  await tap(page, '101');
+  await capture(page, '10-unit');
+  await tap(page, pick('Close', 'Fechar'));
+  await tap(page, pick('More actions', 'Mais ações'));
+  await capture(page, '11-unit-menu');
+  await tap(page, pick('Paste a list', 'Colar uma lista'));
+  await findField(page, pick('One unit per line', 'Uma unidade por linha')).fill('A-101\nA-101');
+  await tap(page, pick('Use this list', 'Usar esta lista'));
+  await capture(page, '12-paste');
 });
 
-defineScreenshots('condo', async ({ signIn, open, capture }) => {
+defineScreenshots('condo', async ({ signIn, open, capture, pick }) => {
   await capture(await open(await signIn('pending'), '/feed'), '1-awaiting-approval');
   const page = await open(await signIn('manager'), '/more');
   await capture(page, '2-more');
   await capture(page, '3-invite', '/invite');
   await capture(page, '4-members', '/members');
+  await tap(page, pick('More actions', 'Mais ações'));
+  await capture(page, '4-member-menu');
+  await tap(page, pick('Remove from condo', 'Remover do condomínio'));
+  await capture(page, '4-remove-member');
   await capture(page, '5-pending-members', '/members?status=pending');
   await capture(page, '6-settings', '/condo-settings');
   await capture(page, '7-switcher', '/condos');
   await capture(page, '8-profile', '/profile');
   await capture(page, '9-privacy', '/privacy');
+  await capture(page, '10-audit', '/audit');
 });

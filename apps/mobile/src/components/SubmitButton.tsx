@@ -26,19 +26,26 @@ interface SubmitButtonProps extends ButtonProps {
 export function SubmitButton({ mutation, leading, ...button }: SubmitButtonProps) {
   const isOnline = useIsOnline();
   const isUploading = useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
+  const control = (
+    <Button
+      {...button}
+      fill={Boolean(leading)}
+      label={isTransient(mutation.error) ? tCommon('retry') : button.label}
+      isBusy={mutation.isPending}
+      disabled={button.disabled || isUploading || !isOnline}
+    />
+  );
   return (
     <Column gap="sm" fill={button.fill}>
       <InlineError error={mutation.error} />
-      <Row gap="sm" stack={Boolean(leading)}>
-        {leading}
-        <Button
-          {...button}
-          fill
-          label={isTransient(mutation.error) ? tCommon('retry') : button.label}
-          isBusy={mutation.isPending}
-          disabled={button.disabled || isUploading || !isOnline}
-        />
-      </Row>
+      {leading ? (
+        <Row gap="sm" stack>
+          {leading}
+          {control}
+        </Row>
+      ) : (
+        control
+      )}
       {!isOnline && (
         <Text variant="caption" color="textMuted" align="center">
           {tCommon('offlineWrite')}

@@ -90,9 +90,9 @@ export function formatDay(value: string): string {
 export function formatAge(timestamp: string): string {
   const minutes = differenceInMinutes(new Date(), parseISO(timestamp));
   if (minutes < 1) return tCommon('justNow');
-  if (minutes < 60) return `${minutes} min`;
-  if (minutes < 24 * 60) return `${Math.floor(minutes / 60)} h`;
-  if (minutes < 7 * 24 * 60) return `${Math.floor(minutes / (24 * 60))} d`;
+  if (minutes < 60) return `${minutes}\u00a0min`;
+  if (minutes < 24 * 60) return `${Math.floor(minutes / 60)}\u00a0h`;
+  if (minutes < 7 * 24 * 60) return `${Math.floor(minutes / (24 * 60))}\u00a0d`;
   return formatDay(timestamp);
 }
 

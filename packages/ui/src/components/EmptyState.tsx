@@ -46,7 +46,7 @@ export function EmptyState({ icon, title, text, tone, action, children }: EmptyS
     <Column gap="lg" align="center" style={styles.container}>
       <BalconyIllustration icon={icon} tone={tone ?? 'primary'} />
       <Column gap="xs" style={styles.text}>
-        <Text variant="heading" align="center">
+        <Text variant="heading" role="heading" align="center">
           {title}
         </Text>
         {text ? (

@@ -45,7 +45,9 @@ export function VerifyScreen() {
     >
       <IconTile icon="mail-unread" size={64} />
       <Column gap="sm">
-        <Text variant="title">{t('checkMail')}</Text>
+        <Text variant="title" role="heading">
+          {t('checkMail')}
+        </Text>
         <Text color="textMuted">{t('codeSentTo', { email })}</Text>
       </Column>
       <CodeInput key={linkCode} initialCode={linkCode} onChange={changeCode} />

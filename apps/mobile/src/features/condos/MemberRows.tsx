@@ -7,7 +7,7 @@ import {
   useRejectMembership,
   useRemoveMembership,
 } from '@varanda/api';
-import { Card, ListRow } from '@varanda/ui';
+import { Card, Column, ListRow, Row, Text } from '@varanda/ui';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { DecisionButtons } from '@/components/DecisionButtons';
@@ -30,12 +30,19 @@ export function PendingMemberCard({ member }: { member: MemberLine }) {
     mutation: { onSuccess: () => showSuccessToast(t('approved', { name })) },
   });
   return (
-    <Card gap="none">
-      <ListRow
-        leading={<PersonAvatar person={member.person} />}
-        title={name}
-        subtitle={`${joinParts(describeMembership(member), formatAge(member.createdAt))}\n${member.email}`}
-      />
+    <Card>
+      <Row>
+        <PersonAvatar person={member.person} />
+        <Column gap="none" fill>
+          <Text variant="label">{name}</Text>
+          <Text variant="caption" color="textMuted">
+            {joinParts(describeMembership(member), formatAge(member.createdAt))}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {member.email}
+          </Text>
+        </Column>
+      </Row>
       <DecisionButtons
         decline={{ label: t('reject'), mutation: reject, onPress: () => reject.mutate(variables) }}
         accept={{
