@@ -76,7 +76,12 @@ function BookingDetails({ booking }: { booking: BookingDetail }) {
         )}
       </ListGroup>
       {booking.canCancel && isOwn && (
-        <RulesCard rules={booking.rules} feeCents={booking.feeCents} start={booking.start} />
+        <RulesCard
+          rules={booking.rules}
+          feeCents={booking.feeCents}
+          start={booking.start}
+          isPending={isPending}
+        />
       )}
     </Screen>
   );

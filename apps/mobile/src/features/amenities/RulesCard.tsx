@@ -10,11 +10,14 @@ interface RulesCardProps {
   feeCents: number;
   /** The start of the chosen slot, which dates the cancellation policy. */
   start?: string;
+  /** A pending booking has no charge yet. */
+  isPending?: boolean;
 }
 
-function CancellationPolicy({ feeCents, start }: RulesCardProps) {
-  const { timeZone } = useCondo();
-  if (feeCents === 0) return <Callout icon="time" text={t('cancelAnyTime')} />;
+function CancellationPolicy({ feeCents, start, isPending }: RulesCardProps) {
+  const { timeZone, isManager } = useCondo();
+  if (feeCents === 0 || isManager) return <Callout icon="time" text={t('cancelAnyTime')} />;
+  if (isPending) return <Callout icon="time" text={t('cancelWhilePending')} />;
   if (!start) return <Callout icon="time" text={t('cancelDayBefore')} />;
   const deadline = getFreeCancellationDeadline(start);
   if (isPast(deadline)) return <Callout tone="warning" text={t('cancelKeepsFee')} />;

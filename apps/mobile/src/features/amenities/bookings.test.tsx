@@ -15,6 +15,17 @@ const AMENITY = {
   advanceDaysMax: 30,
   rules: '',
 };
+const BOOKING = {
+  ...PERIOD,
+  id: 'booking-1',
+  status: 'confirmed',
+  amenityName: 'Barbecue area',
+  amenityKind: 'barbecue',
+  person: { id: 'user-1', name: 'Ana Souza', photo: null },
+  feeCents: 6000,
+  chargeId: 'charge-1',
+  canCancel: true,
+};
 
 function buildAvailability(state: string) {
   return { days: [{ date: TODAY, slots: [{ ...PERIOD, state, placesLeft: 1, isOwn: false }] }] };
@@ -87,15 +98,7 @@ test.each([
   'the cancel sheet explains a charge that is %s when isCancellationFree is %s',
   async (chargeStatus, isCancellationFree, expectedText) => {
     api.onGet('/bookings/booking-1').reply(200, {
-      ...PERIOD,
-      id: 'booking-1',
-      status: 'confirmed',
-      amenityName: 'Barbecue area',
-      amenityKind: 'barbecue',
-      person: { id: 'user-1', name: 'Ana Souza', photo: null },
-      feeCents: 6000,
-      chargeId: 'charge-1',
-      canCancel: true,
+      ...BOOKING,
       chargeStatus,
       isCancellationFree,
     });
@@ -106,6 +109,15 @@ test.each([
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   },
 );
+
+test('a pending booking that starts today does not warn of a fee', async () => {
+  api.onGet('/bookings/booking-1').reply(200, { ...BOOKING, status: 'pending', chargeId: null });
+
+  renderApp('/bookings/booking-1');
+
+  expect(await screen.findByText('Cancel free until it is approved')).toBeOnTheScreen();
+  expect(screen.queryByText(/the fee stays/)).toBeNull();
+});
 
 test('opening hours may run past midnight', () => {
   expect(getOpenMinutes({ openFrom: '22:00', openTo: '01:30' })).toBe(210);

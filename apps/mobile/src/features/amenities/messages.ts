@@ -50,6 +50,7 @@ export const t = defineMessages({
   confirm: ['Confirm', 'Confirmar'],
   rules: ['House rules', 'Regras de uso'],
   cancelAnyTime: ['Cancel any time before the start', 'Cancele quando quiser antes do início'],
+  cancelWhilePending: ['Cancel free until it is approved', 'Cancelamento grátis até a aprovação'],
   cancelDayBefore: ['Cancel free up to 24 h before', 'Cancelamento grátis até 24 h antes'],
   cancelFreeUntil: ['Cancel free until {{time}}', 'Cancelamento grátis até {{time}}'],
   cancelKeepsFee: [
