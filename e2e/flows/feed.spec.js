@@ -20,6 +20,7 @@ test('a post with a photo and a poll gets a vote and a comment', async ({ api, o
   await findField(page, 'Write a comment').fill('Navy hides the dust.');
   await tap(page, 'Send');
 
+  await expect(findText(page, 'Comment sent')).toBeVisible();
   await expect(findField(page, 'Write a comment')).toHaveValue('');
   await expect(findText(page, 'Navy hides the dust.')).toBeVisible();
 });

@@ -14,6 +14,7 @@ import { PagedList } from '@/components/PagedList';
 import { QueryScreen } from '@/components/QueryScreen';
 import { ScreenFrame } from '@/components/Screen';
 import { ConfirmSheet, useSheet } from '@/components/sheets';
+import { showSuccessToast } from '@/components/toast';
 import { PAGED } from '@/data/queryClient';
 import { tCommon } from '@/i18n/common';
 import { useAccount, useCondo } from '@/session/AccountProvider';
@@ -66,7 +67,9 @@ function CommentRow({ comment }: { comment: PostComment }) {
 function PostThread({ post }: { post: FeedPost }) {
   const { isManager } = useCondo();
   const comments = useListPostCommentsInfinite(post.id, undefined, PAGED);
-  const addComment = useAddPostComment();
+  const addComment = useAddPostComment({
+    mutation: { onSuccess: () => showSuccessToast(t('commentSent')) },
+  });
   const isRemoved = Boolean(post.deletedAt);
   return (
     <ScreenFrame

@@ -2,7 +2,7 @@ import { defineMessages } from '@/i18n/messages';
 
 export const t = defineMessages({
   greeting: ['Hi, {{name}}', 'Olá, {{name}}'],
-  empty: ['No posts yet — say hello', 'Nenhuma publicação ainda. Que tal dar um oi?'],
+  empty: ['No posts yet — say hello', 'Seja o primeiro a dar um oi'],
   writePost: ['Write a post', 'Escrever publicação'],
   post: ['Post', 'Publicar'],
   postingOffline: [
@@ -30,6 +30,7 @@ export const t = defineMessages({
   comments: ['Comments', 'Comentários'],
   noComments: ['No comments yet', 'Nenhum comentário ainda'],
   writeComment: ['Write a comment', 'Escreva um comentário'],
+  commentSent: ['Comment sent', 'Comentário enviado'],
   postRemoved: ['Post removed', 'Publicação removida'],
   commentRemoved: ['Comment removed', 'Comentário removido'],
   deletePost: ['Delete this post?', 'Excluir esta publicação?'],

@@ -6,7 +6,7 @@ import { t } from './messages';
 
 export function NotFoundScreen() {
   return (
-    <Screen title="">
+    <Screen title={t('notFound')}>
       <EmptyState
         icon="compass"
         title={getErrorCodeText('not_found')}

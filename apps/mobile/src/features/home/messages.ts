@@ -27,6 +27,7 @@ export const t = defineMessages({
   condos: ['Switch condo', 'Trocar de condomínio'],
   notificationSettings: ['Notification settings', 'Ajustes de notificações'],
   watch: ['Watch', 'Relógio'],
+  notFound: ['Not found', 'Não encontrado'],
   goHome: ['Go to the start', 'Ir para o início'],
   privacy: ['Privacy and data', 'Privacidade e dados'],
 });
