@@ -17,7 +17,7 @@ export function AccountSection() {
           subtitle={condo?.name}
           onPress={() => router.navigate('/feed')}
         />
-        {renderMenuEntry([t('nameAndPhoto'), '/profile', 'person', 'neutral'])}
+        {renderMenuEntry([t('personalDetails'), '/profile', 'person', 'neutral'])}
         {[NOTIFICATIONS_ENTRY, PRIVACY_ENTRY].map(renderMenuEntry)}
         <SignOutRow />
       </ListGroup>

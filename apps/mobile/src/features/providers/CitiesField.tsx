@@ -3,7 +3,7 @@ import {
   type SaveOwnProviderBody,
   saveOwnProviderBodyServesCitiesMax,
 } from '@varanda/api/validation';
-import { Button, Column, IconButton, Row, Section, Text } from '@varanda/ui';
+import { Button, Column, IconButton, Row, Section, Text, useIsLargeText } from '@varanda/ui';
 import { type UseFormReturn, useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
@@ -22,6 +22,7 @@ type ProfileForm = UseFormReturn<
 /** One row for each city. A new row starts in the state of the row above it. */
 export function CitiesField({ form: { control, getValues } }: { form: ProfileForm }) {
   const { fields, append, remove } = useFieldArray({ control, name: 'servesCities' });
+  const isLargeText = useIsLargeText();
   const appendCity = () =>
     append({ name: '', state: getValues(`servesCities.${fields.length - 1}.state`) });
   return (
@@ -37,7 +38,7 @@ export function CitiesField({ form: { control, getValues } }: { form: ProfileFor
             />
           </Column>
           <Row gap="none" align="flex-start">
-            <View style={styles.state}>
+            <View style={!isLargeText && styles.state}>
               <FormSelect
                 control={control}
                 name={`servesCities.${index}.state`}
@@ -69,4 +70,4 @@ export function CitiesField({ form: { control, getValues } }: { form: ProfileFor
   );
 }
 
-const styles = StyleSheet.create({ state: { minWidth: 84 } });
+const styles = StyleSheet.create({ state: { width: 124 } });

@@ -59,7 +59,13 @@ export function ProviderForm({ profile, onSaved, children }: ProviderFormProps) 
           ))}
         </Row>
       </Field>
-      <FormText control={control} name="description" label={t('description')} multiline />
+      <FormText
+        control={control}
+        name="description"
+        label={t('description')}
+        placeholder={t('descriptionHint')}
+        multiline
+      />
       <CitiesField form={form} />
       <FormAttachments
         control={control}

@@ -57,7 +57,7 @@ function OfferSheet({ quote, ...sheet }: QuoteSheetProps) {
 }
 
 function AcceptSheet({ quote, ...sheet }: QuoteSheetProps) {
-  // Fixed while the sheet is open, so that a new offer cannot change under the user's finger.
+  // Fixed while the sheet is open, so that a new offer cannot replace the price being accepted.
   const [priceCents, setPriceCents] = useState(quote.priceCents ?? 0);
   const accept = useAcceptQuote(buildMutationOptions(sheet));
   if (accept.isError && quote.priceCents && quote.priceCents !== priceCents) {

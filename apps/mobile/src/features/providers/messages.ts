@@ -46,7 +46,7 @@ export const t = defineMessages({
   starCount_one: ['{{count}} star', '{{count}} estrela'],
   starCount_other: ['{{count}} stars', '{{count}} estrelas'],
   reviews: ['Reviews', 'Avaliações'],
-  neighbor: ['Your neighbor', 'Do seu condomínio'],
+  neighbor: ['Your neighbor', 'Mora aqui'],
   profile: ['Profile', 'Perfil'],
   setupTitle: ['Provider profile', 'Perfil de prestador'],
   setupText: [
@@ -58,6 +58,10 @@ export const t = defineMessages({
   categories: ['What do you do?', 'O que você faz?'],
   chooseCategory: ['Choose at least one', 'Escolha pelo menos uma opção'],
   description: ['About your work', 'Sobre o seu trabalho'],
+  descriptionHint: [
+    'Your experience, services and warranty',
+    'Sua experiência, seus serviços e a garantia',
+  ],
   cities: ['Cities that you serve', 'Cidades que você atende'],
   city: ['City', 'Cidade'],
   state: ['State', 'UF'],
@@ -65,7 +69,7 @@ export const t = defineMessages({
   removeCity: ['Remove city {{number}}', 'Remover cidade {{number}}'],
   workPhotos: ['Photos of your work', 'Fotos do seu trabalho'],
   account: ['Account', 'Conta'],
-  nameAndPhoto: ['Name and photo', 'Nome e foto'],
+  personalDetails: ['Personal details', 'Meus dados'],
   joinCondo: ['I also live in a condo', 'Também moro em condomínio'],
   myCondo: ['My condo', 'Meu condomínio'],
 });
