@@ -19,7 +19,7 @@ def test_only_the_holder_sees_a_slot_as_their_own(create_amenity, resident, neig
     assert [amenity.list_slots(user)[1]["isOwn"] for user in (resident, neighbor)] == [True, False]
 
 
-def test_places_left_counts_confirmed_bookings(create_amenity, resident):
+def test_remaining_capacity_excludes_confirmed_bookings(create_amenity, resident):
     amenity = create_amenity(capacity=3)
     amenity.book(resident)
     assert [slot["placesLeft"] for slot in amenity.list_slots(resident)] == [3, 2, 3, 3]

@@ -26,17 +26,17 @@ def get_charge(manager, booking):
 
 
 @pytest.mark.parametrize(
-    ("notice", "expected_status"),
+    ("lead_time", "expected_status"),
     [
         (timedelta(hours=24), "cancelled"),
         (timedelta(hours=24, seconds=-1), "open"),
         (timedelta(hours=10), "open"),
     ],
 )
-def test_the_charge_is_cancelled_only_with_24_hours_of_notice(
-    resident, clock, cancel_path, get_charge, notice, expected_status
+def test_the_charge_is_cancelled_only_with_24_hours_of_lead_time(
+    resident, clock, cancel_path, get_charge, lead_time, expected_status
 ):
-    clock.freeze(START - notice)
+    clock.freeze(START - lead_time)
     assert resident.post(cancel_path)["status"] == "cancelled"
     assert get_charge()["status"] == expected_status
 

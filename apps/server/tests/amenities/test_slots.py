@@ -29,7 +29,7 @@ def test_overlap_in_each_interval_position(hours, expected):
     assert bool(filter_overlapping(occupations, build_period(10, 14))) == expected
 
 
-def test_consecutive_bookings_occupy_one_place():
+def test_consecutive_bookings_count_as_one():
     assert count_peak([Occupation(*build_period(hour, hour + 1), 1) for hour in (10, 11)]) == 1
 
 

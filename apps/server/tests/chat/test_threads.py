@@ -57,7 +57,7 @@ def test_sign_out_closes_the_socket(resident, sender):
     assert not sender.is_connected()
 
 
-def test_block_refuses_messages_until_it_is_lifted(sender, neighbor, emit_event, thread_id):
+def test_block_refuses_messages_until_it_is_removed(sender, neighbor, emit_event, thread_id):
     neighbor.put(f"/threads/{thread_id}/block", {"isBlocking": True})
     assert emit_event(sender, "message", text="Hi")["error"]["code"] == "thread_closed"
 

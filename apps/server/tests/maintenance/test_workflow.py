@@ -16,7 +16,8 @@ def test_the_author_cannot_start_the_work(path, resident):
 
 def test_only_the_author_closes_a_request(resolved_path, manager, resident, neighbor):
     users = (manager, neighbor, resident)
-    responses = [u.send("POST", f"{resolved_path}/status", {"status": "closed"}) for u in users]
+    path, body = f"{resolved_path}/status", {"status": "closed"}
+    responses = [user.send("POST", path, body) for user in users]
     assert [response.status_code for response in responses] == [403, 403, 200]
 
 
@@ -46,7 +47,7 @@ def test_the_timeline_lists_changes_newest_first(resolved_path, resident):
     assert [event["status"] or event["kind"] for event in events] == expected
 
 
-def test_each_change_notifies_the_other_side(resolved_path, manager, resident, get_pushes):
+def test_each_change_notifies_the_other_participants(resolved_path, manager, resident, get_pushes):
     resident.post(f"{resolved_path}/comments", {"text": "Still {dripping}"})
     resident.post(f"{resolved_path}/status", {"status": "open"})
     assert [len(get_pushes(user)) for user in (resident, manager)] == [2, 3]

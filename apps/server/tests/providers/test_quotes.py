@@ -54,7 +54,7 @@ def test_only_the_requester_sees_competing_quotes(resident, provider, add_provid
     assert provider.get(path)["alternatives"] == []
 
 
-def test_simultaneous_acceptances_hire_one_provider(resident, add_provider, request_quotes):
+def test_simultaneous_acceptances_accept_one_quote(resident, add_provider, request_quotes):
     providers = [add_provider() for _ in range(3)]
     paths = request_quotes(*providers)
     for provider, path in zip(providers, paths, strict=True):

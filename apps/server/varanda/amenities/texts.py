@@ -6,8 +6,8 @@ CONFIRMED_TITLE = Text("Booking confirmed", "Reserva confirmada")
 REJECTED_TITLE = Text("Booking declined", "Reserva recusada")
 CANCELLED_TITLE = Text("Booking cancelled", "Reserva cancelada")
 REMINDER_TITLE = Text("Your booking starts soon", "Sua reserva começa em breve")
-BOOKING_BODY = Text("{amenity}, {start}.", "{amenity}, {start}.")
-ENDED_BODY = Text("{booking} {reason}", "{booking} {reason}")
+BOOKING_BODY = Text.verbatim("{amenity}, {start}.")
+ENDED_BODY = Text.verbatim("{booking} {reason}")
 
 END_REASONS = {
     BookingEndReason.BLOCKED: Text("Closed for maintenance.", "Fechado para manutenção."),

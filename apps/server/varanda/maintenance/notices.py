@@ -18,7 +18,7 @@ def list_supporter_ids(request_id: UUID) -> set[UUID]:
     return set(session.scalars(statement))
 
 
-def notify_other_side(
+def notify_participants(
     request: MaintenanceRequest,
     actor: Member | None,
     title: Text,

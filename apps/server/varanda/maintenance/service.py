@@ -21,7 +21,7 @@ from varanda.maintenance.models import (
     RequestStatus,
     RequestSupporter,
 )
-from varanda.maintenance.notices import notify_other_side
+from varanda.maintenance.notices import notify_participants
 from varanda.maintenance.schemas import RequestInput, RequestStatusChange
 from varanda.maintenance.workflow import AUTO_CLOSE_DELAY, OPEN_STATUSES, TRANSITIONS, Party
 
@@ -90,7 +90,7 @@ def file_request(member: Member, details: RequestInput) -> MaintenanceRequest:
         )
     )
     add_event(request, member, RequestEventKind.FILING)
-    notify_other_side(request, member, texts.FILED_TITLE)
+    notify_participants(request, member, texts.FILED_TITLE)
     return request
 
 
@@ -104,7 +104,7 @@ def apply_status(
     request.auto_close_at = get_now() + AUTO_CLOSE_DELAY if is_resolved else None
     request.status = status
     add_event(request, actor, RequestEventKind.STATUS, status=status, text=note)
-    notify_other_side(
+    notify_participants(
         request,
         actor,
         texts.STATUS_TITLES[status],
@@ -127,7 +127,7 @@ def change_status(member: Member, request_id: UUID, change: RequestStatusChange)
 def add_comment(member: Member, request_id: UUID, text: str) -> RequestEvent:
     request = get_visible_request(member, request_id, lock=True)
     request.comment_count += 1
-    notify_other_side(request, member, texts.COMMENT_TITLE, note=text)
+    notify_participants(request, member, texts.COMMENT_TITLE, note=text)
     return add_event(request, member, RequestEventKind.COMMENT, text=text)
 
 
@@ -152,7 +152,7 @@ def assign_request(manager: Member, request_id: UUID, assignee_id: UUID | None) 
         raise InvalidInputError("assignee_invalid", message)
     request.assignee_id = assignee_id
     add_event(request, manager, RequestEventKind.ASSIGNMENT, assignee_id=assignee_id)
-    notify_other_side(request, manager, texts.ASSIGNMENT_TITLE)
+    notify_participants(request, manager, texts.ASSIGNMENT_TITLE)
 
 
 def can_support(member: Member, request: MaintenanceRequest) -> bool:

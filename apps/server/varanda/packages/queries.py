@@ -56,8 +56,8 @@ def list_packages(member: Member, query: PackageQuery) -> Page[PackageLine]:
         match_own_packages(member) if query.mine else true(),
         match_search(query.search, Unit.label, Unit.block + Unit.number, Package.carrier),
     )
-    moment = Package.collected_at if query.is_collected else Package.created_at
-    return fetch_page(statement, PackageLine, query, (moment, Package.id))
+    sort_column = Package.collected_at if query.is_collected else Package.created_at
+    return fetch_page(statement, PackageLine, query, (sort_column, Package.id))
 
 
 def list_own_waiting_packages(member: Member) -> list[PackageLine]:

@@ -66,13 +66,13 @@ def lock_waiting_package(package_id: UUID) -> Package:
 
 def redeem_pickup_code(member: Member, code: str) -> Package:
     token = normalize_code(code)
-    match = session.scalar(select(Package).where(Package.pickup_token == token))
-    if match is None:
+    package = session.scalar(select(Package).where(Package.pickup_token == token))
+    if package is None:
         raise NotFoundError(f"No package has code {token[:40]!r}", code="pickup_code_unknown")
-    if match.condo_id != member.condo_id:
+    if package.condo_id != member.condo_id:
         message = f"code {token!r} was not issued by condo {member.condo_id}"
         raise NotFoundError(message, code="pickup_code_other_condo")
-    package = lock_waiting_package(match.id)
+    package = lock_waiting_package(package.id)
     record_pickup(member, package)
     return package
 

@@ -99,7 +99,7 @@ function PickupList({ pickups }: { pickups: Pickup[] }) {
 
 function FeatureList() {
   return (
-    <Section title={t('onWrist')}>
+    <Section title={t('features')}>
       <ListGroup>
         <ListRow icon="megaphone" tone="danger" title={t('notices')} subtitle={t('noticesText')} />
         <ListRow icon="calendar" tone="info" title={t('bookings')} subtitle={t('bookingsText')} />

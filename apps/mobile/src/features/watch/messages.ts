@@ -48,7 +48,7 @@ export const t = defineMessages({
     'Instale o Varanda pela App Store ou pelo Google Play para usá-lo com um relógio.',
   ],
   checkAgain: ['Check again', 'Verificar de novo'],
-  onWrist: ['On your wrist', 'No seu pulso'],
+  features: ['On your wrist', 'No seu pulso'],
   noticesText: ['The latest three', 'Os três mais recentes'],
   bookingsText: ['With a reminder 2 hours before', 'Com lembrete 2 horas antes'],
   packagesText: [
