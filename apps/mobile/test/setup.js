@@ -1,6 +1,8 @@
+import { setTimeout } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanupAsync, configure } from '@testing-library/react-native';
+import { INLINE_RENDER_TIMEOUT_MS } from '@/components/errors';
 import { queryClient } from '@/data/queryClient';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -39,6 +41,10 @@ queryClient.setDefaultOptions({
 
 afterEach(async () => {
   await cleanupAsync();
+  // A failed write schedules a toast, which must not fire after the environment is torn down.
+  if (queryClient.getMutationCache().findAll({ status: 'error' }).length > 0) {
+    await setTimeout(INLINE_RENDER_TIMEOUT_MS);
+  }
   queryClient.clear();
   onlineManager.setOnline(true);
   await AsyncStorage.clear();

@@ -3,7 +3,7 @@ import { useLayoutEffect } from 'react';
 import { getErrorText } from '@/i18n/errors';
 import { showErrorToast } from './toast';
 
-const INLINE_RENDER_TIMEOUT_MS = 300;
+export const INLINE_RENDER_TIMEOUT_MS = 300;
 const errorsShownInline = new WeakSet<Error>();
 
 /** Shows a failed write beside its form, in place of the default toast. */

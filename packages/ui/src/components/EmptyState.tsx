@@ -55,7 +55,11 @@ export function EmptyState({ icon, title, text, tone, action, children }: EmptyS
           </Text>
         ) : null}
       </Column>
-      {action && <Button variant="soft" {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button variant="soft" {...action} />
+        </View>
+      )}
       {children}
     </Column>
   );
@@ -64,5 +68,6 @@ export function EmptyState({ icon, title, text, tone, action, children }: EmptyS
 const styles = StyleSheet.create({
   container: { paddingVertical: spacing.xxxl },
   text: { maxWidth: 320 },
+  action: { minWidth: 160, maxWidth: '100%' },
   icon: { position: 'absolute', top: 38, left: 0, right: 0, alignItems: 'center' },
 });

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { onlineManager, useMutation } from '@tanstack/react-query';
 import { ApiError, type Attachment, uploadFile } from '@varanda/api';
 import type { AxiosRequestConfig } from 'axios';
 import { useState } from 'react';
@@ -63,7 +63,10 @@ export function useShareFile() {
   const { files } = useServices();
   return useMutation({
     ...SKIP_REFETCH.mutation,
-    mutationFn: ({ path, fileName }: { path: string; fileName: string }) =>
-      files.shareFile({ url: getApiUrl(path), fileName, headers: getAuthorizationHeaders() }),
+    async mutationFn({ path, fileName }: { path: string; fileName: string }) {
+      // The download bypasses the HTTP layer, so its own error would not name the cause.
+      if (!onlineManager.isOnline()) throw new ApiError('offline', `Cannot GET ${path} offline`);
+      await files.shareFile({ url: getApiUrl(path), fileName, headers: getAuthorizationHeaders() });
+    },
   });
 }

@@ -54,7 +54,7 @@ function RequestCard({ request }: { request: ReceivedLinkRequest }) {
           mutation: decline,
           onPress: () => decline.mutate(variables),
         }}
-        accept={{ label: t('accept'), mutation: approve, onPress: sheet.open }}
+        accept={{ label: t('accept'), onPress: sheet.open }}
       />
       <ConfirmSheet
         {...sheet}

@@ -6,6 +6,7 @@ import { FormText } from '@/components/form/fields';
 import { useAppForm } from '@/components/form/useAppForm';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { showSuccessToast } from '@/components/toast';
+import { useIsOnline } from '@/data/connectivity';
 import { formatDate } from '@/i18n/format';
 import { t } from './messages';
 import type { CompanyProps } from './requireCompany';
@@ -13,6 +14,7 @@ import type { CompanyProps } from './requireCompany';
 export function LinkCondoScreen({ company: { id: companyId } }: CompanyProps) {
   const query = useListLinkRequests(companyId);
   const form = useAppForm(RequestLinkBody, { inviteCode: '' });
+  const isOnline = useIsOnline();
   const withdraw = useWithdrawLinkRequest();
   const request = useRequestLink({
     mutation: {
@@ -55,7 +57,7 @@ export function LinkCondoScreen({ company: { id: companyId } }: CompanyProps) {
                         plain
                         icon="close"
                         label={t('withdraw', { name: condoName })}
-                        disabled={withdraw.isPending}
+                        disabled={withdraw.isPending || !isOnline}
                         onPress={() => withdraw.mutate({ companyId, requestId: id })}
                       />
                     }

@@ -16,6 +16,7 @@ import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { ConfirmSheet, useSheet } from '@/components/sheets';
 import { showSuccessToast } from '@/components/toast';
+import { useIsOnline } from '@/data/connectivity';
 import { tCommon } from '@/i18n/common';
 import { useAccount } from '@/session/AccountProvider';
 import { CompanyHeading } from './CompanyHeading';
@@ -107,6 +108,7 @@ function ExitButton({ company, isOwner }: CompanyProps & { isOwner: boolean }) {
 export function StaffScreen({ company }: CompanyProps) {
   const isOwner = useAccount().profile.id === company.ownerUserId;
   const query = useGetCompanyTeam(company.id);
+  const isOnline = useIsOnline();
   const withdraw = useWithdrawStaffInvitation();
   return (
     <Screen title={t('staff')} footer={isOwner && <InviteButton company={company} />}>
@@ -156,7 +158,7 @@ export function StaffScreen({ company }: CompanyProps) {
                             plain
                             icon="close"
                             label={t('withdraw', { name: email })}
-                            disabled={withdraw.isPending}
+                            disabled={withdraw.isPending || !isOnline}
                             onPress={() =>
                               withdraw.mutate({ companyId: company.id, invitationId: id })
                             }

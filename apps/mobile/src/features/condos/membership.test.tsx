@@ -1,5 +1,6 @@
-import { api, buildProfile, renderApp } from '@test/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { api, buildPage, buildProfile, CONDO_ID, renderApp } from '@test/renderApp';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Button } from '@varanda/ui';
 
 const INVITE_LINK = 'https://api.varanda.example/open/join?code=ABCD2345';
@@ -73,4 +74,17 @@ test('a pending member can reach account deletion', async () => {
   fireEvent.press(await screen.findByText('Privacy and data'));
 
   expect(await screen.findByText('Delete my account')).toBeOnTheScreen();
+});
+
+test('a request cannot be approved or rejected offline', async () => {
+  const person = { id: 'user-2', name: 'Carla Mendes', photo: null };
+  const member = { id: 'membership-2', role: 'resident', person, createdAt: '2027-01-10T12:00Z' };
+  api.onGet(`/condos/${CONDO_ID}/memberships`).reply(200, buildPage([member]));
+  renderApp('/members?status=pending', { profile: buildProfile({ role: 'manager' }) });
+  await screen.findByText('Carla Mendes');
+
+  act(() => onlineManager.setOnline(false));
+
+  expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Reject' })).toBeDisabled();
 });
