@@ -4,14 +4,23 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, bindparam, func, literal, or_, select, true
+from sqlalchemy import (
+    ColumnElement,
+    any_,
+    bindparam,
+    func,
+    literal,
+    literal_column,
+    or_,
+    select,
+    true,
+)
 
 from varanda.adapters.registry import get_adapters
 from varanda.billing.late_fees import get_late_fee
 from varanda.billing.models import (
     UNPAID_STATUSES,
     Charge,
-    ChargeKind,
     ChargeStatus,
     Payment,
     PaymentStatus,
@@ -41,8 +50,11 @@ from varanda.identity.callers import Member
 from varanda.identity.models import Unit
 
 IS_UNPAID = Charge.status.in_(UNPAID_STATUSES)
-# Purchase money is owed to a supplier, not to the condo.
-IS_CONDO_DEBT = (Charge.status == ChargeStatus.OVERDUE) & (Charge.kind != ChargeKind.PURCHASE)
+# Purchase money is owed to a supplier, not to the condo. The values are literals, so that a
+# prepared statement can use the partial index.
+IS_CONDO_DEBT = (Charge.status == literal_column("'overdue'")) & (
+    Charge.kind != literal_column("'purchase'")
+)
 # Field of `ChargeQuery` -> the condition that it adds.
 FILTERS = {
     "status": Charge.status == bindparam("status"),

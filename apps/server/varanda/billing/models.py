@@ -104,6 +104,13 @@ class Charge(CondoEntity):
         Index(None, "condo_id", "status", postgresql_where=text("status IN ('open', 'overdue')")),
         Index(
             None,
+            "condo_id",
+            "unit_id",
+            postgresql_include=["amount_cents", "due_date", "reminded_on"],
+            postgresql_where=text("status = 'overdue' AND kind != 'purchase'"),
+        ),
+        Index(
+            None,
             "unit_id",
             "import_key",
             unique=True,

@@ -6,6 +6,7 @@ from varanda.core.clock import get_now
 from varanda.core.database import session
 from varanda.core.pagination import Page, PageQuery, fetch_page
 from varanda.identity.callers import Caller
+from varanda.identity.models import Membership
 from varanda.notifications.models import Notification
 from varanda.notifications.schemas import InboxItem
 
@@ -51,6 +52,8 @@ def clear_condo_notifications(user_id: UUID, condo_id: UUID) -> None:
 
 def retract_notifications(condo_id: UUID, path: str) -> None:
     """Delete the notifications that open `path`, because they quote content that was removed."""
+    # Notifications are indexed by user, not by path.
+    user_ids = select(Membership.user_id).where(Membership.condo_id == condo_id)
     session.execute(
-        delete(Notification).where(Notification.condo_id == condo_id, Notification.path == path)
+        delete(Notification).where(Notification.user_id.in_(user_ids), Notification.path == path)
     )

@@ -218,7 +218,9 @@ def get_costs_per_unit(
         .where(is_in_window)
         .group_by(MonthlyTotal.condo_id)
         .having(month_count >= min_month_count)
-        .subquery()
+        .cte()
+        # Otherwise a prepared statement's plan counts the units again for every joined row.
+        .prefix_with("MATERIALIZED")
     )
     cost = func.round(func.sum(MonthlyTotal.amount_cents) / divisors.c.divisor)
     statement = (

@@ -1,4 +1,4 @@
-"""Index member names"""
+"""Index member names and debts"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -47,4 +47,11 @@ def upgrade() -> None:
         op.f("ix_memberships_condo_id_role_rank_name_key_id"),
         "memberships",
         ["condo_id", "role_rank", "name_key", "id"],
+    )
+    op.create_index(
+        op.f("ix_charges_condo_id_unit_id"),
+        "charges",
+        ["condo_id", "unit_id"],
+        postgresql_include=["amount_cents", "due_date", "reminded_on"],
+        postgresql_where=sa.text("status = 'overdue' AND kind != 'purchase'"),
     )
