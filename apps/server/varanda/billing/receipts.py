@@ -25,14 +25,16 @@ def build_receipt(member: Member, charge_id: UUID) -> bytes:
         (Text("Paid at", "Pago em"), format_moment(charge.paid_at, member.time_zone)),
         (Text("Method", "Forma de pagamento"), METHOD_NAMES[charge.payment.method]),
         (Text("Transaction", "Transação"), charge.payment_ref or ""),
-        (Text("Amount paid", "Valor pago"), format_money(charge.payment.amount_cents)),
     ]
     if charge.late_fee_cents:
-        rows.insert(
-            -1, (Text("Fine and interest", "Multa e juros"), format_money(charge.late_fee_cents))
+        rows.append(
+            (Text("Fine and interest", "Multa e juros"), format_money(charge.late_fee_cents))
         )
     if charge.refunded_cents:
-        rows.append((Text("Refunded", "Estornado"), format_money(charge.refunded_cents)))
+        rows.append(
+            (Text("Refunded afterwards", "Estornado depois"), format_money(charge.refunded_cents))
+        )
+    rows.append((Text("Amount paid", "Valor pago"), format_money(charge.payment.amount_cents)))
     commit()
 
     def render_pdf() -> bytes:
