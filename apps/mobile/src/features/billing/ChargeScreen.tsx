@@ -90,7 +90,12 @@ function Receipt({ charge: { id, paidAt, payment, paymentRef } }: { charge: Char
       <Card>
         <DetailRow label={t('paidAt')} value={formatDate(paidAt, 'dateTime', timeZone)} />
         <DetailRow label={t('method')} value={t(payment.method)} />
-        <DetailRow label={t('transaction')} value={paymentRef ?? ''} />
+        <Column gap="none">
+          <Text color="textMuted">{t('transaction')}</Text>
+          <Text variant="label" selectable>
+            {paymentRef}
+          </Text>
+        </Column>
         <Button
           variant="soft"
           icon="share-outline"

@@ -5,10 +5,9 @@ import { PagedList } from '@/components/PagedList';
 import { ScreenFrame } from '@/components/Screen';
 import { PAGED } from '@/data/queryClient';
 import { BillingMenu } from '@/features/collections/BillingMenu';
-import { formatApiDate, formatRoundMoney } from '@/i18n/format';
+import { formatApiDate, formatDay, formatRoundMoney } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
 import { getFeeTitle } from './chargeDisplay';
-import { formatDay } from './formatDay';
 import { t } from './messages';
 
 function FeeRunCard({ run }: { run: FeeRunSummary }) {

@@ -19,6 +19,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { PagedList } from '@/components/PagedList';
 import { PAGED } from '@/data/queryClient';
+import { t as tCollections } from '@/features/collections/messages';
 import { formatMoney } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
 import { ChargeRow } from './ChargeRow';
@@ -63,6 +64,7 @@ function BalanceCard({ balance }: { balance: ChargeBalance }) {
 /** The "My charges" segment of the Finance tab. `header` scrolls with it. */
 export function MyCharges({ header }: { header: ReactNode }) {
   const condo = useCondo();
+  const hasUnit = condo.units.length > 0;
   const [status, setStatus] = useState<ChargeStatus>();
   const balance = useGetChargeBalance(condo.id).data;
   const charges = useListChargesInfinite(condo.id, { mine: true, status }, PAGED);
@@ -72,8 +74,8 @@ export function MyCharges({ header }: { header: ReactNode }) {
       header={
         <>
           {header}
-          {balance && condo.units.length > 0 && <BalanceCard balance={balance} />}
-          {(condo.isManager || condo.units.length > 0) && (
+          {balance && hasUnit && <BalanceCard balance={balance} />}
+          {(condo.isManager || hasUnit) && (
             <ListGroup>
               {condo.isManager && (
                 <ListRow
@@ -81,6 +83,15 @@ export function MyCharges({ header }: { header: ReactNode }) {
                   title={t('fees')}
                   subtitle={t('feesText')}
                   onPress={() => router.push('/fees')}
+                />
+              )}
+              {condo.isManager && (
+                <ListRow
+                  icon="alarm"
+                  tone="warning"
+                  title={tCollections('overdueTitle')}
+                  subtitle={t('overdueText')}
+                  onPress={() => router.push('/overdue')}
                 />
               )}
               {condo.units.map(({ id, label }) => (
@@ -94,7 +105,7 @@ export function MyCharges({ header }: { header: ReactNode }) {
               ))}
             </ListGroup>
           )}
-          <ChipGroup options={STATUS_FILTERS} value={status} onChange={setStatus} />
+          {hasUnit && <ChipGroup options={STATUS_FILTERS} value={status} onChange={setStatus} />}
         </>
       }
       renderItem={(charge) => (
@@ -103,7 +114,11 @@ export function MyCharges({ header }: { header: ReactNode }) {
           unitPlacement={condo.units.length > 1 ? 'subtitle' : undefined}
         />
       )}
-      empty={{ icon: 'receipt', title: t('noCharges'), text: t('noChargesText') }}
+      empty={{
+        icon: 'receipt',
+        title: t('noCharges'),
+        text: t(hasUnit ? 'noChargesText' : 'noUnitText'),
+      }}
     />
   );
 }

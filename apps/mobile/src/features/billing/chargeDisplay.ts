@@ -1,7 +1,6 @@
 import type { ChargeKind, ChargeLine, ChargeStatus } from '@varanda/api';
 import type { BadgeProps, IconName, Tone } from '@varanda/ui';
-import { formatDate } from '@/i18n/format';
-import { formatDay } from './formatDay';
+import { formatDate, formatDay } from '@/i18n/format';
 import { t } from './messages';
 
 export const KIND_TILES: Record<ChargeKind, { icon: IconName; tone: Tone }> = {

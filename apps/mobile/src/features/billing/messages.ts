@@ -14,7 +14,7 @@ export const t = defineMessages({
   allCharges: ['All', 'Todas'],
   toPay_one: ['To pay', 'A pagar'],
   toPay_other: ['To pay, in {{count}} charges', 'A pagar, em {{count}} cobranças'],
-  firstCharge: ['Due first: {{title}}', 'A primeira: {{title}}'],
+  firstCharge: ['Due first: {{title}}', 'Vence primeiro: {{title}}'],
   allPaid: ["You're all paid up", 'Você está em dia'],
   overduePart: ['{{amount}} is overdue', '{{amount}} em atraso'],
   payNext: ['Pay {{amount}}', 'Pagar {{amount}}'],
@@ -22,6 +22,10 @@ export const t = defineMessages({
   noChargesText: [
     'Fees, bookings and group purchases will show up in this list.',
     'Taxas, reservas e compras coletivas aparecem nesta lista.',
+  ],
+  noUnitText: [
+    'You have no unit in this condo, so nothing is charged to you.',
+    'Você não tem unidade neste condomínio, então nada é cobrado de você.',
   ],
 
   charge: ['Charge', 'Cobrança'],
@@ -91,7 +95,8 @@ export const t = defineMessages({
   note: ['Note', 'Observação'],
 
   fees: ['Fees', 'Taxas condominiais'],
-  feesText: ['Issue fees and follow who has paid', 'Emita taxas e acompanhe quem pagou'],
+  feesText: ['Issue fees and follow who has paid', 'Emita e veja quem pagou'],
+  overdueText: ['Reminders and agreements', 'Avisos e acordos'],
   issueFee: ['Issue a fee', 'Emitir taxa'],
   noFees: ['No fees issued yet', 'Nenhuma taxa emitida'],
   noFeesText: [
@@ -111,7 +116,7 @@ export const t = defineMessages({
     '{{count}} charges add up to the total exactly',
     '{{count}} cobranças somam exatamente o total',
   ],
-  rounding: ['{{amount}} rounding', 'ajuste de {{amount}}'],
+  rounding: ['rounding {{amount}}', 'ajuste de {{amount}}'],
   issueCharges_one: ['Issue {{count}} charge', 'Emitir {{count}} cobrança'],
   issueCharges_other: ['Issue {{count}} charges', 'Emitir {{count}} cobranças'],
   issued: ['Fee issued. Residents were notified.', 'Taxa emitida. Os moradores foram avisados.'],

@@ -33,7 +33,7 @@ export function InstallmentFields<Values extends InstallmentPlan>({
           <Text color="textMuted" fill>
             {count > 1
               ? t(totalCents % count ? 'unevenInstallments' : 'evenInstallments', { count, amount })
-              : amount}
+              : t('singleInstallment')}
           </Text>
         </Row>
       </Field>

@@ -55,6 +55,7 @@ export const t = defineMessages({
   makeAgreement: ['Make agreement', 'Fechar acordo'],
   total: ['Total', 'Valor total'],
   installments: ['Installments', 'Parcelas'],
+  singleInstallment: ['One payment', 'Parcela única'],
   evenInstallments: ['{{count}} × {{amount}}', '{{count}}× de {{amount}}'],
   unevenInstallments: ['{{count}} × about {{amount}}', '{{count}}× de cerca de {{amount}}'],
   firstDueDate: ['First due date', 'Primeiro vencimento'],
