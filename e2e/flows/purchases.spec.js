@@ -115,6 +115,20 @@ test('a manager answers the question of a resident', async ({ api, openApp }) =>
   await expect(findText(page, 'Yes, certified.')).toBeVisible();
 });
 
+test('changing an answer starts from its current text', async ({ api, openApp }) => {
+  const building = await api.createBuilding();
+  const { manager } = building;
+  const { id } = await openCampaign(building);
+  const question = await manager.post(`/group-purchases/${id}/questions`, { text: 'Organic?' });
+  await manager.put(`/purchase-questions/${question.id}/answer`, { text: 'Yes' });
+  const page = await openApp(manager, `/purchases/${id}/questions`);
+
+  await tap(page, 'More actions');
+  await tap(page, 'Change answer');
+
+  await expect(findField(page, 'Your answer')).toHaveValue('Yes');
+});
+
 test('a manager shares the order sheet, then reminds and drops a non-payer', async ({
   api,
   openApp,

@@ -43,7 +43,13 @@ export function AboutCard({ campaign, extraRows = [] }: AboutCardProps) {
           </>
         ) : null}
         {rows.map(([label, value]) =>
-          value ? <DetailRow key={label} label={label} value={String(value)} /> : null,
+          value ? (
+            <DetailRow
+              key={label}
+              label={label}
+              value={typeof value === 'number' ? formatNumber(value) : value}
+            />
+          ) : null,
         )}
         {deliveryDetails ? (
           <Callout icon="cube" title={t('delivery')} text={deliveryDetails} />

@@ -42,21 +42,22 @@ export function CommitmentBar({ purchase }: { purchase: GroupPurchaseDetail }) {
 
   const qty = Math.min(chosenQty ?? myQty ?? 1, limit);
   const { expectedCents, maxCents } = estimateCost(purchase, myQty ?? 0, qty);
+  const stepper = <QuantityStepper value={qty} max={limit} onChange={setChosenQty} />;
   return (
     <>
-      <Row align="flex-end" stack>
-        <QuantityStepper value={qty} max={limit} onChange={setChosenQty} />
-        {qty === myQty ? (
+      {qty === myQty ? (
+        <Row gap="sm" stack>
+          {stepper}
           <Button fill variant="secondary" label={t('withdraw')} onPress={sheet.open} />
-        ) : (
-          <SubmitButton
-            fill
-            label={t(myQty ? 'update' : 'commit', { amount: formatMoney(expectedCents) })}
-            mutation={commit}
-            onPress={() => commit.mutate({ purchaseId, data: { qty } })}
-          />
-        )}
-      </Row>
+        </Row>
+      ) : (
+        <SubmitButton
+          leading={stepper}
+          label={t(myQty ? 'update' : 'commit', { amount: formatMoney(expectedCents) })}
+          mutation={commit}
+          onPress={() => commit.mutate({ purchaseId, data: { qty } })}
+        />
+      )}
       <Text variant="caption" color="textMuted" align="center">
         {t('payAtMost', { amount: formatMoney(maxCents) })}
       </Text>

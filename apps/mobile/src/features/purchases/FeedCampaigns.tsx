@@ -13,7 +13,7 @@ import {
 } from '@varanda/ui';
 import { router } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { joinParts } from '@/i18n/format';
+import { formatNumber, joinParts } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
 import { PriceTag, ProductImage } from './CampaignParts';
 import { getStatusBadge } from './campaign';
@@ -43,7 +43,10 @@ function CampaignTile({ purchase }: { purchase: GroupPurchaseLine }) {
           />
           <ProgressBar ratio={committedQty / minQty} color={isConfirmed ? 'success' : 'primary'} />
           <Text variant="caption" color="textMuted" numberOfLines={lineLimit}>
-            {joinParts(timeLeft, !isConfirmed && `${committedQty}/${minQty}`)}
+            {joinParts(
+              timeLeft,
+              !isConfirmed && `${formatNumber(committedQty)}/${formatNumber(minQty)}`,
+            )}
           </Text>
         </Column>
       </Row>

@@ -7,7 +7,6 @@ import {
 } from '@varanda/api';
 import { Badge, Button, Callout, Card, Column, Row, Text } from '@varanda/ui';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { NoteSheet } from '@/components/NoteSheet';
 import { PagedList } from '@/components/PagedList';
 import { PersonAvatar } from '@/components/PersonAvatar';
@@ -71,6 +70,7 @@ function QuestionCard({ question }: { question: PurchaseQuestionLine }) {
         title={t('answer')}
         text={question.text}
         noteLabel={t('yourAnswer')}
+        initialNote={answer ?? ''}
         confirmLabel={tCommon('send')}
         mutation={reply}
         onConfirm={(text) => reply.mutate({ questionId, data: { text } })}
@@ -92,15 +92,7 @@ export function QuestionsScreen() {
   const purchaseId = useLocalSearchParams<{ id: string }>().id;
   const query = useListPurchaseQuestionsInfinite(purchaseId, {}, PAGED);
   const sheet = useSheet();
-  const [sentCount, setSentCount] = useState(0);
-  const ask = useAskPurchaseQuestion({
-    mutation: {
-      onSuccess() {
-        sheet.onClose();
-        setSentCount((count) => count + 1);
-      },
-    },
-  });
+  const ask = useAskPurchaseQuestion({ mutation: { onSuccess: sheet.onClose } });
   return (
     <ScreenFrame title={t('questions')} footer={<Button label={t('ask')} onPress={sheet.open} />}>
       <PagedList
@@ -116,8 +108,6 @@ export function QuestionsScreen() {
       />
       <NoteSheet
         {...sheet}
-        // Remounting clears the text of a question that was sent.
-        key={sentCount}
         title={t('ask')}
         noteLabel={t('yourQuestion')}
         confirmLabel={tCommon('send')}

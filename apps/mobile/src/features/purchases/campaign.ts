@@ -47,17 +47,19 @@ export function isAccepting({ status, deadline }: Campaign, now: Date): boolean 
 export function formatQuantity(qty: number, unitLabel = ''): string {
   return unitLabel && qty !== 1
     ? `${formatNumber(qty)} ${unitLabel}`
-    : t('itemCount', { count: qty });
+    : t('itemCount', { count: qty, qty: formatNumber(qty) });
 }
 
 export function describeNextGoal(campaign: Campaign): string {
   const { committedQty, minQty, priceCents } = campaign;
-  if (committedQty < minQty) return t('moreForMinimum', { count: minQty - committedQty });
+  const missingQty = minQty - committedQty;
+  if (missingQty > 0)
+    return t('moreForMinimum', { count: missingQty, qty: formatNumber(missingQty) });
   const steps = listPriceSteps(campaign);
   const next = steps.find((step) => step.unitPriceCents < priceCents);
   if (!next) return t(steps.length > 1 ? 'bestPrice' : 'onTrack');
   const price = formatMoney(next.unitPriceCents);
-  return t('moreForPrice', { count: next.minQty - committedQty, price });
+  return t('moreForPrice', { qty: formatNumber(next.minQty - committedQty), price });
 }
 
 export function getProgressColor({ status }: Campaign) {

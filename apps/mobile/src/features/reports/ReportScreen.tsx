@@ -94,13 +94,19 @@ function ReportContent({ report }: { report: MonthlyReportDetail }) {
         </Card>
       )}
       {reopenReason && <Callout tone="info" title={t('reopened')} text={reopenReason} />}
-      <Section title={t('byMonth')}>
-        <Card>
-          <SpendingChart bars={spending.bars} selectedMonth={report.month} onSelect={selectMonth} />
-          <SeriesLegend />
-          <ShareRow cents={spending.totalCents} />
-        </Card>
-      </Section>
+      {spending.hasExpenses && (
+        <Section title={t('byMonth')}>
+          <Card>
+            <SpendingChart
+              bars={spending.bars}
+              selectedMonth={report.month}
+              onSelect={selectMonth}
+            />
+            <SeriesLegend />
+            <ShareRow cents={spending.totalCents} />
+          </Card>
+        </Section>
+      )}
       <Section title={t('funds')}>
         <FundCards funds={funds} />
         <ListGroup>

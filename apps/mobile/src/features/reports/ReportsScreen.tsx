@@ -5,7 +5,7 @@ import { shiftMonth } from '@/components/MonthStepper';
 import { PagedList } from '@/components/PagedList';
 import { ScreenFrame } from '@/components/Screen';
 import { PAGED } from '@/data/queryClient';
-import { capitalize, formatApiMonth, formatDate, formatRoundMoney } from '@/i18n/format';
+import { capitalize, formatApiMonth, formatDate, formatDay, formatRoundMoney } from '@/i18n/format';
 import { useCondo } from '@/session/AccountProvider';
 import { t } from './messages';
 
@@ -32,7 +32,7 @@ export function ReportsScreen() {
             icon="document-text"
             tone="info"
             title={capitalize(formatDate(month, 'monthYear'))}
-            subtitle={t('publishedOn', { day: formatDate(createdAt, 'day') })}
+            subtitle={t('publishedOn', { day: formatDay(createdAt) })}
             value={formatRoundMoney(expenseCents)}
             trailing={
               <Text variant="caption" color="textMuted">

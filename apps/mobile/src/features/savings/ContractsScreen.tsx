@@ -49,7 +49,7 @@ export function ContractsScreen() {
         empty={{
           icon: 'document-text',
           title: tContract('noContracts'),
-          text: tContract('reminderText'),
+          text: tContract('noContractsText'),
         }}
       />
     </ScreenFrame>

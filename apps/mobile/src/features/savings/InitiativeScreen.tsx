@@ -47,6 +47,7 @@ function ResultCard({ initiative }: { initiative: InitiativeResult }) {
       </Column>
       {months.length > 0 && (
         <Row align="flex-end" stack>
+          {share && <Stat color="onSummary" label={share.label} value={share.format(savedCents)} />}
           {!expenseId && (
             <Stat
               color="onSummary"
@@ -54,7 +55,6 @@ function ResultCard({ initiative }: { initiative: InitiativeResult }) {
               value={formatMoney(Math.round(savedCents / months.length))}
             />
           )}
-          {share && <Stat color="onSummary" label={share.label} value={share.format(savedCents)} />}
         </Row>
       )}
     </Card>

@@ -2,7 +2,7 @@ import { defineMessages } from '@/i18n/messages';
 
 export const tContract = defineMessages({
   contracts: ['Contracts', 'Contratos'],
-  contractsText: ['What we pay monthly, and until when', 'O que pagamos por mês, e até quando'],
+  contractsText: ['What we pay monthly, and until when', 'Valores mensais e renovações'],
   contract: ['Contract', 'Contrato'],
   addContract: ['Add contract', 'Cadastrar contrato'],
   editContract: ['Edit contract', 'Editar contrato'],
@@ -12,6 +12,10 @@ export const tContract = defineMessages({
     'Os lembretes param. As despesas passadas continuam.',
   ],
   noContracts: ['No contracts yet', 'Nenhum contrato ainda'],
+  noContractsText: [
+    'Monthly contracts appear here, with a reminder before each renewal.',
+    'Os contratos mensais aparecem aqui, com aviso antes de cada renovação.',
+  ],
   reminderText: [
     'Managers are reminded 60, 30 and 7 days before renewal.',
     'A administração é avisada 60, 30 e 7 dias antes da renovação.',

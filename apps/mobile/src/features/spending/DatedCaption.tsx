@@ -1,6 +1,6 @@
 import { Row, Text } from '@varanda/ui';
 import { StyleSheet } from 'react-native';
-import { formatDay } from '@/features/billing/formatDay';
+import { formatDay } from '@/i18n/format';
 
 /** A row's subtitle. If `text` does not fit beside the date, it moves whole to the next line. */
 export function DatedCaption({ date, text }: { date: string; text: string }) {

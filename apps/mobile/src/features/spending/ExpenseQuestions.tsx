@@ -60,7 +60,6 @@ export function ExpenseQuestions({ expense }: { expense: ExpenseDetail }) {
         onPress={sheet.open}
       />
       <NoteSheet
-        key={ask.data?.questions.length}
         {...sheet}
         title={t('askQuestion')}
         text={t('askText')}

@@ -30,7 +30,7 @@ export const purchasesErrors = {
   ],
   purchase_sold_out: [
     "There aren't that many left. Someone just took them.",
-    'Não resta essa quantidade. Alguém acabou de pedir.',
+    'Não há mais essa quantidade. Alguém acabou de pedir.',
   ],
   purchase_reminded_recently: [
     'A reminder went out in the last 12 hours.',
