@@ -18,7 +18,7 @@ export function AgendaScreen() {
   const [date, setDate] = useState(today);
   const query = useListAgendaInfinite(id, { date }, PAGED);
   return (
-    <ScreenFrame title={t('agenda')}>
+    <ScreenFrame title={t('agenda')} isWide>
       <PagedList
         query={query}
         header={<DateStrip value={date} onChange={setDate} weekStart={getWeekStart(date, today)} />}

@@ -38,7 +38,7 @@ function ApprovalCard({ booking }: { booking: BookingLine }) {
 export function ApprovalsScreen() {
   const query = useListPendingBookingsInfinite(useCondo().id, {}, PAGED);
   return (
-    <ScreenFrame title={t('approvals')}>
+    <ScreenFrame title={t('approvals')} isWide>
       <PagedList
         query={query}
         layout="cards"

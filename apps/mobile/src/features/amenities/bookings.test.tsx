@@ -119,6 +119,14 @@ test('a pending booking that starts today does not warn of a fee', async () => {
   expect(screen.queryByText(/the fee stays/)).toBeNull();
 });
 
+test("a manager's own booking that starts today does not warn of a fee", async () => {
+  api.onGet('/bookings/booking-1').reply(200, BOOKING);
+
+  renderApp('/bookings/booking-1', { profile: buildProfile({ role: 'manager' }) });
+
+  expect(await screen.findByText('Cancel any time before the start')).toBeOnTheScreen();
+});
+
 test('opening hours may run past midnight', () => {
   expect(getOpenMinutes({ openFrom: '22:00', openTo: '01:30' })).toBe(210);
 });

@@ -78,7 +78,11 @@ export function PackagesScreen() {
         text: t(isFrontDesk && !mine ? 'deskEmptyText' : 'noneWaitingText'),
       };
   return (
-    <ScreenFrame title={t('packages')} footer={isFrontDesk && <FrontDeskActions />}>
+    <ScreenFrame
+      title={t('packages')}
+      isWide={isFrontDesk}
+      footer={isFrontDesk && <FrontDeskActions />}
+    >
       <PagedList
         query={query}
         header={
