@@ -1,17 +1,9 @@
-import {
-  expect,
-  fillFields,
-  findField,
-  findText,
-  selectOption,
-  tap,
-  test,
-} from '../support/fixtures';
+import { expect, fillFields, findText, selectOption, tap, test } from '../support/fixtures';
 
 /** Opens a campaign at R$60 from 20 units, and at R$50 from 30. */
 async function openJointPurchase(page) {
   await tap(page, 'New purchase');
-  await findField(page, 'Supply or service').fill('Extinguisher refills');
+  await fillFields(page, { 'Supply or service': 'Extinguisher refills' });
   await selectOption(page, 'Expense category', 'Maintenance');
   await fillFields(page, { 'Unit price': '6000', 'Minimum quantity': '20' });
   await tap(page, 'Add a tier');

@@ -1,13 +1,5 @@
 import { addDays, format, subMonths } from 'date-fns';
-import {
-  expect,
-  fillFields,
-  findField,
-  findText,
-  selectOption,
-  tap,
-  test,
-} from '../support/fixtures';
+import { expect, findField, findText, selectOption, tap, test } from '../support/fixtures';
 
 test('an alert leads through three bids to a saving that a resident sees per month', async ({
   api,
@@ -34,7 +26,8 @@ test('an alert leads through three bids to a saving that a resident sees per mon
     Vertical: '299000',
   })) {
     await tap(page, 'Add bid');
-    await fillFields(page, { Supplier: supplier, 'Monthly amount': cents });
+    await findField(page, 'Supplier').fill(supplier);
+    await findField(page, 'Monthly amount').fill(cents);
     await tap(page, 'Save bid');
     await expect(findText(page, supplier)).toBeVisible();
   }
@@ -51,11 +44,9 @@ test('an alert leads through three bids to a saving that a resident sees per mon
   await expect(findText(page, 'Why Ascenda was chosen')).toBeVisible();
 
   await page.goto('/expenses/new');
-  await fillFields(page, {
-    Amount: '228000',
-    Supplier: 'Ascenda',
-    Description: 'Elevator maintenance',
-  });
+  await findField(page, 'Amount').fill('228000');
+  await findField(page, 'Supplier').fill('Ascenda');
+  await findField(page, 'Description').fill('Elevator maintenance');
   await selectOption(page, 'Category', 'Elevators');
   await tap(page, 'Save expense');
   await expect(findText(page, 'Recorded by')).toBeVisible();
