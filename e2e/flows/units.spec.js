@@ -33,6 +33,17 @@ test('a bad unit file is explained, and the corrected one creates the condo', as
   await expect(page.getByTestId('invite-code')).toBeVisible();
 });
 
+test('a repeated unit in a pasted list is named by its row', async ({ api, openApp }) => {
+  const page = await openApp(await api.createUser('Paula Andrade', 'manager'), '/condos/new');
+  await submitCondoDetails(page, 'Edifício Acácias');
+
+  await tap(page, 'Paste a list');
+  await findField(page, 'One unit per line').fill('A-101\nA-101');
+  await tap(page, 'Use this list');
+
+  await expect(findText(page, 'Row 2')).toBeVisible();
+});
+
 test('a manager renames a unit, and is asked before losing the edit', async ({ api, openApp }) => {
   const { manager, path } = await api.createBuilding();
   const page = await openApp(manager, '/condo-settings');

@@ -1,7 +1,7 @@
 import { defineScreenshots } from '../support/camera';
 import { tap } from '../support/fixtures';
 
-defineScreenshots('company', async ({ api, signIn, open, capture, pick }) => {
+defineScreenshots('company', async ({ signIn, open, capture, pick }) => {
   const page = await open(await signIn('company'), '/company');
   await capture(page, '0-dashboard');
 
@@ -28,7 +28,9 @@ defineScreenshots('company', async ({ api, signIn, open, capture, pick }) => {
   await capture(managerPage, '9-overview');
   await capture(managerPage, '10-consent', '/company-link');
 
-  const newPage = await open(await api.createUser('Tiago Neves', 'company'), '/company');
+  const founder = await signIn('rita.campos');
+  await founder.send('PATCH', '/me', { name: 'Rita Campos', roleDefault: 'company' });
+  const newPage = await open(founder, '/company');
   await capture(newPage, '11-no-company');
   await capture(newPage, '12-new-company', '/company/new');
 });

@@ -1,5 +1,5 @@
 import { defineScreenshots } from '../support/camera';
-import { findField, selectOption, tap } from '../support/fixtures';
+import { findField, tap } from '../support/fixtures';
 
 defineScreenshots('onboarding', async ({ api, signIn, open, capture, pick }) => {
   const signedOut = await open(null, '/');
@@ -12,8 +12,10 @@ defineScreenshots('onboarding', async ({ api, signIn, open, capture, pick }) => 
   await capture(page, '5-join', '/join?code=VARANDA2');
   await capture(page, '6-create', '/condos/new');
   await findField(page, pick('Condo name', 'Nome do condomínio')).fill('Edifício Acácias');
-  await findField(page, pick('City', 'Cidade')).fill('Santos');
-  await selectOption(page, pick('State', 'Estado'), 'São Paulo');
+  await findField(page, pick('City', 'Cidade')).fill('Salvador');
+  await tap(page, /^(State|Estado): /);
+  await capture(page, '6-state');
+  await tap(page, 'Bahia (BA)');
   await tap(page, pick('Continue', 'Continuar'));
   await capture(page, '7-unit-sources');
   await tap(page, pick('Generate from floors', 'Gerar por andares'));

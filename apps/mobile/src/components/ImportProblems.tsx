@@ -41,6 +41,11 @@ const t = defineMessages({
   ],
 });
 
+/** A table without a header reports column indexes, which the user never saw. */
+function isColumnName(column: string | null): boolean {
+  return !/^\d*$/.test(column ?? '');
+}
+
 export function ImportProblems({ problems }: { problems: ImportProblem[] }) {
   if (problems.length === 0) return null;
   return (
@@ -52,7 +57,7 @@ export function ImportProblems({ problems }: { problems: ImportProblem[] }) {
             icon="alert-circle"
             tone="danger"
             title={t(code, { value: value ?? '' })}
-            subtitle={joinParts(row !== null && t('row', { row }), column)}
+            subtitle={joinParts(row !== null && t('row', { row }), isColumnName(column) && column)}
           />
         ))}
       </ListGroup>

@@ -1,4 +1,4 @@
-import { IconButton, Row, Text } from '@varanda/ui';
+import { createStyles, IconButton, Row, radius, sizes, Text } from '@varanda/ui';
 import { addMonths, parseISO } from 'date-fns';
 import { capitalize, formatApiMonth, formatDate } from '@/i18n/format';
 import { defineMessages } from '@/i18n/messages';
@@ -21,8 +21,10 @@ interface MonthStepperProps {
 
 export function MonthStepper({ value, onChange, maxMonth }: MonthStepperProps) {
   return (
-    <Row>
+    <Row gap="none" style={useStyles().stepper}>
       <IconButton
+        plain
+        color="text"
         icon="chevron-back"
         label={t('previous')}
         onPress={() => onChange(shiftMonth(value, -1))}
@@ -31,6 +33,8 @@ export function MonthStepper({ value, onChange, maxMonth }: MonthStepperProps) {
         {capitalize(formatDate(value, 'monthYear'))}
       </Text>
       <IconButton
+        plain
+        color="text"
         icon="chevron-forward"
         label={t('next')}
         disabled={maxMonth !== undefined && value >= maxMonth}
@@ -39,3 +43,14 @@ export function MonthStepper({ value, onChange, maxMonth }: MonthStepperProps) {
     </Row>
   );
 }
+
+// One box, so that its left arrow is not mistaken for the header's back button above it.
+const useStyles = createStyles((colors) => ({
+  stepper: {
+    minHeight: sizes.button,
+    borderRadius: radius.input,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

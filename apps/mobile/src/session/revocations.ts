@@ -2,7 +2,7 @@ import { ApiError, signOut } from '@varanda/api';
 import type { SecureStorage } from '@/platform/services';
 
 /** The tokens of sessions that ended on this device and are still valid on the server. */
-const PENDING_KEY = 'varanda.pendingRevocations';
+const PENDING_KEY = 'pendingRevocations';
 
 async function listPendingTokens(storage: SecureStorage): Promise<string[]> {
   return JSON.parse((await storage.getItem(PENDING_KEY)) ?? '[]');

@@ -3,7 +3,7 @@ import { api, buildProfile, renderApp } from '@test/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { enqueueRevocation, revokePendingTokens } from './revocations';
 
-const PENDING_KEY = 'varanda.pendingRevocations';
+const PENDING_KEY = 'pendingRevocations';
 
 function listRevokedTokens() {
   const requests = api.history.post.filter(({ url }) => url === '/auth/sign-out');

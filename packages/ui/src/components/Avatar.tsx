@@ -2,6 +2,7 @@ import { Image, type ImageSource } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../theme';
 import type { Tone } from '../tokens';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 const TONES: Tone[] = ['warning', 'info', 'success', 'primary'];
@@ -24,15 +25,20 @@ function getTone(name: string): Tone {
 }
 
 export function Avatar({ name, source, size = 40 }: AvatarProps) {
+  const initials = getInitials(name);
   const tone = getTone(name);
   const backgroundColor = useColors()[`${tone}Tint`];
   const shape = { width: size, height: size, borderRadius: size / 2, backgroundColor };
   const lettering = { fontSize: size * 0.35, lineHeight: size * 0.5 };
   return (
     <View aria-hidden style={[styles.avatar, shape]}>
-      <Text variant="label" color={tone} allowFontScaling={false} style={lettering}>
-        {getInitials(name)}
-      </Text>
+      {initials ? (
+        <Text variant="label" color={tone} allowFontScaling={false} style={lettering}>
+          {initials}
+        </Text>
+      ) : (
+        <Icon name="person" size={size * 0.45} color={tone} />
+      )}
       {source && <Image source={source} style={StyleSheet.absoluteFill} />}
     </View>
   );

@@ -51,7 +51,7 @@ export function ProfileFields({ form }: Pick<ReturnType<typeof useProfileForm>, 
   return (
     <>
       <Column gap="xs" align="center">
-        <PersonAvatar person={{ name: name || '?', photo }} size={88} />
+        <PersonAvatar person={{ name, photo }} size={88} />
         <Button
           variant="plain"
           compact

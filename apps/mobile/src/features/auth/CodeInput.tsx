@@ -48,7 +48,7 @@ export function CodeInput({ initialCode, onChange }: CodeInputProps) {
       defaultValue={initialCode}
       maxLength={CODE_LENGTH + 1}
       handleTextChange={changeCode}
-      onFocus={moveFocusToFirstEmptyCell}
+      onFocus={() => requestAnimationFrame(moveFocusToFirstEmptyCell)}
       maxFontSizeMultiplier={maxFontScale.control}
       handleCellTextChange={spreadPastedCode}
       autoFocus={!initialCode}

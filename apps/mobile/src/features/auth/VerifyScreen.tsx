@@ -43,12 +43,14 @@ export function VerifyScreen() {
         />
       }
     >
-      <IconTile icon="mail-unread" size={64} />
-      <Column gap="sm">
-        <Text variant="title" role="heading">
+      <Column align="center">
+        <IconTile icon="mail-unread" size={72} />
+        <Text variant="title" role="heading" align="center">
           {t('checkMail')}
         </Text>
-        <Text color="textMuted">{t('codeSentTo', { email })}</Text>
+        <Text color="textMuted" align="center">
+          {t('codeSentTo', { email })}
+        </Text>
       </Column>
       <CodeInput key={linkCode} initialCode={linkCode} onChange={changeCode} />
       <Button

@@ -1,5 +1,6 @@
 import { useCreateCompany } from '@varanda/api';
 import { CreateCompanyBody } from '@varanda/api/validation';
+import { Callout } from '@varanda/ui';
 import { router } from 'expo-router';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormText } from '@/components/form/fields';
@@ -17,6 +18,7 @@ export function NewCompanyScreen() {
       submitLabel={t('createCompany')}
       onSubmit={(data) => create.mutate({ data })}
     >
+      <Callout tone="info" icon="business" text={t('createCompanyText')} />
       <FormText
         control={form.control}
         name="name"

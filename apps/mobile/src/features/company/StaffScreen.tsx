@@ -150,7 +150,8 @@ export function StaffScreen({ company }: CompanyProps) {
                       key={id}
                       icon="mail"
                       tone="neutral"
-                      title={email}
+                      title={t('awaitingAnswer')}
+                      subtitle={email}
                       isTrailingFixed
                       trailing={
                         isOwner && (

@@ -40,6 +40,10 @@ export const t = defineMessages({
     'Cadastre sua administradora ou peça ao responsável um convite para {{email}}.',
   ],
   createCompany: ['Create company', 'Cadastrar administradora'],
+  createCompanyText: [
+    'You will be its owner. Next, add your condos and invite your staff.',
+    'Você será o responsável. Em seguida, adicione seus condomínios e convide a equipe.',
+  ],
   companyName: ['Company name', 'Nome da administradora'],
   taxId: ['CNPJ', 'CNPJ'],
   taxIdValue: ['CNPJ {{taxId}}', 'CNPJ {{taxId}}'],
@@ -64,6 +68,7 @@ export const t = defineMessages({
   email: ['E-mail', 'E-mail'],
   sendInvitation: ['Send invitation', 'Enviar convite'],
   invitationSent: ['Invitation sent', 'Convite enviado'],
+  awaitingAnswer: ['Awaiting an answer', 'Aguardando resposta'],
   invited: ['Invited', 'Convidados'],
   withdraw: ['Withdraw: {{name}}', 'Cancelar: {{name}}'],
   removeName: ['Remove {{name}}', 'Remover {{name}}'],

@@ -25,6 +25,7 @@ export function CondoWizard({ mutation, onSubmit }: CondoWizardProps) {
   const form = useAppForm(UpdateCondoBody, { name: '', city: '' });
   const drafts = useUnitDrafts([]);
   const [details, setDetails] = useState<Omit<CondoInput, 'units'> | null>(null);
+  const unitCount = drafts.units.length;
   const hasUnsavedInput = form.formState.isDirty && !mutation.isPending && !mutation.isSuccess;
 
   return (
@@ -35,7 +36,7 @@ export function CondoWizard({ mutation, onSubmit }: CondoWizardProps) {
           onBack={() => setDetails(null)}
           footer={
             <SubmitButton
-              label={t('createWithUnits', { count: drafts.units.length })}
+              label={unitCount > 0 ? t('createWithUnits', { count: unitCount }) : t('createCondo')}
               mutation={mutation}
               disabled={!drafts.isValid}
               onPress={() => onSubmit({ ...details, units: drafts.inputs })}

@@ -33,7 +33,9 @@ export function MonthSummaryCard({ month, figures, footnote }: MonthSummaryCardP
             {formatRoundMoney(collectedCents)}
           </Text>
           <Text variant="caption" color="onSummaryMuted" numeric>
-            {t('ofBilled', { amount: formatRoundMoney(billedCents) })}
+            {billedCents > 0
+              ? t('ofBilled', { amount: formatRoundMoney(billedCents) })
+              : t('nothingBilled')}
           </Text>
         </Row>
       </Column>

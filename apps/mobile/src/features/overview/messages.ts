@@ -3,6 +3,7 @@ import { defineMessages } from '@/i18n/messages';
 export const t = defineMessages({
   collectedIn: ['Collected in {{month}}', 'Recebido em {{month}}'],
   ofBilled: ['of {{amount}}', 'de {{amount}}'],
+  nothingBilled: ['Nothing billed yet', 'Nada cobrado ainda'],
   overdue: ['Overdue', 'Em atraso'],
   balance: ['Balance', 'Saldo'],
   requests: ['Requests', 'Chamados'],

@@ -138,6 +138,7 @@ export function UnitEditor({ drafts, header }: { drafts: UnitDrafts; header: Rea
           <ListRow
             title={getLabel(unit)}
             value={formatFraction(unit)}
+            isTrailingFixed
             onPress={() => setEditedIndex(index)}
           />
         )}

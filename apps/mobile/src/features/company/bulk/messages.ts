@@ -1,7 +1,7 @@
 import { defineMessages } from '@/i18n/messages';
 
 export const tBulk = defineMessages({
-  startFrom: ['Start from', 'Partir de'],
+  startFrom: ['Start from', 'Base de cálculo'],
   source_last: ['Last fee', 'Última taxa'],
   source_budget: ['Budget', 'Orçamento'],
   budgetHint: [
