@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanupAsync, configure } from '@testing-library/react-native';
+import { Animated } from 'react-native';
 import { INLINE_RENDER_TIMEOUT_MS } from '@/components/errors';
 import { queryClient } from '@/data/queryClient';
 
@@ -33,6 +34,11 @@ configure({ asyncUtilTimeout: 10_000 });
 
 // Queries notify their components from a timer, which can fire between two steps of a test.
 notifyManager.setNotifyFunction((notify) => act(() => void notify()));
+
+// A toast's spring would go on updating it, frame by frame, outside `act`.
+jest.spyOn(Animated, 'spring').mockImplementation((value, { toValue }) => ({
+  start: () => value.setValue(toValue),
+}));
 
 // Garbage collection timers would keep the Jest process alive.
 const { queries, mutations } = queryClient.getDefaultOptions();
