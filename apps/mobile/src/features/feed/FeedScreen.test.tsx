@@ -52,7 +52,7 @@ test('a timeout offers Retry in place of an empty feed', async () => {
   expect(screen.queryByText('No posts yet — say hello')).toBeNull();
 });
 
-test('a cold start without a server shows cached posts and disables posting', async () => {
+test('a cold start without a server shows cached posts and disables writes', async () => {
   await renderFeedUntilCached();
   quitApp();
 
@@ -63,6 +63,7 @@ test('a cold start without a server shows cached posts and disables posting', as
   expect(await screen.findByText('Offline')).toBeOnTheScreen();
   expect(await screen.findByText(POST.text)).toBeOnTheScreen();
   expect(screen.getByLabelText('Post')).toBeDisabled();
+  expect(screen.getByLabelText('Like, 2')).toBeDisabled();
 });
 
 test('removal from the condo erases its cached posts', async () => {

@@ -50,7 +50,7 @@ function PostBody({ post, isExpanded, children }: PostCardProps & { children?: R
   );
   if (isExpanded) return content;
   return (
-    <Touchable role="link" onPress={() => router.push(`/posts/${post.id}`)}>
+    <Touchable role="link" style={styles.link} onPress={() => router.push(`/posts/${post.id}`)}>
       {content}
     </Touchable>
   );
@@ -112,16 +112,20 @@ interface CounterProps {
   icon: IconName;
   label: string;
   count: number;
+  /** Makes the counter a toggle. */
   isActive?: boolean;
+  disabled?: boolean;
   onPress: () => void;
 }
 
-function Counter({ icon, label, count, isActive, onPress }: CounterProps) {
+function Counter({ icon, label, count, isActive, disabled, onPress }: CounterProps) {
   const color = isActive ? 'primary' : 'textMuted';
   return (
     <Touchable
       aria-label={`${label}, ${count}`}
-      aria-selected={isActive}
+      role={isActive === undefined ? 'button' : 'checkbox'}
+      aria-checked={isActive}
+      disabled={disabled}
       style={styles.counter}
       onPress={onPress}
     >
@@ -135,6 +139,7 @@ function Counter({ icon, label, count, isActive, onPress }: CounterProps) {
 
 function NeighborPostCard({ post, isExpanded }: PostCardProps) {
   const { toggleLike, castVote } = useReactions(post);
+  const isOnline = useIsOnline();
   const hasPoll = post.pollOptions.length > 0;
   return (
     <Card>
@@ -148,6 +153,7 @@ function NeighborPostCard({ post, isExpanded }: PostCardProps) {
           label={t('like')}
           count={post.likeCount}
           isActive={post.isLiked}
+          disabled={!isOnline}
           onPress={toggleLike}
         />
         {!isExpanded && (
@@ -189,6 +195,8 @@ export const PostCard = memo(function PostCard(props: PostCardProps) {
 });
 
 const styles = StyleSheet.create({
+  // The padding reaches into the card's gaps, so one line of text is still a full touch target.
+  link: { paddingVertical: spacing.md, marginVertical: -spacing.md },
   counters: { marginVertical: -spacing.sm },
   counter: {
     minWidth: sizes.touchTarget,
