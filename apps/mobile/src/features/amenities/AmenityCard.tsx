@@ -28,7 +28,9 @@ export function AmenityCard({ amenity }: { amenity: AmenityDetail }) {
   const photo = amenity.archivedAt ? null : amenity.photo;
   return (
     <Card flush gap="none" onPress={() => router.push(`/amenities/${amenity.id}`)}>
-      {photo && <Image source={getThumbnailSource(photo)} style={styles.photo} />}
+      {photo && (
+        <Image source={getThumbnailSource(photo)} recyclingKey={photo.id} style={styles.photo} />
+      )}
       <Row style={styles.body}>
         {!photo && <IconTile {...KIND_TILES[amenity.kind]} size={52} />}
         <Column gap="sm" fill>

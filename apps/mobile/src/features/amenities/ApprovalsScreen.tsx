@@ -30,7 +30,7 @@ function ApprovalCard({ booking }: { booking: BookingLine }) {
         </Row>
         <Badge label={formatFee(booking.feeCents)} />
       </Row>
-      <ApprovalButtons booking={booking} compact />
+      <ApprovalButtons booking={booking} />
     </Card>
   );
 }

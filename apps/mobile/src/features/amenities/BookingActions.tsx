@@ -5,16 +5,16 @@ import {
   useCancelBooking,
   useRejectBooking,
 } from '@varanda/api';
-import { Button, Row } from '@varanda/ui';
+import { Button } from '@varanda/ui';
+import { DecisionButtons } from '@/components/DecisionButtons';
 import { NoteSheet } from '@/components/NoteSheet';
-import { SubmitButton } from '@/components/SubmitButton';
 import { ConfirmSheet, useSheet } from '@/components/sheets';
 import { showErrorToast, showSuccessToast } from '@/components/toast';
 import { formatMoney } from '@/i18n/format';
 import { t } from './messages';
 
 /** A manager's Decline and Approve for a pending booking. */
-export function ApprovalButtons({ booking, compact }: { booking: BookingLine; compact?: boolean }) {
+export function ApprovalButtons({ booking }: { booking: BookingLine }) {
   const sheet = useSheet();
   const bookingId = booking.id;
   const approve = useApproveBooking({
@@ -34,20 +34,14 @@ export function ApprovalButtons({ booking, compact }: { booking: BookingLine; co
     },
   });
   return (
-    <Row gap="sm" align="flex-end">
-      <Button
-        label={t('decline')}
-        variant="secondary"
-        fill
-        compact={compact}
-        onPress={sheet.open}
-      />
-      <SubmitButton
-        label={t('approve')}
-        fill
-        compact={compact}
-        mutation={approve}
-        onPress={() => approve.mutate({ bookingId })}
+    <>
+      <DecisionButtons
+        decline={{ label: t('decline'), onPress: sheet.open }}
+        accept={{
+          label: t('approve'),
+          mutation: approve,
+          onPress: () => approve.mutate({ bookingId }),
+        }}
       />
       <NoteSheet
         {...sheet}
@@ -59,7 +53,7 @@ export function ApprovalButtons({ booking, compact }: { booking: BookingLine; co
         mutation={reject}
         onConfirm={(note) => reject.mutate({ bookingId, data: { note } })}
       />
-    </Row>
+    </>
   );
 }
 
