@@ -87,7 +87,7 @@ export function PackagesScreen() {
         query={query}
         header={
           <>
-            {isFrontDesk && <FrontDeskCard />}
+            {isFrontDesk && !query.isLoadingError && <FrontDeskCard />}
             <SegmentedControl
               options={segments.map((value) => ({ value, label: t(value) }))}
               value={segment}

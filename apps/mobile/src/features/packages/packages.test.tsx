@@ -1,5 +1,5 @@
 import { api, buildPage, buildProfile, CONDO_ID, renderApp } from '@test/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
 
 const CONDO_PATH = `/condos/${CONDO_ID}`;
@@ -74,4 +74,17 @@ test("another condo's code shows an error and stays in the field", async () => {
 
   expect(await screen.findByText('This code is for a package in another condo.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('ZZZZZZ')).toBeOnTheScreen();
+});
+
+test('the front desk sees one error when nothing loads', async () => {
+  api.onGet(`${CONDO_PATH}/front-desk`).reply(503, { code: 'unavailable' });
+  api.onGet(`${CONDO_PATH}/packages`).reply(503, { code: 'unavailable' });
+
+  renderApp('/packages', { profile: CONCIERGE });
+
+  await waitFor(() =>
+    expect(api.history.get.map(({ url }) => url)).toContain(`${CONDO_PATH}/packages`),
+  );
+  await waitFor(() => expect(screen.queryByTestId('skeleton')).toBeNull());
+  expect(screen.getAllByText('Retry')).toHaveLength(1);
 });

@@ -2,6 +2,7 @@ import { useCountUnreadMessages, useGetOwnProvider } from '@varanda/api';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { t as tChat } from '@/features/chat/messages';
+import { t as tHome } from '@/features/home/messages';
 import { AppTabs } from '@/session/TabBar';
 import { AccountSection } from './AccountSection';
 import { t, tQuote } from './messages';
@@ -13,10 +14,11 @@ export function ProviderTabs() {
   const unread = useCountUnreadMessages().data;
   if (!query.data) {
     return (
-      <Screen title={tQuote('quotes')} isTab>
+      <Screen title={tHome('providerHome')} isTab>
         <QueryBoundary query={query} skeleton="summary">
           {() => null}
         </QueryBoundary>
+        <AccountSection />
       </Screen>
     );
   }

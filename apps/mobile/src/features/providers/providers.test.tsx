@@ -89,3 +89,12 @@ test('a completed job without a rating asks its requester for one', async () => 
 
   expect(await screen.findByText('Rate this job')).toBeOnTheScreen();
 });
+
+test('a provider can sign out while their profile fails to load', async () => {
+  api.onGet('/me/provider').reply(503, { code: 'unavailable' });
+
+  renderApp('/', { profile: { ...buildProfile(null), roleDefault: 'provider' } });
+
+  await screen.findByText('Retry');
+  expect(screen.getByText('Sign out')).toBeOnTheScreen();
+});
