@@ -39,7 +39,6 @@ def get_budget(condo_id: UUID, year: int) -> AnnualBudget:
     for month, category, cents in rows:
         spent[month.year, category] += cents
     recorded_month_count = len({row.month for row in rows if row.month.year < year}) or 12
-    total_cents = sum(amounts.values())
     lines = [
         BudgetLine(
             category=category,
@@ -49,10 +48,7 @@ def get_budget(condo_id: UUID, year: int) -> AnnualBudget:
         )
         for category in ExpenseCategory
     ]
-    monthly_fee_cents = -(-total_cents // 12)
-    return AnnualBudget(
-        year=year, total_cents=total_cents, monthly_fee_cents=monthly_fee_cents, lines=lines
-    )
+    return AnnualBudget(year=year, total_cents=sum(amounts.values()), lines=lines)
 
 
 def save_budget(member: Member, details: BudgetInput) -> None:

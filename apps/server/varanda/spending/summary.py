@@ -71,7 +71,7 @@ def list_bar_months(month: date, current_month: date, period: SpendingPeriod) ->
     return [add_months(last_month, offset) for offset in range(1 - BAR_COUNT, 1)]
 
 
-def add_up(
+def sum_by_category(
     amounts_by_month: Mapping[date, Mapping[str, int]], months: Iterable[date]
 ) -> Counter[str]:
     totals: Counter[str] = Counter()
@@ -120,8 +120,8 @@ def get_summary(
         }
         for item in bar_months
     }
-    spent, budget = add_up(amounts, months), add_up(budgets, months)
-    previous, year_ago = add_up(amounts, previous_months), add_up(amounts, year_ago_months)
+    spent, budget = sum_by_category(amounts, months), sum_by_category(budgets, months)
+    previous, year_ago = sum_by_category(amounts, previous_months), sum_by_category(amounts, year_ago_months)
     categories = [
         CategorySpending(
             category=ExpenseCategory(category),
@@ -141,7 +141,7 @@ def get_summary(
         is_in_progress=months[-1] >= current_month,
         has_expenses=context.latest_month is not None,
         total_cents=spent.total(),
-        complete_cents=add_up(amounts, complete_months).total(),
+        complete_cents=sum_by_category(amounts, complete_months).total(),
         budget_cents=budget.total(),
         previous_cents=previous.total(),
         year_ago_cents=year_ago.total(),

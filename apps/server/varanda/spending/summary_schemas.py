@@ -134,11 +134,8 @@ class BudgetLine(Schema):
 
 
 class AnnualBudget(Schema):
-    """`monthlyFeeCents` is the building's monthly fee that covers `totalCents`."""
-
     year: int
     total_cents: int
-    monthly_fee_cents: int
     lines: list[BudgetLine]
 
 

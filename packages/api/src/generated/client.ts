@@ -374,13 +374,9 @@ export interface BudgetLine {
   suggestedCents: number;
 }
 
-/**
- * `monthlyFeeCents` is the building's monthly fee that covers `totalCents`.
- */
 export interface AnnualBudget {
   year: number;
   totalCents: number;
-  monthlyFeeCents: number;
   lines: BudgetLine[];
 }
 

@@ -2,6 +2,7 @@ import type { AlertLine } from '@varanda/api';
 import { Badge, Button, Callout, Card, Column, IconTile, Row, Text } from '@varanda/ui';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
+import { MoneySentence } from '@/components/MoneySentence';
 import { useShare } from '@/features/spending/share';
 import { describeAlert, tAlert } from './alertText';
 import {
@@ -20,7 +21,7 @@ export function AlertHeading({ alert, text }: { alert: AlertLine; text?: string 
       <IconTile icon={description.icon} tone="warning" />
       <Column gap="xs" fill>
         <Text variant="label">{description.title}</Text>
-        <Text color="textMuted">{text ?? description.text}</Text>
+        <MoneySentence color="textMuted" text={text ?? description.text} />
       </Column>
     </Row>
   );

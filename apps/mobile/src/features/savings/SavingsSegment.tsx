@@ -16,6 +16,7 @@ import {
   Text,
 } from '@varanda/ui';
 import { router } from 'expo-router';
+import { MoneySentence } from '@/components/MoneySentence';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { getShareLink } from '@/data/http';
@@ -56,11 +57,12 @@ function SavedCard({
       </Text>
       <Amount color="onSummary" value={formatRoundMoney(savedCents)} />
       {share && (
-        <Text color="onSummary">
-          {t(savedCents < 0 ? 'negativeEffect' : effect, {
+        <MoneySentence
+          color="onSummary"
+          text={t(savedCents < 0 ? 'negativeEffect' : effect, {
             amount: share.format(Math.abs(monthlyCents)),
           })}
-        </Text>
+        />
       )}
     </Card>
   );

@@ -1,5 +1,6 @@
 import type { SpendingSummary } from '@varanda/api';
-import { Card, Icon, Row, Section, Text } from '@varanda/ui';
+import { Card, Icon, Row, Section } from '@varanda/ui';
+import { MoneySentence } from '@/components/MoneySentence';
 import { describeChanges } from './changes';
 import { t } from './messages';
 
@@ -15,7 +16,7 @@ export function ChangesSection({ summary }: { summary: SpendingSummary }) {
               name={differenceCents > 0 ? 'trending-up' : 'trending-down'}
               color={differenceCents > 0 ? 'warning' : 'success'}
             />
-            <Text fill>{text}</Text>
+            <MoneySentence fill text={text} />
           </Row>
         ))}
       </Card>
