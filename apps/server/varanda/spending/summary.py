@@ -121,7 +121,8 @@ def get_summary(
         for item in bar_months
     }
     spent, budget = sum_by_category(amounts, months), sum_by_category(budgets, months)
-    previous, year_ago = sum_by_category(amounts, previous_months), sum_by_category(amounts, year_ago_months)
+    previous = sum_by_category(amounts, previous_months)
+    year_ago = sum_by_category(amounts, year_ago_months)
     categories = [
         CategorySpending(
             category=ExpenseCategory(category),
