@@ -94,7 +94,8 @@ def select_charges(condo_id: Any, schema: type[Schema]) -> AnySelect:
     return (
         select(*get_columns(Charge, schema), Unit.label.label("unit_label"))
         .join_from(Charge, Unit)
-        .where(Charge.condo_id == condo_id)
+        # Given `Charge.condo_id`, PostgreSQL may walk the whole condo to find one unit's charges.
+        .where(Unit.condo_id == condo_id)
     )
 
 
@@ -107,6 +108,8 @@ def build_charge_list(
     if is_own_only:
         unit_lists = (bindparam(name, type_=UUID_ARRAY) for name in ("unit_ids", "owned_unit_ids"))
         statement = statement.where(match_addressed_charges(bindparam("user_id"), *unit_lists))
+    else:
+        statement = statement.where(Charge.condo_id == bindparam("condo_id"))
     if "fee_run_id" in filter_names:
         return PagedStatement(statement, ChargeLine, (Unit.position,), descending=False)
     return PagedStatement(statement, ChargeLine, (Charge.due_date, Charge.id))

@@ -12,7 +12,7 @@ from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
 from flask_sqlalchemy.session import Session
 from pydantic import BaseModel, TypeAdapter
-from pydantic_core import to_json
+from pydantic_core import from_json, to_json
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 from uuid_utils.compat import uuid7
@@ -113,6 +113,7 @@ def connect_database(app: Flask, settings: Settings) -> None:
             "max_overflow": 0,
             "pool_timeout": 10,
             "hide_parameters": True,
+            "json_deserializer": from_json,
             "connect_args": {
                 "options": f"-c timezone=UTC {session_settings}",
                 "connect_timeout": 5,
