@@ -37,7 +37,9 @@ BOOKING_LINES = (
 
 
 def list_own_bookings(member: Member, query: BookingQuery) -> Page[BookingLine]:
-    is_upcoming = IS_ACTIVE_BOOKING & (Booking.end > get_now())
+    now = get_now()
+    # No booking is longer than a day, which bounds the index scan.
+    is_upcoming = IS_ACTIVE_BOOKING & (Booking.end > now) & (Booking.start > now - ONE_DAY)
     is_past_scope = query.scope == BookingScope.PAST
     statement = BOOKING_LINES.where(
         Booking.condo_id == member.condo_id,

@@ -1,4 +1,4 @@
-"""One JSON line per log record. A request's lines share the id in its `X-Request-Id` header."""
+"""One JSON line per request and per log record. A request's lines share its `X-Request-Id`."""
 
 import json
 import logging
@@ -10,24 +10,21 @@ from time import perf_counter
 from flask import Flask, Response, g, has_request_context, request
 from uuid_utils import uuid7
 
-logger = logging.getLogger("varanda.request")
-
 REQUEST_ID_HEADER = "X-Request-Id"
 VALID_REQUEST_ID = re.compile(r"[\w-]{1,64}", re.ASCII)
 
 
+def format_line(level: str, message: str, request_id: str | None, **fields: object) -> str:
+    time = datetime.now(UTC).isoformat()
+    entry = {"time": time, "level": level, "message": message, "requestId": request_id}
+    return json.dumps(entry | fields)
+
+
 class JsonFormatter(logging.Formatter):
     def format(self, record: logging.LogRecord) -> str:
-        entry = {
-            "time": datetime.fromtimestamp(record.created, UTC).isoformat(),
-            "level": record.levelname,
-            "message": record.getMessage(),
-            "requestId": g.get("request_id") if has_request_context() else None,
-            **getattr(record, "fields", {}),
-        }
-        if record.exc_info:
-            entry["exception"] = self.formatException(record.exc_info)
-        return json.dumps(entry)
+        request_id = g.get("request_id") if has_request_context() else None
+        fields = {"exception": self.formatException(record.exc_info)} if record.exc_info else {}
+        return format_line(record.levelname, record.getMessage(), request_id, **fields)
 
 
 def start_request() -> None:
@@ -37,16 +34,22 @@ def start_request() -> None:
 
 
 def log_request(response: Response) -> Response:
-    response.headers[REQUEST_ID_HEADER] = g.request_id
-    # The route pattern is logged in place of the URL, which can hold codes and signatures.
-    fields = {
-        "method": request.method,
-        "route": request.url_rule.rule if request.url_rule else None,
-        "status": response.status_code,
-        "durationMs": round((perf_counter() - g.started_at) * 1000, 1),
-        "client": request.remote_addr,
-    }
-    logger.info("request", extra={"fields": fields})
+    """Write to standard output directly, since a `logging` record costs more than the line."""
+    request_id, url_rule = g.request_id, request.url_rule
+    response.headers[REQUEST_ID_HEADER] = request_id
+    line = format_line(
+        "INFO",
+        "request",
+        request_id,
+        method=request.method,
+        # The route pattern is logged in place of the URL, which can hold codes and signatures.
+        route=url_rule.rule if url_rule else None,
+        status=response.status_code,
+        durationMs=round((perf_counter() - g.started_at) * 1000, 1),
+        client=request.remote_addr,
+    )
+    sys.stdout.write(f"{line}\n")
+    sys.stdout.flush()
     return response
 
 
@@ -54,8 +57,5 @@ def enable_request_log(app: Flask) -> None:
     handler = logging.StreamHandler(sys.stdout)
     handler.setFormatter(JsonFormatter())
     logging.basicConfig(handlers=[handler], level=logging.WARNING)
-    # The formatter prints none of these, so records need not collect them.
-    logging.logThreads = logging.logProcesses = logging.logMultiprocessing = False
-    logger.setLevel(logging.INFO)
     app.before_request(start_request)
     app.after_request(log_request)
