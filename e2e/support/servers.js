@@ -7,7 +7,7 @@ import { expect } from '@playwright/test';
 
 const PREVIEW_DIRECTORY = 'apps/mobile/dev/dist';
 
-async function listen(server) {
+async function listenOnFreePort(server) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return server.address().port;
 }
@@ -19,13 +19,13 @@ export async function startPreview() {
     const isAsset = basename(path).includes('.') && existsSync(path);
     response.end(readFileSync(isAsset ? path : join(PREVIEW_DIRECTORY, 'index.html')));
   });
-  return { url: `http://127.0.0.1:${await listen(server)}`, stop: () => server.close() };
+  return { url: `http://127.0.0.1:${await listenOnFreePort(server)}`, stop: () => server.close() };
 }
 
 /** Starts the server's development entry on a free port and a scratch database of its own. */
 export async function startApi({ isSeeded }) {
   const probe = createServer();
-  const port = await listen(probe);
+  const port = await listenOnFreePort(probe);
   await once(probe.close(), 'close');
   const url = `http://127.0.0.1:${port}`;
   const env = { ...process.env, HOST: '127.0.0.1', PORT: port, SEED: isSeeded ? '1' : '0' };

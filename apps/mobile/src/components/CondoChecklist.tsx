@@ -1,5 +1,7 @@
-import { Avatar, ListGroup, ListRow } from '@varanda/ui';
+import { Avatar, ListGroup, ListRow, type ListRowProps } from '@varanda/ui';
+import type { ReactElement, ReactNode } from 'react';
 import { defineMessages } from '@/i18n/messages';
+import { VirtualList } from './PagedList';
 
 const t = defineMessages({ allCondos: ['All {{count}} condos', 'Todos os {{count}} condomínios'] });
 
@@ -9,36 +11,55 @@ interface CondoChecklistProps {
   onChange: (ids: string[]) => void;
 }
 
-/** Selects the condos of a bulk action. */
-export function CondoChecklist({ condos, selectedIds, onChange }: CondoChecklistProps) {
+type ChecklistRow = ListRowProps & { id: string };
+
+function buildRows({ condos, selectedIds, onChange }: CondoChecklistProps): ChecklistRow[] {
   const isAllSelected = condos.every(({ id }) => selectedIds.includes(id));
-  const toggleCondo = (id: string) =>
-    onChange(
-      selectedIds.includes(id) ? selectedIds.filter((other) => other !== id) : [...selectedIds, id],
-    );
+  const allRow: ChecklistRow = {
+    id: 'all',
+    icon: 'business',
+    tone: 'neutral',
+    title: t('allCondos', { count: condos.length }),
+    isChecked: isAllSelected,
+    onPress: () => onChange(isAllSelected ? [] : condos.map(({ id }) => id)),
+  };
+  const condoRows = condos.map(({ id, name, subtitle }) => {
+    const isChecked = selectedIds.includes(id);
+    return {
+      id,
+      leading: <Avatar name={name} />,
+      title: name,
+      subtitle,
+      isChecked,
+      onPress: () =>
+        onChange(isChecked ? selectedIds.filter((other) => other !== id) : [...selectedIds, id]),
+    };
+  });
+  return condos.length > 1 ? [allRow, ...condoRows] : condoRows;
+}
+
+function renderRow({ id, ...row }: ChecklistRow) {
+  return <ListRow key={id} {...row} isMultiple />;
+}
+
+/** Selects the condos of a bulk action, as a field of a form. */
+export function CondoChecklist(props: CondoChecklistProps) {
+  return <ListGroup>{buildRows(props).map(renderRow)}</ListGroup>;
+}
+
+/** Selects the condos of a bulk action, as the content of a `ScreenFrame`. */
+export function VirtualCondoChecklist({
+  header,
+  footer,
+  ...checklist
+}: CondoChecklistProps & { header: ReactNode; footer: ReactElement }) {
   return (
-    <ListGroup>
-      {condos.length > 1 && (
-        <ListRow
-          icon="business"
-          tone="neutral"
-          title={t('allCondos', { count: condos.length })}
-          isChecked={isAllSelected}
-          isMultiple
-          onPress={() => onChange(isAllSelected ? [] : condos.map(({ id }) => id))}
-        />
-      )}
-      {condos.map(({ id, name, subtitle }) => (
-        <ListRow
-          key={id}
-          leading={<Avatar name={name} />}
-          title={name}
-          subtitle={subtitle}
-          isChecked={selectedIds.includes(id)}
-          isMultiple
-          onPress={() => toggleCondo(id)}
-        />
-      ))}
-    </ListGroup>
+    <VirtualList
+      items={buildRows(checklist)}
+      getKey={({ id }) => id}
+      renderItem={renderRow}
+      header={header}
+      footer={footer}
+    />
   );
 }

@@ -17,20 +17,20 @@ class Brush:
     center_x: float
     scale: float
 
-    def locate(self, x: float, y: float) -> tuple[float, float]:
+    def scale_point(self, x: float, y: float) -> tuple[float, float]:
         return self.center_x + x * self.scale, 670 - y * self.scale
 
     def draw_box(
         self, width: float, bottom: float, top: float, color: str, radius: int = 0
     ) -> None:
-        corners = (self.locate(-width / 2, top), self.locate(width / 2, bottom))
+        corners = (self.scale_point(-width / 2, top), self.scale_point(width / 2, bottom))
         self.canvas.rounded_rectangle(corners, radius * self.scale, color)
 
     def draw_circle(self, x: float, y: float, radius: float, color: str) -> None:
-        self.canvas.circle(self.locate(x, y), radius * self.scale, color)
+        self.canvas.circle(self.scale_point(x, y), radius * self.scale, color)
 
     def draw_polygon(self, points: list[tuple[float, float]], color: str) -> None:
-        self.canvas.polygon([self.locate(x, y) for x, y in points], color)
+        self.canvas.polygon([self.scale_point(x, y) for x, y in points], color)
 
     def draw_drop(self, y: float, color: str) -> None:
         self.draw_circle(0, y, 6, color)

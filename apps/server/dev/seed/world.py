@@ -57,7 +57,7 @@ class World:
         return datetime.combine(day, time(hour), ZoneInfo(self.condo.time_zone))
 
     @contextmanager
-    def travel_to(self, moment: datetime) -> Iterator[None]:
+    def override_clock(self, moment: datetime) -> Iterator[None]:
         """Run services as if it were `moment`."""
         previous = self.clock.frozen_at
         self.clock.freeze(moment)

@@ -21,11 +21,11 @@ def former_staff(office, building):
 
 
 @pytest.fixture
-def rival_staff(app):
+def other_company_staff(app):
     return Office(app).add_staff()
 
 
-@pytest.mark.parametrize("outsider", ["rival_staff", "former_staff", "manager", "resident"])
+@pytest.mark.parametrize("outsider", ["other_company_staff", "former_staff", "manager", "resident"])
 def test_company_does_not_exist_for_outsiders(request, office, building, former_staff, outsider):
     client = request.getfixturevalue(outsider)
     # Valid for every operation, so that each request reaches the access check.
@@ -48,8 +48,8 @@ def test_former_staff_lose_the_condos(building, former_staff):
     former_staff.get(f"{building.path}/overview", expect=404)
 
 
-def test_staff_of_another_company_cannot_open_a_condo(office, rival_staff):
-    rival_staff.get(f"/condos/{office.create_condo()}/overview", expect=404)
+def test_staff_of_another_company_cannot_open_a_condo(office, other_company_staff):
+    other_company_staff.get(f"/condos/{office.create_condo()}/overview", expect=404)
 
 
 def test_bulk_fee_cannot_reach_another_companys_condo(app, office):

@@ -27,12 +27,12 @@ def deadline(terms):
 
 
 @pytest.fixture
-def pass_deadline(clock, deadline, run_jobs):
-    def pass_deadline():
+def expire_deadline(clock, deadline, run_jobs):
+    def expire_deadline():
         clock.freeze(deadline)
         run_jobs()
 
-    return pass_deadline
+    return expire_deadline
 
 
 @pytest.fixture

@@ -104,11 +104,11 @@ def test_prices_can_fall_after_a_commitment(manager, resident, open_purchase, te
     assert resident.get(path)["priceCents"] == 1900
 
 
-def test_extended_campaign_stays_open(manager, open_purchase, pass_deadline):
+def test_extended_campaign_stays_open(manager, open_purchase, expire_deadline):
     path = open_purchase()
     manager.post(f"{path}/extend", {"deadline": "2027-01-20T18:00:00-03:00"})
 
-    pass_deadline()
+    expire_deadline()
 
     assert manager.get(path)["status"] == "open"
 

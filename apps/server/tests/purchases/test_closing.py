@@ -13,24 +13,24 @@ def list_amounts(building):
 
 
 def test_failure_notifies_and_charges_nothing(
-    building, resident, open_purchase, pass_deadline, list_push_titles
+    building, resident, open_purchase, expire_deadline, list_push_titles
 ):
     path = open_purchase()
     resident.put(f"{path}/commitment", {"qty": 6})
 
-    pass_deadline()
+    expire_deadline()
 
     assert resident.get(path)["status"] == "failed"
     assert list_amounts(building) == []
     assert list_push_titles(resident)[-1] == "Minimum not reached"
 
 
-def test_everyone_pays_the_final_tier(building, resident, neighbor, open_purchase, pass_deadline):
+def test_everyone_pays_the_final_tier(building, resident, neighbor, open_purchase, expire_deadline):
     path = open_purchase(tiers=[{"minQty": 12, "unitPriceCents": 1500}])
     resident.put(f"{path}/commitment", {"qty": 2})
     neighbor.put(f"{path}/commitment", {"qty": 10})
 
-    pass_deadline()
+    expire_deadline()
 
     assert list_amounts(building) == [3000, 15_000]
 
@@ -48,7 +48,7 @@ def test_concurrent_workers_close_once(
 
 
 def test_crash_during_closing_is_retried(
-    building, resident, open_purchase, pass_deadline, monkeypatch
+    building, resident, open_purchase, expire_deadline, monkeypatch
 ):
     path = open_purchase()
     resident.put(f"{path}/commitment", {"qty": 10})
@@ -60,10 +60,10 @@ def test_crash_during_closing_is_retried(
 
     with monkeypatch.context() as patch:
         patch.setattr(campaigns, "create_charges", fail_after_charges)
-        pass_deadline()
+        expire_deadline()
     assert (resident.get(path)["status"], list_amounts(building)) == ("open", [])
 
-    pass_deadline()
+    expire_deadline()
 
     assert list_amounts(building) == [20_000]
 

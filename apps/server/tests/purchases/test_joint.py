@@ -56,8 +56,8 @@ def test_only_the_organizer_cancels(condos, get_path):
     condos[1].manager.post(f"{get_path(condos[1])}/cancel", {"note": "No"}, expect=403)
 
 
-def test_delivery_books_an_expense_in_each_condo(condos, get_path, pass_deadline):
-    pass_deadline()
+def test_delivery_books_an_expense_in_each_condo(condos, get_path, expire_deadline):
+    expire_deadline()
 
     for condo, qty in zip(condos, (5, 5, 3), strict=True):
         condo.manager.post(f"{get_path(condo)}/delivery", {"deliveredQty": qty})
@@ -67,16 +67,16 @@ def test_delivery_books_an_expense_in_each_condo(condos, get_path, pass_deadline
     assert condos[0].manager.get(get_path(condos[0]))["status"] == "delivered"
 
 
-def test_delivery_is_recorded_once(manager, building, condos, get_path, pass_deadline):
-    pass_deadline()
+def test_delivery_is_recorded_once(manager, building, condos, get_path, expire_deadline):
+    expire_deadline()
     manager.post(f"{get_path(building)}/delivery", {"deliveredQty": 5})
 
     manager.post(f"{get_path(building)}/delivery", {"deliveredQty": 5}, expect=409)
 
 
-def test_delivery_adds_the_saving_on_the_delivered_quantity(condos, get_path, pass_deadline):
+def test_delivery_adds_the_saving_on_the_delivered_quantity(condos, get_path, expire_deadline):
     guest = condos[1]
-    pass_deadline()
+    expire_deadline()
 
     guest.manager.post(f"{get_path(guest)}/delivery", {"deliveredQty": 3})
 
@@ -123,10 +123,10 @@ def test_added_condo_is_notified_once(manager, building, company_condos, get_pat
 
 
 def test_staff_of_several_condos_get_each_notification_once(
-    manager, building, company_condos, get_path, pass_deadline, list_push_titles
+    manager, building, company_condos, get_path, expire_deadline, list_push_titles
 ):
     manager.post(f"{get_path(building)}/company-condos")
 
-    pass_deadline()
+    expire_deadline()
 
     assert list_push_titles(manager) == ["Minimum not reached"]

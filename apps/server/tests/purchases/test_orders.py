@@ -6,12 +6,12 @@ from tests.support.client import run_concurrently
 
 
 @pytest.fixture
-def path(building, resident, neighbor, open_purchase, pass_deadline):
+def path(building, resident, neighbor, open_purchase, expire_deadline):
     """A succeeded campaign of two orders of 5 at R$20, of which only `resident`'s is paid."""
     path = open_purchase(title="=Coffee", shopPriceCents=3000)
     for buyer in (resident, neighbor):
         buyer.put(f"{path}/commitment", {"qty": 5})
-    pass_deadline()
+    expire_deadline()
     building.pay_charge(resident, resident.get(path)["myOrder"]["chargeId"])
     return path
 

@@ -17,7 +17,7 @@ from varanda.billing.models import Charge
 from varanda.core.clock import get_now
 from varanda.core.database import get_columns, get_row, session
 from varanda.core.pagination import Page, PageQuery, fetch_page
-from varanda.files.schemas import bundle_person
+from varanda.files.schemas import select_person
 from varanda.identity.callers import Member
 from varanda.identity.models import Unit, User
 
@@ -28,7 +28,7 @@ BOOKING_LINES = (
         Amenity.name.label("amenity_name"),
         Amenity.kind.label("amenity_kind"),
         Unit.label.label("unit_label"),
-        bundle_person("person"),
+        select_person("person"),
     )
     .join_from(Booking, Amenity, Amenity.id == Booking.amenity_id)
     .join(User, User.id == Booking.user_id)

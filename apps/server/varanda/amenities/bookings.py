@@ -14,7 +14,7 @@ from varanda.amenities.availability import (
     require_unarchived,
 )
 from varanda.amenities.models import Amenity, Booking, BookingEndReason, BookingStatus
-from varanda.amenities.notices import notify_holders, notify_managers
+from varanda.amenities.notifications import notify_holders, notify_managers
 from varanda.amenities.schemas import BookingCancellation, BookingInput
 from varanda.amenities.slots import (
     Period,

@@ -7,7 +7,7 @@ from varanda.amenities import texts
 from varanda.amenities.availability import IS_CONFIRMED, IS_PENDING
 from varanda.amenities.bookings import reject_bookings
 from varanda.amenities.models import Booking, BookingEndReason
-from varanda.amenities.notices import notify_holders
+from varanda.amenities.notifications import notify_holders
 from varanda.core.clock import get_now
 from varanda.core.database import session
 from varanda.core.jobs import job

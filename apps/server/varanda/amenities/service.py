@@ -9,7 +9,7 @@ from varanda.amenities import texts
 from varanda.amenities.availability import IS_ACTIVE_BOOKING, IS_PENDING
 from varanda.amenities.bookings import cancel_bookings, lock_bookings
 from varanda.amenities.models import Amenity, AmenityBlock, Booking, BookingEndReason
-from varanda.amenities.notices import notify_holders
+from varanda.amenities.notifications import notify_holders
 from varanda.amenities.schemas import (
     AmenityBlockInput,
     AmenityBlockLine,

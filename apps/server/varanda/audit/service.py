@@ -8,7 +8,7 @@ from varanda.audit.schemas import AuditLine, AuditQuery
 from varanda.core.database import session
 from varanda.core.i18n import Text
 from varanda.core.pagination import Page, fetch_page
-from varanda.files.schemas import bundle_person
+from varanda.files.schemas import select_person
 from varanda.identity.callers import Member
 from varanda.identity.models import User
 
@@ -36,8 +36,8 @@ def list_audit_entries(member: Member, query: AuditQuery) -> Page[AuditLine]:
             AuditEntry.created_at,
             AuditEntry.area,
             AuditEntry.summary[member.language.value].astext.label("summary"),
-            bundle_person("actor"),
-            bundle_person("subject", subject),
+            select_person("actor"),
+            select_person("subject", subject),
         )
         .join_from(AuditEntry, User, User.id == AuditEntry.actor_id)
         .outerjoin(subject, subject.id == AuditEntry.subject_id)

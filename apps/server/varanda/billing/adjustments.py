@@ -7,7 +7,7 @@ from varanda.audit.service import record_audit
 from varanda.billing import texts
 from varanda.billing.ledger import book_income, refund_charge
 from varanda.billing.models import UNPAID_STATUSES, CancelReason, Charge, ChargeStatus
-from varanda.billing.notices import notify_payers
+from varanda.billing.notifications import notify_payers
 from varanda.billing.schemas import Settlement
 from varanda.core.database import get_row, lock_row
 from varanda.core.errors import ConflictError

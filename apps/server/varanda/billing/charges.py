@@ -86,10 +86,6 @@ def match_visible_charges(member: Member) -> ColumnElement[bool]:
     return true() if member.is_manager else match_own_charges(member)
 
 
-def sum_amounts(condition: ColumnElement[bool]) -> ColumnElement[int]:
-    return func.coalesce(func.sum(Charge.amount_cents).filter(condition), 0)
-
-
 def select_charges(condo_id: Any, schema: type[Schema]) -> AnySelect:
     return (
         select(*get_columns(Charge, schema), Unit.label.label("unit_label"))

@@ -12,7 +12,6 @@ from varanda.audit.models import AuditArea
 from varanda.audit.service import record_audit
 from varanda.billing import texts
 from varanda.billing.adjustments import withdraw_charge
-from varanda.billing.charges import sum_amounts
 from varanda.billing.models import (
     CancelReason,
     Charge,
@@ -21,7 +20,7 @@ from varanda.billing.models import (
     FeeRun,
     FeeRunKind,
 )
-from varanda.billing.notices import notify_payers
+from varanda.billing.notifications import notify_payers
 from varanda.billing.schemas import FeeDraft, FeeRunInput, FeeRunSummary, FeeShare
 from varanda.core.clock import get_now
 from varanda.core.database import (
@@ -35,7 +34,7 @@ from varanda.core.database import (
 )
 from varanda.core.errors import ConflictError, InvalidInputError
 from varanda.core.i18n import Text, format_day, format_money, format_month
-from varanda.core.money import round_cents, split_amount
+from varanda.core.money import round_cents, split_amount, sum_cents
 from varanda.core.months import add_months, start_of_month
 from varanda.core.pagination import Page, PageQuery, fetch_page
 from varanda.identity.callers import Member
@@ -219,9 +218,13 @@ def select_run_summaries() -> AnySelect:
     totals = (
         select(
             (FeeRun.charge_count - func.count().filter(is_unsettled)).label("collected_count"),
-            (FeeRun.total_cents - sum_amounts(is_unsettled)).label("collected_cents"),
-            sum_amounts(Charge.status == ChargeStatus.OPEN).label("open_cents"),
-            sum_amounts(Charge.status == ChargeStatus.OVERDUE).label("overdue_cents"),
+            (FeeRun.total_cents - sum_cents(Charge.amount_cents, is_unsettled)).label(
+                "collected_cents"
+            ),
+            sum_cents(Charge.amount_cents, Charge.status == ChargeStatus.OPEN).label("open_cents"),
+            sum_cents(Charge.amount_cents, Charge.status == ChargeStatus.OVERDUE).label(
+                "overdue_cents"
+            ),
         )
         # A literal, so that a prepared statement can use the partial index.
         .where(Charge.fee_run_id == FeeRun.id, Charge.status != literal_column("'paid'"))

@@ -7,7 +7,7 @@ from varanda.adapters.payments import GatewayError
 from varanda.adapters.registry import get_adapters
 from varanda.billing import texts
 from varanda.billing.models import Charge, ChargeStatus, Payment, Refund
-from varanda.billing.notices import notify_payers
+from varanda.billing.notifications import notify_payers
 from varanda.core.clock import get_now
 from varanda.core.database import commit, session
 from varanda.core.jobs import job

@@ -29,7 +29,7 @@ from varanda.billing.models import (
     PaymentStatus,
     Refund,
 )
-from varanda.billing.notices import build_charge_notification, notify_payers
+from varanda.billing.notifications import build_charge_notification, notify_payers
 from varanda.core.clock import get_now
 from varanda.core.database import commit, get_row, insert_row, lock_row, session
 from varanda.core.errors import NotFoundError, UnauthorizedError, UnavailableError

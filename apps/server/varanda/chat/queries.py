@@ -9,7 +9,7 @@ from varanda.chat.threads import get_thread_state, load_participation
 from varanda.core.database import get_columns, session
 from varanda.core.pagination import Page, PageQuery, SearchQuery, fetch_page
 from varanda.core.search import match_search
-from varanda.files.schemas import bundle_person
+from varanda.files.schemas import select_person
 from varanda.identity.callers import Member
 from varanda.identity.directory import IS_ACTIVE, select_unit_label
 from varanda.identity.models import Membership, MembershipStatus, User
@@ -18,7 +18,7 @@ EXCERPT_LENGTH = 120
 MESSAGE_LINES = select(*get_columns(Message, ChatMessage), Message.created_at.label("sent_at"))
 THREAD_SUMMARIES = (
     select(
-        Thread.id, Thread.quote_id, Thread.subject, ThreadMember.unread_count, bundle_person("peer")
+        Thread.id, Thread.quote_id, Thread.subject, ThreadMember.unread_count, select_person("peer")
     )
     .join_from(ThreadMember, Thread)
     .join(User, User.id == ThreadMember.peer_id)

@@ -16,7 +16,7 @@ from varanda.billing.models import (
     FeeRun,
     FeeRunKind,
 )
-from varanda.billing.notices import notify_payers
+from varanda.billing.notifications import notify_payers
 from varanda.collections.schemas import (
     AgreementInput,
     Installment,

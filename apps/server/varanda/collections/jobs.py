@@ -9,7 +9,7 @@ from sqlalchemy.orm import aliased
 from varanda.billing.charges import IS_UNPAID
 from varanda.billing.fee_runs import IS_LIVE_ORDINARY, build_fee_draft
 from varanda.billing.models import Charge, ChargeKind, FeeRun, FeeRunKind
-from varanda.billing.notices import notify_payers
+from varanda.billing.notifications import notify_payers
 from varanda.collections.overdue import OVERDUE_REMINDER_TITLE
 from varanda.core.clock import get_now
 from varanda.core.database import session

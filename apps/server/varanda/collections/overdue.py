@@ -5,13 +5,14 @@ from uuid import UUID
 
 from sqlalchemy import BigInteger, Integer, cast, distinct, func, select
 
-from varanda.billing.charges import IS_CONDO_DEBT, sum_amounts
+from varanda.billing.charges import IS_CONDO_DEBT
 from varanda.billing.models import Charge
-from varanda.billing.notices import notify_payers
+from varanda.billing.notifications import notify_payers
 from varanda.collections.schemas import AgeBand, OverdueSummary, OverdueUnit
 from varanda.core.database import session
 from varanda.core.errors import ConflictError
 from varanda.core.i18n import Text
+from varanda.core.money import sum_cents
 from varanda.core.pagination import Page, SearchQuery, fetch_page
 from varanda.core.search import match_search
 from varanda.identity.callers import Member
@@ -24,7 +25,7 @@ OVERDUE_REMINDER_TITLE = Text("Reminder: a charge is overdue", "Lembrete: cobran
 
 def get_overdue_summary(manager: Member) -> OverdueSummary:
     at_least_as_old = [
-        sum_amounts(Charge.due_date <= manager.today - timedelta(days=days))
+        sum_cents(Charge.amount_cents, Charge.due_date <= manager.today - timedelta(days=days))
         for days in BAND_START_DAYS
     ]
     unit_count, *totals = session.execute(

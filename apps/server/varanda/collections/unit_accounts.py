@@ -6,16 +6,17 @@ from uuid import UUID
 from sqlalchemy import Label, Text, exists, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from varanda.billing.charges import IS_CONDO_DEBT, IS_UNPAID, match_visible_charges, sum_amounts
+from varanda.billing.charges import IS_CONDO_DEBT, IS_UNPAID, match_visible_charges
 from varanda.billing.late_fees import get_late_fee, get_rates
 from varanda.billing.models import Charge, ChargeKind, ChargeStatus
 from varanda.collections.schemas import DirectoryUnit, Occupant, UnitAccount
 from varanda.condos.members import remove_membership
 from varanda.core.database import fetch_all, get_columns, get_row, session
 from varanda.core.errors import NotFoundError
+from varanda.core.money import sum_cents
 from varanda.core.pagination import Page, SearchQuery, fetch_page
 from varanda.core.search import match_search
-from varanda.files.schemas import bundle_person
+from varanda.files.schemas import select_person
 from varanda.identity.callers import Member
 from varanda.identity.directory import IS_ACTIVE
 from varanda.identity.models import Membership, Occupancy, Unit, User
@@ -31,7 +32,9 @@ def select_names(occupancy: Occupancy) -> Label[Sequence[str]]:
 
 
 def list_directory(manager: Member, query: SearchQuery) -> Page[DirectoryUnit]:
-    overdue = select(sum_amounts(IS_CONDO_DEBT)).where(Charge.unit_id == Unit.id, IS_UNPAID)
+    overdue = select(sum_cents(Charge.amount_cents, IS_CONDO_DEBT)).where(
+        Charge.unit_id == Unit.id, IS_UNPAID
+    )
     has_matching_name = OCCUPANT_NAMES.where(match_search(query.search, User.name)).exists()
     statement = select(
         *get_columns(Unit, DirectoryUnit),
@@ -49,7 +52,7 @@ def list_occupants(unit_id: UUID) -> list[Occupant]:
         select(
             Membership.id.label("membership_id"),
             *get_columns(Membership, Occupant),
-            bundle_person("person"),
+            select_person("person"),
             User.email,
         )
         .join_from(Membership, User)

@@ -10,10 +10,10 @@ from varanda.billing.models import FeeRun
 from varanda.companies.portfolio import get_current_month
 from varanda.companies.schemas import BulkFeeDraft, BulkFeeDrafts, BulkReportDraft, BulkReportDrafts
 from varanda.core.database import AnySelect, fetch_all, session
+from varanda.core.money import sum_cents
 from varanda.core.months import add_months
 from varanda.identity.models import Condo
 from varanda.overview import statuses
-from varanda.spending.ledger import sum_cents
 from varanda.spending.models import BudgetAmount, ClosedMonth
 
 # The time given to pay a fee whose usual due date has passed.

@@ -20,7 +20,7 @@ from varanda.condos.service import find_condo_by_invite_code, insert_condo
 from varanda.core.database import fetch_all, get_row, lock_row, session
 from varanda.core.errors import ConflictError, NotFoundError
 from varanda.core.i18n import Text
-from varanda.files.schemas import bundle_person
+from varanda.files.schemas import select_person
 from varanda.identity.access import CondoRule
 from varanda.identity.callers import Member
 from varanda.identity.directory import list_manager_ids, list_member_ids
@@ -31,7 +31,7 @@ from varanda.notifications.service import NotificationContent, notify_users
 # Only a condo's own manager consents to a company, never another company's staff.
 OWN_MANAGERS = CondoRule(frozenset({Role.MANAGER}))
 CONTACTS = select(
-    Company.name, Company.tax_id, bundle_person("owner"), User.email.label("owner_email")
+    Company.name, Company.tax_id, select_person("owner"), User.email.label("owner_email")
 ).join_from(Company, User)
 
 

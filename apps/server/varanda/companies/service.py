@@ -21,7 +21,7 @@ from varanda.core.database import commit, fetch_all, get_row, insert_row, lock_r
 from varanda.core.errors import ConflictError, InvalidInputError, NotFoundError
 from varanda.core.rate_limits import enforce_client_rate_limit
 from varanda.core.search import fold_column
-from varanda.files.schemas import bundle_person
+from varanda.files.schemas import select_person
 from varanda.identity.callers import Caller
 from varanda.identity.models import Company, Membership, User
 from varanda.notifications.mail import send_mail
@@ -64,7 +64,7 @@ def create_company(caller: Caller, details: CompanyInput) -> Company:
 
 def get_team(company: Company) -> CompanyTeam:
     staff = (
-        select(bundle_person("person"), User.email)
+        select(select_person("person"), User.email)
         .join_from(CompanyStaff, User)
         .where(CompanyStaff.company_id == company.id)
         .order_by(User.id != company.owner_user_id, fold_column(User.name))

@@ -46,4 +46,4 @@ def leave_membership(caller: Caller, membership_id: UUID) -> MembershipState:
 
 @route("POST", "/memberships/<uuid:membership_id>/handover", MANAGERS.of(Membership))
 def hand_over_management(member: Member, membership_id: UUID) -> MembershipState:
-    return MembershipState.model_validate(members.hand_over(member, membership_id))
+    return MembershipState.model_validate(members.transfer_management(member, membership_id))

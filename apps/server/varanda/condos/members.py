@@ -16,7 +16,7 @@ from varanda.core.database import get_columns, get_row, insert_row, lock_row, se
 from varanda.core.errors import ConflictError, InvalidInputError, NotFoundError
 from varanda.core.pagination import Page, fetch_page
 from varanda.core.search import match_search
-from varanda.files.schemas import bundle_person
+from varanda.files.schemas import select_person
 from varanda.identity.access import MANAGERS, load_member
 from varanda.identity.callers import Caller, Member
 from varanda.identity.directory import IS_ACTIVE, get_condo_unit, list_manager_ids
@@ -33,7 +33,7 @@ def list_members(member: Member, query: MemberQuery) -> Page[MemberLine]:
     statement = (
         select(
             *get_columns(Membership, MemberLine),
-            bundle_person("person"),
+            select_person("person"),
             User.email,
             Unit.label.label("unit_label"),
         )
@@ -193,7 +193,7 @@ def leave_membership(caller: Caller, membership_id: UUID) -> Membership:
     return membership
 
 
-def hand_over(manager: Member, membership_id: UUID) -> Membership:
+def transfer_management(manager: Member, membership_id: UUID) -> Membership:
     """Make a member the manager. The caller becomes a resident, or leaves if without a unit."""
     successor = change_role(manager, membership_id, Role.MANAGER)
     if successor.user_id == manager.user_id:

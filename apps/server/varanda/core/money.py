@@ -1,5 +1,8 @@
 from collections.abc import Sequence
 from decimal import ROUND_HALF_UP, Decimal
+from typing import Any
+
+from sqlalchemy import BigInteger, ColumnElement, cast, func
 
 
 def round_cents(value: Decimal) -> int:
@@ -20,3 +23,9 @@ def split_evenly(total_cents: int, part_count: int) -> list[int]:
     """Split `total_cents` into equal installments, the first taking the remainder."""
     part, remainder = divmod(total_cents, part_count)
     return [part + remainder] + [part] * (part_count - 1)
+
+
+def sum_cents(column: Any, *conditions: ColumnElement[bool]) -> ColumnElement[int]:
+    """Build an integer sum of `column` over the rows that meet `conditions`; 0 if none does."""
+    total = func.sum(column).filter(*conditions) if conditions else func.sum(column)
+    return cast(func.coalesce(total, 0), BigInteger)

@@ -9,7 +9,7 @@ from varanda.core.database import AnySelect, fetch_all, fetch_one, get_columns
 from varanda.core.pagination import Page, PagedStatement, PageQuery, fetch_page
 from varanda.feed.models import Comment, Post, PostReport, Reaction
 from varanda.feed.schemas import FeedPost, PostComment, ReportedPost
-from varanda.files.schemas import bundle_person
+from varanda.files.schemas import select_person
 from varanda.identity.callers import Member
 from varanda.identity.directory import IS_ACTIVE
 from varanda.identity.models import Membership, Role, Unit, User
@@ -28,7 +28,7 @@ def select_authored(model: type[Post] | type[Comment], *columns: Any) -> AnySele
         .lateral()
     )
     return (
-        select(*columns, bundle_person("author"), membership)
+        select(*columns, select_person("author"), membership)
         .join_from(model, User, User.id == model.author_id)
         .outerjoin(membership, true())
     )

@@ -63,7 +63,7 @@ class Person(Schema):
     photo: Photo | None
 
 
-def bundle_person(name: str, user: Any = User) -> Label[Any]:
+def select_person(name: str, user: Any = User) -> Label[Any]:
     """Select `user` (the model or an alias) as a `Person` called `name`; NULL in an outer join
     that matched no user."""
     person = func.json_build_object(

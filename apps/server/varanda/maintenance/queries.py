@@ -6,7 +6,7 @@ from sqlalchemy.orm import aliased
 
 from varanda.core.database import UUID_ARRAY, fetch_one, get_columns, session
 from varanda.core.pagination import Page, PagedStatement, PageQuery, fetch_page
-from varanda.files.schemas import bundle_person
+from varanda.files.schemas import select_person
 from varanda.identity.callers import Member
 from varanda.identity.models import Unit, User
 from varanda.maintenance.expenses import list_request_expenses
@@ -46,8 +46,8 @@ REQUEST_LINES = select(
 EVENT_LINES = (
     select(
         *get_columns(RequestEvent, RequestEventLine),
-        bundle_person("actor"),
-        bundle_person("assignee", ASSIGNEE),
+        select_person("actor"),
+        select_person("assignee", ASSIGNEE),
     )
     .outerjoin_from(RequestEvent, User, User.id == RequestEvent.actor_id)
     .outerjoin(ASSIGNEE, ASSIGNEE.id == RequestEvent.assignee_id)
@@ -127,8 +127,8 @@ def get_request(member: Member, request_id: UUID) -> RequestDetail:
             MaintenanceRequest.photo_ids.label("photos"),
             MaintenanceRequest.updated_at,
             MaintenanceRequest.auto_close_at,
-            bundle_person("author"),
-            bundle_person("assignee", ASSIGNEE),
+            select_person("author"),
+            select_person("assignee", ASSIGNEE),
         )
         .join(User, User.id == MaintenanceRequest.author_id)
         .outerjoin(ASSIGNEE, ASSIGNEE.id == MaintenanceRequest.assignee_id)

@@ -21,7 +21,7 @@ from varanda.maintenance.models import (
     RequestStatus,
     RequestSupporter,
 )
-from varanda.maintenance.notices import notify_participants
+from varanda.maintenance.notifications import notify_participants
 from varanda.maintenance.schemas import RequestInput, RequestStatusChange
 from varanda.maintenance.workflow import AUTO_CLOSE_DELAY, OPEN_STATUSES, TRANSITIONS, Party
 

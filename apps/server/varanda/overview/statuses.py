@@ -24,12 +24,12 @@ from varanda.billing.models import Charge, ChargeKind, ChargeStatus, FeeRun, Inc
 from varanda.collections.jobs import DAYS_UNTIL_FEE_REMINDER
 from varanda.core.clock import get_now
 from varanda.core.database import fetch_all
+from varanda.core.money import sum_cents
 from varanda.core.search import fold_column
 from varanda.identity.models import Condo, Membership, MembershipStatus, Unit
 from varanda.maintenance.models import MaintenanceRequest
 from varanda.maintenance.service import IS_OPEN_REQUEST
 from varanda.overview.schemas import CondoStatus
-from varanda.spending.ledger import sum_cents
 from varanda.spending.models import ClosedMonth, MonthlyTotal
 
 ONE_MONTH: ColumnElement[Any] = literal_column("interval '1 month'")

@@ -5,7 +5,7 @@ from sqlalchemy import select
 from varanda.core.clock import get_now
 from varanda.core.database import session
 from varanda.core.jobs import job
-from varanda.packages import notices
+from varanda.packages import notifications
 from varanda.packages.models import Package
 from varanda.packages.queries import IS_WAITING, REMINDER_DELAY
 
@@ -19,4 +19,6 @@ def send_package_reminders() -> None:
     ).all()
     for package in packages:
         package.is_reminded = True
-    notices.notify_recipients(packages, notices.REMINDER_TITLE, notices.PICKUP_BODY)
+    notifications.notify_recipients(
+        packages, notifications.REMINDER_TITLE, notifications.PICKUP_BODY
+    )

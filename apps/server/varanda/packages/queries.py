@@ -11,7 +11,7 @@ from varanda.core.clock import get_now
 from varanda.core.database import AnySelect, fetch_all, fetch_one
 from varanda.core.pagination import Page, fetch_page
 from varanda.core.search import match_search
-from varanda.files.schemas import bundle_person
+from varanda.files.schemas import select_person
 from varanda.identity.access import FRONT_DESK
 from varanda.identity.callers import Member
 from varanda.identity.models import Unit, User
@@ -70,7 +70,7 @@ def get_package(member: Member, package_id: UUID) -> PackageDetail:
     confirmer = aliased(User)
     statement = (
         select_packages(member)
-        .add_columns(bundle_person("logged_by"), bundle_person("confirmed_by", confirmer))
+        .add_columns(select_person("logged_by"), select_person("confirmed_by", confirmer))
         .join(User, User.id == Package.logged_by)
         .outerjoin(confirmer, confirmer.id == Package.confirmed_by)
         .where(Package.id == package_id)

@@ -12,7 +12,7 @@ from varanda.core.errors import ConflictError, NotFoundError
 from varanda.files.service import require_own_files
 from varanda.identity.callers import Member
 from varanda.identity.directory import get_condo_unit
-from varanda.packages import notices
+from varanda.packages import notifications
 from varanda.packages.models import Package
 from varanda.packages.queries import get_package
 from varanda.packages.schemas import PackageInput
@@ -37,7 +37,9 @@ def register_packages(member: Member, packages: Sequence[Package]) -> None:
         package.pickup_token = token
     session.add_all(packages)
     session.flush()
-    notices.notify_recipients(packages, notices.ARRIVED_TITLE, notices.PICKUP_BODY)
+    notifications.notify_recipients(
+        packages, notifications.ARRIVED_TITLE, notifications.PICKUP_BODY
+    )
 
 
 def log_package(member: Member, details: PackageInput) -> Package:
@@ -51,8 +53,11 @@ def log_package(member: Member, details: PackageInput) -> Package:
 def record_pickup(member: Member, package: Package) -> None:
     package.collected_at = get_now()
     package.confirmed_by = member.user_id
-    notices.notify_recipients(
-        [package], notices.COLLECTED_TITLE, notices.NAME_BODY, excluded_id=member.user_id
+    notifications.notify_recipients(
+        [package],
+        notifications.COLLECTED_TITLE,
+        notifications.NAME_BODY,
+        excluded_id=member.user_id,
     )
 
 
@@ -88,5 +93,7 @@ def delete_package(package_id: UUID) -> None:
     package = lock_waiting_package(package_id)
     if package.recipient_id:
         raise ConflictError("package_is_order", f"Package {package_id} is a group purchase order")
-    notices.notify_recipients([package], notices.REMOVED_TITLE, notices.NAME_BODY, path="/packages")
+    notifications.notify_recipients(
+        [package], notifications.REMOVED_TITLE, notifications.NAME_BODY, path="/packages"
+    )
     session.delete(package)

@@ -15,7 +15,7 @@ from varanda.core.errors import NotFoundError
 from varanda.core.i18n import Language
 from varanda.core.pagination import Page, PageQuery, fetch_page
 from varanda.core.search import fold_text, match_search
-from varanda.files.schemas import bundle_person
+from varanda.files.schemas import select_person
 from varanda.files.service import require_own_files
 from varanda.identity.callers import Member
 from varanda.identity.models import Condo, User
@@ -34,7 +34,7 @@ from varanda.providers.schemas import (
 )
 
 PROVIDER_SUMMARIES = select(
-    *get_columns(Provider, ProviderSummary), bundle_person("user")
+    *get_columns(Provider, ProviderSummary), select_person("user")
 ).join_from(Provider, User)
 PROFILE_COLUMNS = (Provider.serves_cities, Provider.photo_ids.label("photos"))
 LISTING_STATUS = func.coalesce(ProviderListing.status, ListingStatus.LISTED)

@@ -7,7 +7,7 @@ from varanda.chat.models import Thread
 from varanda.core.database import fetch_all, get_columns, get_row, session
 from varanda.core.errors import NotFoundError
 from varanda.core.pagination import Page, fetch_page
-from varanda.files.schemas import bundle_person
+from varanda.files.schemas import select_person
 from varanda.identity.models import Condo, User
 from varanda.providers.models import Provider, Quote
 from varanda.providers.schemas import QuoteDetail, QuoteLine, QuoteQuery
@@ -19,8 +19,8 @@ QUOTE_LINES = (
         *get_columns(Quote, QuoteLine),
         Provider.rating_avg,
         Provider.rating_count,
-        bundle_person("provider"),
-        bundle_person("requester", REQUESTER),
+        select_person("provider"),
+        select_person("requester", REQUESTER),
         Condo.name.label("condo_name"),
     )
     .join_from(Quote, Provider)

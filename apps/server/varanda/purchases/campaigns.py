@@ -81,7 +81,9 @@ def edit_purchase(manager: Member, purchase_id: UUID, terms: GroupPurchaseTerms)
     if purchase.committed_qty:
         check_limits(purchase, terms)
     apply_terms(purchase, terms)
-    if purchase.committed_qty and lifecycle.get_schedule(purchase).exceeds(previous_schedule):
+    if purchase.committed_qty and lifecycle.get_schedule(purchase).has_higher_price(
+        previous_schedule
+    ):
         message = f"Prices cannot rise: purchase {purchase_id} has commitments"
         raise ConflictError("purchase_price_raised", message)
     refresh_totals(purchase, default_title=texts.EDITED if purchase.committed_qty else None)

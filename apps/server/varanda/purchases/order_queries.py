@@ -9,7 +9,7 @@ from varanda.billing.models import CancelReason, Charge, ChargeStatus
 from varanda.core.database import AnySelect, fetch_one, session
 from varanda.core.pagination import Page, fetch_page
 from varanda.core.search import match_search
-from varanda.files.schemas import bundle_person
+from varanda.files.schemas import select_person
 from varanda.identity.models import Unit, User
 from varanda.packages.models import Package
 from varanda.purchases.models import CampaignStatus, Commitment, GroupPurchase
@@ -49,7 +49,7 @@ def select_orders(purchase_id: UUID) -> AnySelect:
         Commitment.delivered_qty,
         Commitment.charge_id,
         Commitment.package_id,
-        bundle_person("buyer"),
+        select_person("buyer"),
         Unit.label.label("unit_label"),
         PAYMENT.label("payment"),
         Charge.amount_cents,

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from varanda.billing.adjustments import lock_unpaid_charge, reduce_charge, withdraw_charge
 from varanda.billing.charges import IS_UNPAID
 from varanda.billing.models import Charge
-from varanda.billing.notices import notify_payers
+from varanda.billing.notifications import notify_payers
 from varanda.core.clock import get_now
 from varanda.core.database import get_row, lock_row, session
 from varanda.core.errors import ConflictError, InvalidInputError, NotFoundError

@@ -16,7 +16,7 @@ class PriceSchedule:
         reached = [tier["unit_price_cents"] for tier in self.tiers if tier["min_qty"] <= qty]
         return min([self.unit_price_cents, *reached])
 
-    def exceeds(self, previous: "PriceSchedule") -> bool:
+    def has_higher_price(self, previous: "PriceSchedule") -> bool:
         """Return True if any total quantity costs more per unit than under `previous`."""
         thresholds = [tier["min_qty"] for tier in (*self.tiers, *previous.tiers)]
         return any(

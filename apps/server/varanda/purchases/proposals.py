@@ -9,7 +9,7 @@ from varanda.core.database import AnySelect, fetch_one, get_columns, insert_row,
 from varanda.core.errors import ConflictError, ForbiddenError, NotFoundError
 from varanda.core.i18n import Text
 from varanda.core.pagination import Page, PageQuery, fetch_page
-from varanda.files.schemas import bundle_person
+from varanda.files.schemas import select_person
 from varanda.identity.callers import Member
 from varanda.identity.directory import list_manager_ids
 from varanda.identity.models import User
@@ -26,7 +26,7 @@ def select_proposals(member: Member) -> AnySelect:
     return (
         select(
             *get_columns(PurchaseProposal, ProposalLine),
-            bundle_person("author"),
+            select_person("author"),
             select(func.count()).where(is_related).label("interested_count"),
             select(total_qty).where(is_related).label("total_qty"),
             select(ProposalInterest.qty).where(is_related, is_own).label("my_qty"),

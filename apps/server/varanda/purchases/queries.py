@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 from varanda.core.database import AnySelect, fetch_all, fetch_one, get_columns
 from varanda.core.pagination import Page, PageQuery, fetch_page
 from varanda.core.schemas import Schema
-from varanda.files.schemas import bundle_person
+from varanda.files.schemas import select_person
 from varanda.identity.callers import Member
 from varanda.identity.models import Unit, User
 from varanda.purchases.models import CampaignStatus, Commitment, GroupPurchase, PurchaseQuestion
@@ -56,7 +56,7 @@ def list_purchases(member: Member, query: PurchaseQuery) -> Page[GroupPurchaseLi
 def list_participants(purchase_id: UUID, query: PageQuery) -> Page[PurchaseParticipant]:
     statement = (
         select(
-            Commitment.id, Commitment.qty, bundle_person("person"), Unit.label.label("unit_label")
+            Commitment.id, Commitment.qty, select_person("person"), Unit.label.label("unit_label")
         )
         .join_from(Commitment, User, User.id == Commitment.user_id)
         .join(Unit, Unit.id == Commitment.unit_id)

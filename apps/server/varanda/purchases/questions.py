@@ -8,7 +8,7 @@ from varanda.core.database import AnySelect, get_columns, get_row, insert_row, l
 from varanda.core.errors import ForbiddenError
 from varanda.core.i18n import Text
 from varanda.core.pagination import Page, PageQuery, fetch_page
-from varanda.files.schemas import bundle_person
+from varanda.files.schemas import select_person
 from varanda.identity.callers import Member
 from varanda.identity.directory import list_manager_ids
 from varanda.identity.models import User
@@ -19,7 +19,7 @@ from varanda.purchases.schemas import PurchaseQuestionLine
 
 def select_questions() -> AnySelect:
     columns = get_columns(PurchaseQuestion, PurchaseQuestionLine)
-    return select(*columns, bundle_person("author")).join_from(PurchaseQuestion, User)
+    return select(*columns, select_person("author")).join_from(PurchaseQuestion, User)
 
 
 def list_questions(purchase_id: UUID, query: PageQuery) -> Page[PurchaseQuestionLine]:

@@ -13,9 +13,10 @@ from varanda.core.clock import get_now
 from varanda.core.database import fetch_one, get_columns, insert_row, lock_row, session
 from varanda.core.errors import ConflictError
 from varanda.core.i18n import Text, format_money, format_month
+from varanda.core.money import sum_cents
 from varanda.core.months import start_of_month
 from varanda.core.pagination import Page, PageQuery, fetch_page
-from varanda.files.schemas import bundle_person
+from varanda.files.schemas import select_person
 from varanda.identity.callers import Member
 from varanda.identity.directory import list_member_ids
 from varanda.identity.models import User
@@ -30,7 +31,7 @@ from varanda.reports.schemas import (
     ReportFigures,
 )
 from varanda.spending.funds import list_fund_balances
-from varanda.spending.ledger import lock_books, require_open_months, sum_cents
+from varanda.spending.ledger import lock_ledger, require_open_months
 from varanda.spending.models import ClosedMonth
 from varanda.spending.summary import get_summary
 from varanda.spending.summary_schemas import SpendingQuery
@@ -63,7 +64,7 @@ def get_report(member: Member, month: date) -> MonthlyReportDetail:
     publication = None
     if reports and reports[0].reopened_at is None:
         figures = ReportFigures.model_validate(reports[0].figures)
-        statement = select(*get_columns(MonthlyReport, Publication), bundle_person("publisher"))
+        statement = select(*get_columns(MonthlyReport, Publication), select_person("publisher"))
         statement = statement.join_from(MonthlyReport, User).where(
             MonthlyReport.id == reports[0].id
         )
@@ -113,7 +114,7 @@ def publish_report(member: Member, details: MonthlyReportInput) -> MonthlyReport
 
 
 def reopen_month(member: Member, report_id: UUID, reason: str) -> None:
-    lock_books(member.condo_id)
+    lock_ledger(member.condo_id)
     report = lock_row(MonthlyReport, report_id)
     if report.reopened_at:
         raise ConflictError("report_reopened", f"MonthlyReport {report_id} was reopened")

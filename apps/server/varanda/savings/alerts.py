@@ -12,7 +12,7 @@ from varanda.core.database import fetch_all, fetch_one, get_columns, get_row, se
 from varanda.core.errors import ConflictError
 from varanda.core.months import add_months, start_of_month
 from varanda.core.pagination import Page, fetch_page
-from varanda.files.schemas import bundle_person
+from varanda.files.schemas import select_person
 from varanda.identity.callers import Member
 from varanda.identity.models import Condo, User
 from varanda.savings.locking import lock_condo_row
@@ -28,7 +28,7 @@ from varanda.savings.models import (
 from varanda.savings.rules import HISTORY_MONTH_COUNT, Finding, Payment, Records, evaluate_rules
 from varanda.savings.schemas import AlertDetail, AlertLine, AlertPoint, AlertQuery
 from varanda.spending.budgets import get_budget_amounts
-from varanda.spending.ledger import RECEIPT_COUNT, lock_books, match_months
+from varanda.spending.ledger import RECEIPT_COUNT, lock_ledger, match_months
 from varanda.spending.listing import EXPENSE_LINES
 from varanda.spending.models import IS_COUNTED, Expense, ExpenseCategory, MonthlyTotal
 from varanda.spending.schemas import ExpenseLine
@@ -94,7 +94,7 @@ def copy_finding(finding: Finding, alert: SpendingAlert) -> None:
 
 def refresh_alerts(condo_id: UUID) -> None:
     """Add new findings, and update or delete open alerts. Resolved alerts never change."""
-    lock_books(condo_id)
+    lock_ledger(condo_id)
     today = get_today(get_row(Condo, condo_id).time_zone)
     findings = [*evaluate_rules(load_records(condo_id, today)), *find_renewals(condo_id, today)]
     is_relevant = IS_OPEN | SpendingAlert.key.in_([finding.key for finding in findings])
@@ -128,7 +128,7 @@ def list_pending_alerts(condo_id: UUID) -> list[AlertLine]:
 
 def get_alert(alert_id: UUID) -> AlertDetail:
     statement = (
-        ALERT_LINES.add_columns(SpendingAlert.history, bundle_person("resolver"))
+        ALERT_LINES.add_columns(SpendingAlert.history, select_person("resolver"))
         .outerjoin_from(SpendingAlert, User)
         .where(SpendingAlert.id == alert_id)
     )

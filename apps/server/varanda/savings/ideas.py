@@ -7,7 +7,7 @@ from varanda.core.database import AnySelect, fetch_one, get_columns, insert_row,
 from varanda.core.errors import ConflictError
 from varanda.core.i18n import Text
 from varanda.core.pagination import Page, PageQuery, fetch_page
-from varanda.files.schemas import bundle_person
+from varanda.files.schemas import select_person
 from varanda.identity.callers import Member
 from varanda.identity.directory import list_manager_ids, list_member_ids
 from varanda.identity.models import User
@@ -24,7 +24,7 @@ def select_ideas(member: Member) -> AnySelect:
     return (
         select(
             *get_columns(SavingIdea, IdeaLine),
-            bundle_person("author"),
+            select_person("author"),
             select(func.count()).where(is_support).label("support_count"),
             exists().where(is_support, IdeaSupport.user_id == member.user_id).label("is_supported"),
         )

@@ -17,7 +17,7 @@ from varanda.savings.ideas import decide_idea
 from varanda.savings.locking import lock_condo_row
 from varanda.savings.models import IdeaStatus, Initiative, SpendingAlertStatus
 from varanda.savings.schemas import BaselineQuery, InitiativeInput, SuggestedBaseline
-from varanda.spending.ledger import lock_books, match_months
+from varanda.spending.ledger import lock_ledger, match_months
 from varanda.spending.models import MonthlyTotal
 
 BASELINE_MONTH_COUNT = 6
@@ -47,7 +47,7 @@ def have_common_expenses(first: Initiative, second: Initiative) -> bool:
 
 def insert_initiative(member: Member, initiative: Initiative) -> Initiative:
     """Insert `initiative` and end those that it supersedes, so that no bill is counted twice."""
-    lock_books(member.condo_id)
+    lock_ledger(member.condo_id)
     overlapping = select(Initiative).where(
         Initiative.condo_id == member.condo_id,
         Initiative.category == initiative.category,

@@ -14,7 +14,7 @@ from varanda.notifications.service import NotificationContent, notify_users
 from varanda.savings import texts
 from varanda.savings.alerts import IS_OPEN, refresh_alerts
 from varanda.savings.models import Contract, SpendingAlert
-from varanda.spending.ledger import lock_books
+from varanda.spending.ledger import lock_ledger
 from varanda.spending.models import MonthlyTotal
 
 REMINDER_DAY_COUNTS = (7, 30, 60)
@@ -49,7 +49,7 @@ def review_contracts_and_alerts() -> None:
         select(SpendingAlert.condo_id).where(IS_OPEN),
     )
     for condo_id in session.scalars(condo_ids).all():
-        lock_books(condo_id)
+        lock_ledger(condo_id)
         today = get_today(get_row(Condo, condo_id).time_zone)
         contracts = select(Contract).where(Contract.condo_id == condo_id, is_active)
         for contract in session.scalars(contracts).all():

@@ -6,12 +6,13 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Date, any_, cast, func, select, union_all
 
 from varanda.core.database import fetch_all, get_columns, session
+from varanda.core.money import sum_cents
 from varanda.core.months import add_months, start_of_month
 from varanda.identity.callers import Member
 from varanda.savings.alerts import list_pending_alerts
 from varanda.savings.models import Initiative
 from varanda.savings.schemas import InitiativeResult, MeasuredMonth, SavingsOverview
-from varanda.spending.ledger import EXPENSE_MONTH, sum_cents
+from varanda.spending.ledger import EXPENSE_MONTH
 from varanda.spending.models import IS_COUNTED, Expense, MonthlyTotal
 
 WINDOW_MONTH_COUNT = 12

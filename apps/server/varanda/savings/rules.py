@@ -78,7 +78,7 @@ def get_history(values: Mapping[date, int], month: date) -> dict[date, int]:
     return {earlier: values[earlier] for earlier in months if earlier in values}
 
 
-def get_usual_value(values: Mapping[date, int], month: date) -> int | None:
+def get_median_value(values: Mapping[date, int], month: date) -> int | None:
     history = get_history(values, month)
     return median_high(history.values()) if len(history) >= MIN_HISTORY_MONTH_COUNT else None
 
@@ -97,13 +97,13 @@ def select_payments(records: Records, category: Category, month: date) -> list[P
 def find_above_history(records: Records) -> Iterator[Finding]:
     for category, totals in records.totals.items():
         for month in records.months:
-            usual, spent = get_usual_value(totals, month), totals.get(month, 0)
-            if usual is None:
+            median, spent = get_median_value(totals, month), totals.get(month, 0)
+            if median is None:
                 continue
             pays_thirteenth = category == Category.STAFF and month.month in THIRTEENTH_SALARY_MONTHS
             threshold = max(
-                usual * SPIKE_RATIO + (usual if pays_thirteenth else 0),
-                usual + MIN_COST_CENTS,
+                median * SPIKE_RATIO + (median if pays_thirteenth else 0),
+                median + MIN_COST_CENTS,
                 totals.get(add_months(month, -12), 0) * SEASONAL_RATIO,
             )
             if spent >= threshold:
@@ -113,8 +113,8 @@ def find_above_history(records: Records) -> Iterator[Finding]:
                     category=category,
                     day=month,
                     observed=spent,
-                    reference=usual,
-                    cost_cents=spent - usual,
+                    reference=median,
+                    cost_cents=spent - median,
                     history={**get_history(totals, month), month: spent},
                     expense_ids=list_largest_ids(select_payments(records, category, month)),
                 )
@@ -128,8 +128,8 @@ def find_over_budget(records: Records) -> Iterator[Finding]:
         this_year = {m: cents for m, cents in totals.items() if m.year == month.year and m <= month}
         last_year = {m: cents for m, cents in totals.items() if m.year == month.year - 1}
         paid_by_now = sum(cents for m, cents in last_year.items() if m.month <= month.month)
-        pace = max(month.month / 12, paid_by_now / (sum(last_year.values()) or 1))
-        spent, allowed = sum(this_year.values()), round(annual_cents * pace)
+        elapsed_fraction = max(month.month / 12, paid_by_now / (sum(last_year.values()) or 1))
+        spent, allowed = sum(this_year.values()), round(annual_cents * elapsed_fraction)
         if spent >= max(allowed * BUDGET_RATIO, allowed + MIN_COST_CENTS):
             yield Finding(
                 Kind.OVER_BUDGET,
@@ -204,8 +204,8 @@ def find_consumption_spikes(records: Records) -> Iterator[Finding]:
             if payment.category == category and payment.consumption:
                 consumption[start_of_month(payment.date)] += payment.consumption
         for month in records.months:
-            usual, used = get_usual_value(consumption, month), consumption.get(month, 0)
-            if usual is None or used < usual * SPIKE_RATIO:
+            median, used = get_median_value(consumption, month), consumption.get(month, 0)
+            if median is None or used < median * SPIKE_RATIO:
                 continue
             bills = [p for p in select_payments(records, category, month) if p.consumption]
             yield Finding(
@@ -214,8 +214,8 @@ def find_consumption_spikes(records: Records) -> Iterator[Finding]:
                 category=category,
                 day=month,
                 observed=used,
-                reference=usual,
-                cost_cents=sum(bill.amount_cents for bill in bills) * (used - usual) // used,
+                reference=median,
+                cost_cents=sum(bill.amount_cents for bill in bills) * (used - median) // used,
                 history={**get_history(consumption, month), month: used},
                 expense_ids=list_largest_ids(bills),
             )

@@ -41,7 +41,7 @@ from varanda.savings.schemas import (
     TenderLine,
 )
 from varanda.savings.signals import bid_removed, tender_closed
-from varanda.spending.ledger import lock_books
+from varanda.spending.ledger import lock_ledger
 
 MAX_BID_COUNT = 12
 BID_COUNT = select(func.count()).where(Bid.tender_id == Tender.id).label("bid_count")
@@ -184,7 +184,7 @@ def start_awarded_contract(member: Member, tender: Tender, bid: Bid, award: Tend
 
 
 def award_tender(member: Member, tender_id: UUID, award: TenderAward) -> None:
-    lock_books(member.condo_id)
+    lock_ledger(member.condo_id)
     tender = lock_open_tender(tender_id)
     bid = get_bid(tender, award.bid_id)
     tender.status, tender.decision_note, bid.is_awarded = TenderStatus.AWARDED, award.note, True

@@ -10,7 +10,7 @@ from varanda.core.database import insert_rows, session
 from varanda.core.i18n import format_money
 from varanda.identity.callers import Member
 from varanda.spending import texts
-from varanda.spending.ledger import lock_books, spending_changed
+from varanda.spending.ledger import lock_ledger, spending_changed
 from varanda.spending.models import BudgetAmount, ExpenseCategory, MonthlyTotal
 from varanda.spending.summary_schemas import AnnualBudget, BudgetInput, BudgetLine
 
@@ -52,7 +52,7 @@ def get_budget(condo_id: UUID, year: int) -> AnnualBudget:
 
 
 def save_budget(member: Member, details: BudgetInput) -> None:
-    lock_books(member.condo_id)
+    lock_ledger(member.condo_id)
     key = {"condo_id": member.condo_id, "year": details.year}
     session.execute(delete(BudgetAmount).filter_by(**key))
     insert_rows(

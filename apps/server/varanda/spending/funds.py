@@ -11,15 +11,15 @@ from varanda.billing.models import Fund, IncomeEntry
 from varanda.core.database import fetch_all, get_columns, insert_row, session
 from varanda.core.errors import ConflictError
 from varanda.core.i18n import format_money
+from varanda.core.money import sum_cents
 from varanda.core.months import add_months
 from varanda.identity.callers import Member
 from varanda.spending import texts
 from varanda.spending.ledger import (
     list_closed_months,
-    lock_books,
+    lock_ledger,
     match_months,
     require_open_months,
-    sum_cents,
 )
 from varanda.spending.models import MonthlyTotal, OpeningBalance
 from varanda.spending.summary_schemas import (
@@ -116,7 +116,7 @@ def record_other_income(member: Member, details: OtherIncomeInput) -> IncomeEntr
 
 
 def set_opening_balances(member: Member, balances: OpeningBalances) -> None:
-    lock_books(member.condo_id)
+    lock_ledger(member.condo_id)
     if list_closed_months(member.condo_id):
         message = "Opening balances cannot change while a month is published"
         raise ConflictError("opening_balance_locked", message)

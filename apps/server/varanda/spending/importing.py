@@ -20,7 +20,7 @@ from varanda.identity.callers import Member
 from varanda.imports.previews import load_preview, store_preview
 from varanda.spending import texts
 from varanda.spending.import_files import ParsedFile, parse_file
-from varanda.spending.ledger import list_closed_months, lock_books, write_expenses
+from varanda.spending.ledger import list_closed_months, lock_ledger, write_expenses
 from varanda.spending.listing import list_last_expenses
 from varanda.spending.models import IS_COUNTED, Expense, ExpenseCategory
 from varanda.spending.schemas import (
@@ -122,7 +122,7 @@ def build_expense_columns(member: Member, row: ImportedExpense) -> dict[str, Any
 
 def apply_import(member: Member, details: ExpenseImportInput) -> ExpenseTotal:
     rows = load_rows(member.condo_id, details)
-    lock_books(member.condo_id)
+    lock_ledger(member.condo_id)
     recorded_keys = count_recorded_keys(member.condo_id, {row.date for row in rows})
     run_in_thread(lambda: mark_duplicates(rows, recorded_keys))
     skipped_indexes = set(details.skipped_indexes)

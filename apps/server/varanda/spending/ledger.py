@@ -8,7 +8,6 @@ from uuid import UUID
 
 from blinker import Signal
 from sqlalchemy import (
-    BigInteger,
     ColumnElement,
     Date,
     DateTime,
@@ -23,6 +22,7 @@ from sqlalchemy import (
 from varanda.billing.models import Fund
 from varanda.core.database import lock_row, session
 from varanda.core.errors import ConflictError
+from varanda.core.money import sum_cents
 from varanda.core.months import add_months, start_of_month
 from varanda.identity.models import Condo
 from varanda.spending.models import IS_COUNTED, ClosedMonth, Expense, MonthlyTotal
@@ -34,18 +34,12 @@ RECEIPT_COUNT = func.cardinality(Expense.receipt_file_ids)
 EXPENSE_MONTH = cast(func.date_trunc(literal_column("'month'"), cast(Expense.date, DateTime)), Date)
 
 
-def sum_cents(column: Any, *conditions: ColumnElement[bool]) -> ColumnElement[int]:
-    """Build an integer sum of `column` over the rows that meet `conditions`; 0 if none does."""
-    total = func.sum(column).filter(*conditions) if conditions else func.sum(column)
-    return cast(func.coalesce(total, 0), BigInteger)
-
-
 def match_months(column: Any, first_month: date, last_month: date) -> ColumnElement[bool]:
     is_within: ColumnElement[bool] = (column >= first_month) & (column < add_months(last_month, 1))
     return is_within
 
 
-def lock_books(condo_id: UUID) -> None:
+def lock_ledger(condo_id: UUID) -> None:
     """Serialize the writes to a condo's books, including the closing of a month."""
     lock_row(Condo, condo_id)
 
@@ -55,7 +49,7 @@ def list_closed_months(condo_id: UUID) -> set[date]:
 
 
 def require_open_months(condo_id: UUID, days: Collection[date]) -> None:
-    lock_books(condo_id)
+    lock_ledger(condo_id)
     if closed_months := list_closed_months(condo_id) & set(map(start_of_month, days)):
         raise ConflictError("month_closed", f"month {min(closed_months):%Y-%m} is published")
 

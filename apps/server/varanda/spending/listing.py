@@ -8,15 +8,16 @@ from sqlalchemy import CTE, ColumnElement, Label, exists, func, or_, select, tru
 
 from varanda.core.csv_export import CsvValue, build_csv, convert_to_reais
 from varanda.core.database import fetch_all, fetch_one, get_columns, get_row
+from varanda.core.money import sum_cents
 from varanda.core.months import add_months
 from varanda.core.pagination import Page, fetch_batches, fetch_page
 from varanda.core.search import fold_text
-from varanda.files.schemas import bundle_person
+from varanda.files.schemas import select_person
 from varanda.files.service import list_attachments
 from varanda.identity.callers import Member
 from varanda.identity.models import User
 from varanda.spending import texts
-from varanda.spending.ledger import EXPENSE_MONTH, RECEIPT_COUNT, sum_cents
+from varanda.spending.ledger import EXPENSE_MONTH, RECEIPT_COUNT
 from varanda.spending.models import (
     IS_COUNTED,
     ClosedMonth,
@@ -98,7 +99,7 @@ def export_expenses(member: Member, query: ExpenseFilter) -> bytes:
 
 def list_revisions(expense_id: UUID) -> list[ExpenseRevisionLine]:
     statement = (
-        select(*get_columns(ExpenseRevision, ExpenseRevisionLine), bundle_person("author"))
+        select(*get_columns(ExpenseRevision, ExpenseRevisionLine), select_person("author"))
         .join_from(ExpenseRevision, User)
         .where(ExpenseRevision.expense_id == expense_id)
         .order_by(ExpenseRevision.id.desc())
@@ -116,7 +117,7 @@ def get_expense(member: Member, expense_id: UUID) -> ExpenseDetail:
             RECEIPT_COUNT.label("receipt_count"),
             Expense.next_due_on.is_not(None).label("is_recurring"),
             is_locked.label("is_locked"),
-            bundle_person("author"),
+            select_person("author"),
         )
         .join_from(Expense, User)
         .where(Expense.id == expense_id)

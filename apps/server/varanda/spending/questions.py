@@ -8,7 +8,7 @@ from sqlalchemy.orm import aliased
 from varanda.core.database import fetch_all, get_columns, get_row, lock_row, session
 from varanda.core.errors import ConflictError
 from varanda.core.i18n import Text
-from varanda.files.schemas import bundle_person
+from varanda.files.schemas import select_person
 from varanda.identity.callers import Member
 from varanda.identity.directory import list_manager_ids, list_member_ids
 from varanda.identity.models import User
@@ -26,8 +26,8 @@ def list_questions(expense_id: UUID) -> list[ExpenseQuestionLine]:
     statement = (
         select(
             *get_columns(ExpenseQuestion, ExpenseQuestionLine),
-            bundle_person("author"),
-            bundle_person("answerer", answerer),
+            select_person("author"),
+            select_person("answerer", answerer),
         )
         .join_from(ExpenseQuestion, User, User.id == ExpenseQuestion.author_id)
         .outerjoin(answerer, answerer.id == ExpenseQuestion.answered_by)

@@ -15,7 +15,7 @@ from varanda.core.search import fold_text
 from varanda.files.service import require_own_files
 from varanda.identity.callers import Member
 from varanda.spending import texts
-from varanda.spending.ledger import lock_books, write_expenses
+from varanda.spending.ledger import lock_ledger, write_expenses
 from varanda.spending.models import METERED_CATEGORIES, Expense, ExpenseRevision
 from varanda.spending.schemas import ExpenseEdit, ExpenseFields, ExpenseInput, ExpenseValues
 
@@ -66,7 +66,7 @@ def record_expense(
 
 
 def lock_expense(member: Member, expense_id: UUID) -> Expense:
-    lock_books(member.condo_id)
+    lock_ledger(member.condo_id)
     expense = lock_row(Expense, expense_id)
     if expense.voided_at:
         raise ConflictError("expense_voided", f"Expense {expense_id} is void")

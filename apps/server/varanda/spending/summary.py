@@ -11,11 +11,12 @@ from sqlalchemy import Date, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from varanda.core.database import fetch_all, get_connection, session
+from varanda.core.money import sum_cents
 from varanda.core.months import add_months, start_of_month
 from varanda.identity.callers import Member
 from varanda.identity.models import Unit
 from varanda.spending.budgets import get_monthly_budget
-from varanda.spending.ledger import EXPENSE_MONTH, match_months, sum_cents
+from varanda.spending.ledger import EXPENSE_MONTH, match_months
 from varanda.spending.models import IS_COUNTED, BudgetAmount, Expense, ExpenseCategory, MonthlyTotal
 from varanda.spending.summary_schemas import (
     BreakdownQuery,

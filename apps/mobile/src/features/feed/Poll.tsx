@@ -11,6 +11,7 @@ import {
   Touchable,
 } from '@varanda/ui';
 import { View } from 'react-native';
+import { useIsOnline } from '@/data/connectivity';
 import { formatPercent } from '@/i18n/format';
 
 export function countVotes(post: FeedPost): number {
@@ -19,6 +20,7 @@ export function countVotes(post: FeedPost): number {
 
 export function Poll({ post, onVote }: { post: FeedPost; onVote: (index: number) => void }) {
   const styles = useStyles();
+  const isOnline = useIsOnline();
   const voteCount = countVotes(post);
   return (
     <Column gap="sm" role="radiogroup">
@@ -30,8 +32,10 @@ export function Poll({ post, onVote }: { post: FeedPost; onVote: (index: number)
             key={option}
             role="radio"
             aria-checked={isChosen}
+            // `disabled` would dim the results, which stay worth reading offline.
+            aria-disabled={!isOnline}
             style={styles.option}
-            onPress={() => onVote(index)}
+            onPress={isOnline ? () => onVote(index) : undefined}
           >
             <View
               style={[styles.share, isChosen && styles.chosenShare, { width: `${ratio * 100}%` }]}

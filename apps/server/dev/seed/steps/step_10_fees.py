@@ -58,7 +58,7 @@ def issue_monthly_fee(
         total_cents=total_cents,
         reserve_cents=total_cents // 21,
     )
-    with world.travel_to(min(world.get_moment(month), world.now)):
+    with world.override_clock(min(world.get_moment(month), world.now)):
         run = issue_fee_run(manager, details)
     statement = select(Charge).where(Charge.fee_run_id == run.id).order_by(Charge.id)
     return session.scalars(statement).all()
@@ -70,7 +70,7 @@ def mark_past_due_charges(world: World) -> None:
 
 
 def seed(world: World) -> None:
-    with world.travel_to(world.get_moment(world.months[0])):
+    with world.override_clock(world.get_moment(world.months[0])):
         set_rates(world.manager, LateFeeRates(fine_rate=200, monthly_interest_rate=100))
     for months_ago, month in zip(range(len(world.months) - 1, -1, -1), world.months, strict=True):
         total_cents = 9_870_000 if months_ago > 8 else 9_607_500

@@ -44,9 +44,9 @@ POSTS = [
 
 def add_post(world: World, hours_ago: int, details: PostInput, comments: Sequence[str]) -> Post:
     author, *others = world.neighbors[hours_ago % 50 :]
-    with world.travel_to(world.get_past(hours=hours_ago)):
+    with world.override_clock(world.get_past(hours=hours_ago)):
         post = posts.create_post(author, details)
-    with world.travel_to(world.get_past(hours=hours_ago - 1)):
+    with world.override_clock(world.get_past(hours=hours_ago - 1)):
         for neighbor, text in zip(others, comments, strict=False):
             posts.add_comment(neighbor, post.id, text)
         for neighbor in others[: world.random.randint(2, 14)]:
@@ -57,7 +57,7 @@ def add_post(world: World, hours_ago: int, details: PostInput, comments: Sequenc
 def seed(world: World) -> None:
     for hours_ago, title, text, is_urgent in NOTICES:
         details = NoticeInput(title=title, text=text, pinned=is_urgent, urgent=is_urgent)
-        with world.travel_to(world.get_past(hours=hours_ago)):
+        with world.override_clock(world.get_past(hours=hours_ago)):
             notice = notices.publish_notice(world.manager, details)
             for neighbor in world.neighbors[: 61 if is_urgent else 20]:
                 notices.mark_read(neighbor, notice.id)

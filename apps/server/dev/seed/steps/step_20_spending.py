@@ -89,19 +89,19 @@ def seed_budgets(world: World) -> None:
         for category, cents in annual_cents.items()
     ]
     for year in sorted({month.year for month in world.months[-13:]}):
-        with world.travel_to(world.get_moment(date(year - 1, 12, 15))):
+        with world.override_clock(world.get_moment(date(year - 1, 12, 15))):
             budgets.save_budget(world.manager, BudgetInput(year=year, entries=entries))
 
 
 def seed_funds(world: World) -> None:
-    with world.travel_to(world.get_moment(world.months[0])):
+    with world.override_clock(world.get_moment(world.months[0])):
         balances = OpeningBalances(ordinary_cents=4_200_000, reserve_cents=8_650_000)
         funds.set_opening_balances(world.manager, balances)
     for month in world.months[-6:]:
         income = OtherIncomeInput(
             description="Aluguel da antena", amount_cents=180_000, received_on=month
         )
-        with world.travel_to(min(world.get_moment(month), world.now)):
+        with world.override_clock(min(world.get_moment(month), world.now)):
             funds.record_other_income(world.manager, income)
 
 
@@ -114,7 +114,7 @@ def find_expense(world: World, category: Category) -> Expense:
 
 def seed_discussion(world: World) -> None:
     water = find_expense(world, Category.WATER)
-    with world.travel_to(world.get_moment(water.date.replace(day=12))):
+    with world.override_clock(world.get_moment(water.date.replace(day=12))):
         edit = ExpenseEdit.model_validate(
             {**vars(water), "reason": "Incluído o consumo que consta na conta"}
         )
@@ -126,7 +126,7 @@ def seed_discussion(world: World) -> None:
         question_id = session.scalars(select(ExpenseQuestion.id)).one()
         answer = "O consumo subiu, não a tarifa. Chamei uma empresa para procurar vazamentos."
         questions.answer_question(world.manager, question_id, answer)
-    with world.travel_to(world.get_past(hours=20)):
+    with world.override_clock(world.get_past(hours=20)):
         garden_id = find_expense(world, Category.GARDEN).id
         questions.ask_question(world.neighbors[1], garden_id, "Os produtos estão incluídos?")
 

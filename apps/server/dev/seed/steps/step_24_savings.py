@@ -76,7 +76,7 @@ def run_tender(world: World, details: TenderInput, rows: list[BidRow]) -> tuple[
 
 def seed_contracts(world: World) -> None:
     first_month = world.months[-1 - MONITORING_AGE]
-    with world.travel_to(world.get_moment(first_month - timedelta(days=12))):
+    with world.override_clock(world.get_moment(first_month - timedelta(days=12))):
         details = add_contract(
             world, Category.SECURITY, "Câmeras e alarme", "Guardião Sistemas", 2_870, 90
         )
@@ -86,7 +86,7 @@ def seed_contracts(world: World) -> None:
         tenders.award_tender(world.manager, tender_id, award)
     add_contract(world, Category.INSURANCE, "Seguro predial", "Seguradora Horizonte", 1_240, 205)
     add_contract(world, Category.ADMINISTRATION, "Contabilidade", "Contábil Paineiras", 3_600, 118)
-    with world.travel_to(world.get_past(days=4)):
+    with world.override_clock(world.get_past(days=4)):
         details = add_contract(
             world, Category.ELEVATORS, "Contrato dos elevadores", "Elevadores Vertical", 3_240, 41
         )
@@ -97,7 +97,7 @@ def seed_contracts(world: World) -> None:
 def seed_ideas(world: World) -> None:
     idea_ids = []
     for index, (category, title, text, support_count) in enumerate(IDEAS):
-        with world.travel_to(world.get_past(days=(350, 60, 16, 5)[index])):
+        with world.override_clock(world.get_past(days=(350, 60, 16, 5)[index])):
             details = IdeaInput(title=title, text=text, category=category)
             idea_ids.append(ideas.propose_idea(world.neighbors[-1 - index], details).id)
         supporters = world.neighbors[:support_count]
@@ -105,7 +105,7 @@ def seed_ideas(world: World) -> None:
             IdeaSupport, [{"idea_id": idea_ids[-1], "user_id": s.user_id} for s in supporters]
         )
     first_month = world.months[-1 - LED_AGE]
-    with world.travel_to(world.get_moment(first_month)):
+    with world.override_clock(world.get_moment(first_month)):
         initiative = InitiativeInput(
             title=IDEAS[0][1],
             category=Category.ENERGY,
@@ -114,7 +114,7 @@ def seed_ideas(world: World) -> None:
             idea_id=idea_ids[0],
         )
         initiatives.start_initiative(world.manager, initiative)
-    with world.travel_to(world.get_past(days=50)):
+    with world.override_clock(world.get_past(days=50)):
         ideas.decline_idea(world.manager, idea_ids[1], "Depende de assembleia. Entra na pauta.")
 
 

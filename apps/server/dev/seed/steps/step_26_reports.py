@@ -11,5 +11,5 @@ from varanda.reports.service import publish_report
 def seed(world: World) -> None:
     for month in world.months[-7:-2]:
         details = MonthlyReportInput(month=month, note="Contas conferidas pelo conselho fiscal.")
-        with world.travel_to(world.get_moment(add_months(month, 1) + timedelta(days=7))):
+        with world.override_clock(world.get_moment(add_months(month, 1) + timedelta(days=7))):
             publish_report(world.manager, details)

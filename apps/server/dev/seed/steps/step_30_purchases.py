@@ -93,7 +93,7 @@ def open_campaign(
     photo_id = world.store_image(world.manager.user_id, draw_product(product))
     details = GroupPurchaseInput(**terms, deadline=deadline, photo_ids=[photo_id])
     buyers = zip(world.random.sample(world.neighbors, len(qtys)), qtys, strict=True)
-    with world.travel_to(min(deadline - timedelta(days=9), world.get_past(days=1))):
+    with world.override_clock(min(deadline - timedelta(days=9), world.get_past(days=1))):
         purchase = campaigns.open_purchase(world.manager, details)
         rows = [
             {"purchase_id": purchase.id, "user_id": m.user_id, "unit_id": m.unit_ids[0], "qty": qty}
@@ -103,7 +103,7 @@ def open_campaign(
         insert_rows(Commitment, rows)
         refresh_totals(purchase)
     if days_left < 0:
-        with world.travel_to(deadline):
+        with world.override_clock(deadline):
             campaigns.close_purchase(purchase)
     return purchase
 
@@ -123,7 +123,7 @@ def deliver_orders(world: World, purchase: GroupPurchase, *, is_recent: bool = F
     is_order = Commitment.purchase_id == purchase.id
     own = session.scalars(select(Commitment).where(is_order).order_by(Commitment.id)).all()[-1]
     shortfalls = [Shortfall(order_id=own.id, delivered_qty=own.qty - 1)] if is_recent else []
-    with world.travel_to(purchase.deadline + timedelta(days=5)):
+    with world.override_clock(purchase.deadline + timedelta(days=5)):
         delivery = PurchaseDeliveryInput(shortfalls=shortfalls)
         orders.record_delivery(world.manager, purchase.id, delivery)
     statement = select(Package).join(Commitment).where(is_order).order_by(Commitment.id.desc())
@@ -134,13 +134,13 @@ def deliver_orders(world: World, purchase: GroupPurchase, *, is_recent: bool = F
 
 def seed_discussion(world: World, purchase: GroupPurchase) -> None:
     for index, (text, answer) in enumerate(QUESTIONS):
-        with world.travel_to(world.get_past(hours=70 - 30 * index)):
+        with world.override_clock(world.get_past(hours=70 - 30 * index)):
             question = questions.ask_question(world.neighbors[index], purchase.id, text)
             if answer:
                 questions.answer_question(world.manager, question.id, answer)
     for index, (title, description, interested_count) in enumerate(PROPOSALS):
         author, *others = world.random.sample(world.neighbors, interested_count)
-        with world.travel_to(world.get_past(days=2 + 3 * index)):
+        with world.override_clock(world.get_past(days=2 + 3 * index)):
             details = ProposalInput(title=title, description=description)
             proposal = proposals.create_proposal(author, details)
         for neighbor in others:
@@ -152,7 +152,7 @@ def seed(world: World) -> None:
     deliver_orders(world, open_campaign(world, "coffee", COFFEE, -48, [1, 2, 3] * 7, 2))
     open_campaign(world, "honey", HONEY, -30, [1, 2] * 5, 1)
     cancelled = open_campaign(world, "oil", OIL, -20, [2, 3] * 6, 0)
-    with world.travel_to(cancelled.deadline + timedelta(days=1)):
+    with world.override_clock(cancelled.deadline + timedelta(days=1)):
         campaigns.cancel_purchase(world.manager, cancelled.id, "O fornecedor ficou sem estoque.")
     detergent = open_campaign(world, "detergent", DETERGENT, -6, [1, 2] * 8, 3)
     deliver_orders(world, detergent, is_recent=True)

@@ -27,7 +27,7 @@ def seed(world: World) -> None:
         package.confirmed_by = world.concierge.user_id
         if index % 9 == 5:
             package.unit_id = world.resident.unit_ids[0]
-    with world.travel_to(world.get_past(days=4)):
+    with world.override_clock(world.get_past(days=4)):
         register_packages(world.concierge, packages)
 
     own = Package(
@@ -36,5 +36,5 @@ def seed(world: World) -> None:
         note="Caixa grande, prateleira 2",
         photo_id=world.store_image(world.concierge.user_id, draw_product("carton")),
     )
-    with world.travel_to(world.get_past(hours=2)):
+    with world.override_clock(world.get_past(hours=2)):
         register_packages(world.concierge, [own])

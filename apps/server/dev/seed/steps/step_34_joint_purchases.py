@@ -50,9 +50,9 @@ def seed(world: World) -> None:
         min_qty=6,
         deadline=world.get_moment(world.today - timedelta(days=3), 18),
     )
-    with world.travel_to(world.get_past(days=14)):
+    with world.override_clock(world.get_past(days=14)):
         purchase = open_campaign(managers, tanks, [(4, 85_000), (2, 79_000), (3, 90_000)])
-    with world.travel_to(tanks.deadline):
+    with world.override_clock(tanks.deadline):
         service.close_joint_purchase(purchase)
 
     extinguishers = JointPurchaseInput(
@@ -69,5 +69,5 @@ def seed(world: World) -> None:
         ],
         deadline=world.get_moment(world.today + timedelta(days=12), 18),
     )
-    with world.travel_to(world.get_past(days=2)):
+    with world.override_clock(world.get_past(days=2)):
         open_campaign(managers, extinguishers, [(64, 7500), (28, 7200), (46, 6900)])

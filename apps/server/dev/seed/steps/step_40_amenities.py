@@ -64,13 +64,13 @@ def create_amenity(world: World, kind: str) -> Amenity:
     photo_id = world.store_image(world.manager.user_id, pictures.render_picture(SCENES[kind]))
     defaults = {"kind": kind, "photo_id": photo_id, "slot_minutes": 60, "open_to": time(22)}
     details = AmenityInput.model_validate(defaults | AMENITIES[kind])
-    with world.travel_to(world.get_past(days=400)):
+    with world.override_clock(world.get_past(days=400)):
         return service.create_amenity(world.manager, details)
 
 
 def book_slot(world: World, member: Member, amenity: Amenity, days: int, hour: int) -> Booking:
     start = world.get_moment(world.today + timedelta(days=days), hour)
-    with world.travel_to(min(start, world.now) - timedelta(days=1)):
+    with world.override_clock(min(start, world.now) - timedelta(days=1)):
         return bookings.create_booking(member, amenity.id, BookingInput(start=start))
 
 
@@ -98,7 +98,7 @@ def seed(world: World) -> None:
     book_slot(world, resident, party_room, 27, 18)
     for days in (-3, -8):
         book_slot(world, resident, gym, days, 7)
-    with world.travel_to(world.get_past(days=15)):
+    with world.override_clock(world.get_past(days=15)):
         cancelled = book_slot(world, resident, court, -12, 10)
         bookings.cancel_booking(resident, cancelled.id, BookingCancellation())
         rejected = book_slot(world, resident, party_room, -10, 18)

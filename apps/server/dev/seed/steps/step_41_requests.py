@@ -22,20 +22,20 @@ def file_request(
     world: World, author: Member, days: float, category: str, location: str, text: str, **rest: Any
 ) -> UUID:
     details = {"category": category, "location": location, "text": text, **rest}
-    with world.travel_to(world.get_past(days=days)):
+    with world.override_clock(world.get_past(days=days)):
         return service.file_request(author, RequestInput.model_validate(details)).id
 
 
 def change_status(
     world: World, request_id: UUID, days: float, status: RequestStatus, note: str | None = None
 ) -> None:
-    with world.travel_to(world.get_past(days=days)):
+    with world.override_clock(world.get_past(days=days)):
         change = RequestStatusChange(status=status, note=note)
         service.change_status(world.manager, request_id, change)
 
 
 def resolve_request(world: World, request_id: UUID, days: float, note: str | None = None) -> None:
-    with world.travel_to(world.get_past(days=days + 1.3)):
+    with world.override_clock(world.get_past(days=days + 1.3)):
         service.assign_request(world.manager, request_id, world.manager.user_id)
     change_status(world, request_id, days + 1.2, RequestStatus.IN_PROGRESS)
     change_status(world, request_id, days, RequestStatus.RESOLVED, note)
@@ -55,12 +55,12 @@ def seed_garage_leak(world: World) -> None:
     )
     for neighbor in world.neighbors[10:17]:
         service.add_support(neighbor, request_id)
-    with world.travel_to(world.get_past(days=2.1)):
+    with world.override_clock(world.get_past(days=2.1)):
         service.assign_request(world.manager, request_id, world.concierge.user_id)
     change_status(world, request_id, 2, RequestStatus.IN_PROGRESS, "Encanador chamado.")
-    with world.travel_to(world.get_past(days=1)):
+    with world.override_clock(world.get_past(days=1)):
         service.add_comment(world.neighbors[10], request_id, "Hoje a água chegou à vaga 48.")
-    with world.travel_to(world.get_past(hours=20)):
+    with world.override_clock(world.get_past(hours=20)):
         service.add_comment(world.manager, request_id, "Fechamos o registro. A peça chega amanhã.")
 
 
@@ -69,7 +69,7 @@ def seed(world: World) -> None:
     for author, row in zip(neighbors, CLOSED_REQUESTS, strict=False):
         request_id = file_request(world, author, *row)
         resolve_request(world, request_id, row[0] - 2)
-        with world.travel_to(world.get_past(days=row[0] - 3)):
+        with world.override_clock(world.get_past(days=row[0] - 3)):
             closing = RequestStatusChange(status=RequestStatus.CLOSED)
             service.change_status(author, request_id, closing)
 

@@ -92,7 +92,7 @@ def hire_provider(requester: Member, provider: SeededProvider, text: str, reais:
 def seed_ratings(world: World, provider: SeededProvider, ratings: tuple[int, ...]) -> None:
     for index, rating in enumerate(ratings):
         requester, reviews = world.random.choice(world.neighbors), REVIEWS[rating]
-        with world.travel_to(world.get_past(days=12 + 23 * index)):
+        with world.override_clock(world.get_past(days=12 + 23 * index)):
             reais = world.random.randrange(150, 700, 10)
             quote_id = hire_provider(requester, provider, "Serviço no apartamento.", reais)
             quotes.complete_quote(provider[1], quote_id)
@@ -110,17 +110,17 @@ def seed(world: World) -> None:
     directory.set_listing_status(world.manager, mover[0], ListingStatus.HIDDEN)
 
     resident, neighbors = world.resident, world.neighbors
-    with world.travel_to(world.get_past(days=6)):
+    with world.override_clock(world.get_past(days=6)):
         quote_id = hire_provider(resident, electrician, "Trocar o chuveiro e o disjuntor.", 220)
         quotes.complete_quote(electrician[1], quote_id)
-    with world.travel_to(world.get_past(days=2)):
+    with world.override_clock(world.get_past(days=2)):
         hire_provider(neighbors[1], plumber, "Instalar aquecedor a gás na área de serviço.", 890)
         is_open = (Tender.condo_id == world.condo.id) & (Tender.status == TenderStatus.OPEN)
         for tender_id in session.scalars(select(Tender.id).where(is_open).limit(1)).all():
             quotes.invite_to_tender(world.manager, tender_id, [elevators[0]])
-    with world.travel_to(world.get_past(days=1.2)):
+    with world.override_clock(world.get_past(days=1.2)):
         photo_id = world.store_image(resident.user_id, render_picture(draw_leak))
         text = "O cano embaixo da pia da cozinha está pingando e molhou o armário."
         request_quotes(resident, text, {plumber: 240, competitor: 310}, photo_id)
-    with world.travel_to(world.get_past(hours=2)):
+    with world.override_clock(world.get_past(hours=2)):
         request_quotes(neighbors[4], "A descarga do lavabo não para de correr.", {plumber: None})

@@ -39,7 +39,7 @@ def send_conversation(world: World, thread_id: UUID, conversation: Conversation)
     peer_id = load_participation(resident_id, thread_id).peer.user_id
     for hours, is_resident, text in conversation:
         sender_id = resident_id if is_resident else peer_id
-        with world.travel_to(world.get_past(hours=hours)):
+        with world.override_clock(world.get_past(hours=hours)):
             mark_read(sender_id, ReceiptPayload(thread_id=thread_id))
             send_message(sender_id, MessagePayload(thread_id=thread_id, text=text))
 

@@ -100,7 +100,7 @@ def seed_fees(world: World, client: Client, staff: Member, total_cents: int) -> 
 def seed_client(world: World, company: Company, client: Client) -> None:
     floors = range(1, client.floor_count + 1)
     units = [UnitInput(number=f"{floor}{door}") for floor in floors for door in range(1, 5)]
-    with world.travel_to(world.get_moment(world.months[-4])):
+    with world.override_clock(world.get_moment(world.months[-4])):
         details = CondoInput(name=client.name, city=client.city, state="SP", units=units)
         condo = links.create_condo(company, details)
     staff = sign_in_member(company.owner_user_id, condo.id)
@@ -117,11 +117,11 @@ def seed_client(world: World, company: Company, client: Client) -> None:
             staff, BudgetInput.model_validate({"year": world.today.year, "entries": entries})
         )
     if client.has_report:
-        with world.travel_to(min(world.get_moment(world.months[-1]), world.now)):
+        with world.override_clock(min(world.get_moment(world.months[-1]), world.now)):
             publish_report(staff, MonthlyReportInput(month=world.months[-2]))
     for category, location, text in world.random.sample(REQUESTS, client.request_count):
         request = {"category": category, "location": location, "text": text}
-        with world.travel_to(world.get_past(days=world.random.uniform(1, 9))):
+        with world.override_clock(world.get_past(days=world.random.uniform(1, 9))):
             file_request(resident, RequestInput.model_validate(request))
 
 
@@ -139,5 +139,5 @@ def seed(world: World) -> None:
     for client in CLIENTS:
         seed_client(world, company, client)
     mark_past_due_charges(world)
-    with world.travel_to(world.get_past(days=4)):
+    with world.override_clock(world.get_past(days=4)):
         links.request_link(company, world.condo.invite_code)

@@ -1,19 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { type BulkFeePreview, type BulkFeeRun, previewBulkFees } from '@varanda/api';
-import {
-  Amount,
-  Card,
-  Column,
-  DetailRow,
-  ListGroup,
-  ListRow,
-  StepIndicator,
-  Text,
-} from '@varanda/ui';
+import { Amount, Card, Column, DetailRow, ListRow, StepIndicator, Text } from '@varanda/ui';
 import { useState } from 'react';
 import { DiscardGuard } from '@/components/form/FormScreen';
+import { VirtualList } from '@/components/PagedList';
 import { QueryBoundary } from '@/components/QueryBoundary';
-import { Screen } from '@/components/Screen';
+import { ScreenFrame } from '@/components/Screen';
 import { SubmitButton } from '@/components/SubmitButton';
 import { getErrorCodeText } from '@/i18n/errors';
 import {
@@ -141,7 +133,7 @@ export function BulkFeeReview({ companyId, initialPlans, onIssue, onBack }: Bulk
           onBack={() => setEditedPlan(undefined)}
         />
       ) : (
-        <Screen
+        <ScreenFrame
           title={tBulk('reviewTitle')}
           onBack={onBack}
           footer={
@@ -155,28 +147,33 @@ export function BulkFeeReview({ companyId, initialPlans, onIssue, onBack }: Bulk
             )
           }
         >
-          <StepIndicator step={2} stepCount={3} />
-          <QueryBoundary query={query}>
-            {() => (
-              <>
-                {month && <TotalCard month={month} plans={readyPlans} />}
-                <Text variant="caption" color="textMuted">
-                  {tBulk('tapToAdjust')}
-                </Text>
-                <ListGroup>
-                  {plans.map((plan) => (
-                    <PlanRow
-                      key={plan.condoId}
-                      plan={plan}
-                      preview={previews.get(plan.condoId)}
-                      onPress={() => setEditedPlan(plan)}
-                    />
-                  ))}
-                </ListGroup>
-              </>
+          <VirtualList
+            items={query.data ? plans : []}
+            getKey={({ condoId }) => condoId}
+            renderItem={(plan) => (
+              <PlanRow
+                plan={plan}
+                preview={previews.get(plan.condoId)}
+                onPress={() => setEditedPlan(plan)}
+              />
             )}
-          </QueryBoundary>
-        </Screen>
+            header={
+              <>
+                <StepIndicator step={2} stepCount={3} />
+                <QueryBoundary query={query}>
+                  {() => (
+                    <>
+                      {month && <TotalCard month={month} plans={readyPlans} />}
+                      <Text variant="caption" color="textMuted">
+                        {tBulk('tapToAdjust')}
+                      </Text>
+                    </>
+                  )}
+                </QueryBoundary>
+              </>
+            }
+          />
+        </ScreenFrame>
       )}
       <DiscardGuard isActive={plans !== initialPlans} />
     </>

@@ -10,10 +10,10 @@ import {
   Text,
 } from '@varanda/ui';
 import { useState } from 'react';
-import { CondoChecklist } from '@/components/CondoChecklist';
+import { VirtualCondoChecklist } from '@/components/CondoChecklist';
 import { MonthStepper } from '@/components/MonthStepper';
-import { QueryBoundary } from '@/components/QueryBoundary';
-import { Screen } from '@/components/Screen';
+import { getVisibleData, QueryBoundary } from '@/components/QueryBoundary';
+import { ScreenFrame } from '@/components/Screen';
 import { tCommon } from '@/i18n/common';
 import { formatMoney } from '@/i18n/format';
 import { t } from '../messages';
@@ -96,14 +96,14 @@ export function BulkFeesScreen({ company }: CompanyProps) {
   }
 
   const month = chosenMonth ?? query.data?.month ?? '';
-  const drafts = query.data?.condos ?? [];
+  const drafts = getVisibleData(query)?.condos ?? [];
   const plans = drafts
     .filter(({ isIssued }) => !isIssued)
     .map((draft) => buildFeePlan(draft, month, basis));
   const selected = plans.filter(({ condoId }) => chosenIds?.includes(condoId) ?? true);
   const issuedCount = drafts.length - plans.length;
   return (
-    <Screen
+    <ScreenFrame
       title={t('issueCharges')}
       footer={
         query.data && (
@@ -115,27 +115,31 @@ export function BulkFeesScreen({ company }: CompanyProps) {
         )
       }
     >
-      <StepIndicator step={1} stepCount={3} />
-      {month ? <MonthStepper value={month} onChange={setChosenMonth} /> : null}
-      <BasisFields basis={basis} onChange={setBasis} />
-      <QueryBoundary query={query}>
-        {() => (
+      <VirtualCondoChecklist
+        condos={plans.map(({ condoId, name, run: { totalCents } }) => ({
+          id: condoId,
+          name,
+          subtitle: totalCents ? formatMoney(totalCents) : tBulk('noAmount'),
+        }))}
+        selectedIds={selected.map(({ condoId }) => condoId)}
+        onChange={setChosenIds}
+        header={
           <>
-            <CondoChecklist
-              condos={plans.map(({ condoId, name, run: { totalCents } }) => ({
-                id: condoId,
-                name,
-                subtitle: totalCents ? formatMoney(totalCents) : tBulk('noAmount'),
-              }))}
-              selectedIds={selected.map(({ condoId }) => condoId)}
-              onChange={setChosenIds}
-            />
-            {issuedCount > 0 && (
-              <Callout tone="success" text={tBulk('issuedCount', { count: issuedCount })} />
-            )}
+            <StepIndicator step={1} stepCount={3} />
+            {month ? <MonthStepper value={month} onChange={setChosenMonth} /> : null}
+            <BasisFields basis={basis} onChange={setBasis} />
           </>
-        )}
-      </QueryBoundary>
-    </Screen>
+        }
+        footer={
+          <QueryBoundary query={query}>
+            {() =>
+              issuedCount > 0 && (
+                <Callout tone="success" text={tBulk('issuedCount', { count: issuedCount })} />
+              )
+            }
+          </QueryBoundary>
+        }
+      />
+    </ScreenFrame>
   );
 }

@@ -2,12 +2,12 @@ import { type BulkReportDraft, publishBulkReports, useGetBulkReportDrafts } from
 import { PublishBulkReportsBody } from '@varanda/api/validation';
 import { Button, Callout } from '@varanda/ui';
 import { useState } from 'react';
-import { CondoChecklist } from '@/components/CondoChecklist';
+import { VirtualCondoChecklist } from '@/components/CondoChecklist';
 import { FormText } from '@/components/form/fields';
 import { useAppForm } from '@/components/form/useAppForm';
 import { MonthStepper, shiftMonth } from '@/components/MonthStepper';
-import { QueryBoundary } from '@/components/QueryBoundary';
-import { Screen } from '@/components/Screen';
+import { getVisibleData, QueryBoundary } from '@/components/QueryBoundary';
+import { ScreenFrame } from '@/components/Screen';
 import { ConfirmSheet, useSheet } from '@/components/sheets';
 import { formatApiMonth, formatDate, formatRoundMoney } from '@/i18n/format';
 import { t } from '../messages';
@@ -47,7 +47,7 @@ export function BulkReportsScreen({ company }: CompanyProps) {
 
   const lastMonth = shiftMonth(formatApiMonth(new Date()), -1);
   const month = chosenMonth ?? query.data?.month ?? lastMonth;
-  const drafts = query.data?.condos ?? [];
+  const drafts = getVisibleData(query)?.condos ?? [];
   const unpublished = drafts.filter(({ isPublished }) => !isPublished);
   const targets = unpublished.filter(
     (draft) => chosenIds?.includes(draft.condoId) ?? hasEntries(draft),
@@ -60,7 +60,7 @@ export function BulkReportsScreen({ company }: CompanyProps) {
     }),
   );
   return (
-    <Screen
+    <ScreenFrame
       title={t('publishReports')}
       footer={
         query.data && (
@@ -72,25 +72,25 @@ export function BulkReportsScreen({ company }: CompanyProps) {
         )
       }
     >
-      <MonthStepper value={month} maxMonth={lastMonth} onChange={setChosenMonth} />
-      <QueryBoundary query={query}>
-        {() => (
-          <>
-            <CondoChecklist
-              condos={unpublished.map((draft) => ({
-                id: draft.condoId,
-                name: draft.name,
-                subtitle: describeDraft(draft),
-              }))}
-              selectedIds={targets.map(({ condoId }) => condoId)}
-              onChange={setChosenIds}
-            />
-            {publishedCount > 0 && (
-              <Callout tone="success" text={tBulk('publishedCount', { count: publishedCount })} />
-            )}
-          </>
-        )}
-      </QueryBoundary>
+      <VirtualCondoChecklist
+        condos={unpublished.map((draft) => ({
+          id: draft.condoId,
+          name: draft.name,
+          subtitle: describeDraft(draft),
+        }))}
+        selectedIds={targets.map(({ condoId }) => condoId)}
+        onChange={setChosenIds}
+        header={<MonthStepper value={month} maxMonth={lastMonth} onChange={setChosenMonth} />}
+        footer={
+          <QueryBoundary query={query}>
+            {() =>
+              publishedCount > 0 && (
+                <Callout tone="success" text={tBulk('publishedCount', { count: publishedCount })} />
+              )
+            }
+          </QueryBoundary>
+        }
+      />
       <ConfirmSheet
         {...sheet}
         title={tBulk('publishTitle', { month: formatDate(month, 'monthYear') })}
@@ -101,6 +101,6 @@ export function BulkReportsScreen({ company }: CompanyProps) {
       >
         <FormText control={form.control} name="note" label={tBulk('note')} multiline />
       </ConfirmSheet>
-    </Screen>
+    </ScreenFrame>
   );
 }
