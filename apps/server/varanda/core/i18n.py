@@ -43,7 +43,7 @@ def format_money(cents: int) -> Text:
     reais, remainder = divmod(abs(cents), 100)
     english = f"{reais:,}"
     portuguese = english.replace(",", ".")
-    return Text(f"{sign}R${english}.{remainder:02}", f"{sign}R$ {portuguese},{remainder:02}")
+    return Text(f"{sign}R${english}.{remainder:02}", f"{sign}R$\u00a0{portuguese},{remainder:02}")
 
 
 def format_rate(basis_points: int) -> Text:

@@ -105,6 +105,15 @@ function ExitButton({ company, isOwner }: CompanyProps & { isOwner: boolean }) {
   );
 }
 
+/** An address has no spaces to wrap at, so a long one is truncated. */
+function EmailLine({ email }: { email: string }) {
+  return (
+    <Text variant="caption" color="textMuted" numberOfLines={1}>
+      {email}
+    </Text>
+  );
+}
+
 export function StaffScreen({ company }: CompanyProps) {
   const isOwner = useAccount().profile.id === company.ownerUserId;
   const query = useGetCompanyTeam(company.id);
@@ -136,9 +145,7 @@ export function StaffScreen({ company }: CompanyProps) {
                     )
                   }
                 >
-                  <Text variant="caption" color="textMuted" numberOfLines={1}>
-                    {email}
-                  </Text>
+                  <EmailLine email={email} />
                 </ListRow>
               ))}
             </ListGroup>
@@ -151,7 +158,6 @@ export function StaffScreen({ company }: CompanyProps) {
                       icon="mail"
                       tone="neutral"
                       title={t('awaitingAnswer')}
-                      subtitle={email}
                       isTrailingFixed
                       trailing={
                         isOwner && (
@@ -166,7 +172,9 @@ export function StaffScreen({ company }: CompanyProps) {
                           />
                         )
                       }
-                    />
+                    >
+                      <EmailLine email={email} />
+                    </ListRow>
                   ))}
                 </ListGroup>
               </Section>

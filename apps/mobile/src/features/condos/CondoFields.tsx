@@ -34,18 +34,32 @@ const STATE_NAMES: Record<State, string> = {
   SP: 'São Paulo',
   TO: 'Tocantins',
 };
-const STATES = Object.values(State).map((value) => ({
-  value,
-  label: `${STATE_NAMES[value]} (${value})`,
-}));
+const STATES = Object.values(State)
+  .map((value) => ({
+    value,
+    label: `${STATE_NAMES[value]} (${value})`,
+  }))
+  .sort((first, second) => first.label.localeCompare(second.label, 'pt-BR'));
 
 export function CondoFields({
   control,
 }: Pick<Binding<z.input<typeof UpdateCondoBody>>, 'control'>) {
   return (
     <>
-      <FormText control={control} name="name" label={t('condoName')} autoCapitalize="words" />
-      <FormText control={control} name="city" label={t('city')} autoCapitalize="words" />
+      <FormText
+        control={control}
+        name="name"
+        label={t('condoName')}
+        placeholder={t('condoNameExample')}
+        autoCapitalize="words"
+      />
+      <FormText
+        control={control}
+        name="city"
+        label={t('city')}
+        placeholder={t('cityExample')}
+        autoCapitalize="words"
+      />
       <FormSelect control={control} name="state" label={t('state')} options={STATES} />
     </>
   );

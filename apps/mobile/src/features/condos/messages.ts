@@ -38,7 +38,9 @@ export const t = defineMessages({
   askToJoin: ['Ask to join', 'Pedir para entrar'],
 
   condoName: ['Condo name', 'Nome do condomínio'],
+  condoNameExample: ['E.g. Residencial Ipê', 'Ex.: Residencial Ipê'],
   city: ['City', 'Cidade'],
+  cityExample: ['E.g. Campinas', 'Ex.: Campinas'],
   state: ['State', 'Estado'],
   timeZone: ['Time zone', 'Fuso horário'],
   timeZoneHint: ['Due dates and bookings follow it.', 'Vale para vencimentos e reservas.'],

@@ -73,7 +73,7 @@ export const t = defineMessages({
   readCount_one: ['{{count}} read', '{{count}} leitura'],
   readCount_other: ['{{count}} read', '{{count}} leituras'],
   noticeTitle: ['Title', 'Título'],
-  noticeTitleExample: ['e.g. Water off on Tuesday', 'Ex.: Sem água na terça-feira'],
+  noticeTitleExample: ['E.g. Water off on Tuesday', 'Ex.: Sem água na terça-feira'],
   noticeTextHint: ['What happens, when, and what to do', 'O que acontece, quando e o que fazer'],
   noticeText: ['Message', 'Mensagem'],
   sendTo: ['Send to', 'Enviar para'],

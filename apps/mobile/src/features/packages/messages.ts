@@ -35,7 +35,7 @@ export const t = defineMessages({
   carrierPlaceholder: ['Type or choose', 'Digite ou escolha'],
   photo: ['Photo', 'Foto'],
   note: ['Note', 'Observação'],
-  notePlaceholder: ['e.g. Large box, shelf 2', 'Ex.: Caixa grande, prateleira 2'],
+  notePlaceholder: ['E.g. Large box, shelf 2', 'Ex.: Caixa grande, prateleira 2'],
   scan: ['Scan code', 'Ler código'],
   pickup: ['Pickup', 'Retirada'],
   pickupCode: ['Pickup code', 'Código de retirada'],

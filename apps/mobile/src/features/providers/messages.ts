@@ -90,7 +90,7 @@ export const tQuote = defineMessages({
   findProviders: ['Find a provider', 'Encontrar um prestador'],
   ask: ['Ask for a quote', 'Pedir orçamento'],
   job: ['What do you need?', 'Do que você precisa?'],
-  jobExample: ['e.g. Replace the kitchen tap', 'Ex.: Trocar a torneira da cozinha'],
+  jobExample: ['E.g. Replace the kitchen tap', 'Ex.: Trocar a torneira da cozinha'],
   jobHint: [
     'Providers see this, your name and your condo, but not your unit.',
     'Os prestadores veem isto, seu nome e o condomínio, mas não a sua unidade.',

@@ -52,7 +52,7 @@ export const t = defineMessages({
     'Se for um destes, abra o chamado e toque em "Eu também".',
   ],
   location: ['Place', 'Local'],
-  locationExample: ['e.g. Garage, level 2', 'Ex.: Garagem, 2º subsolo'],
+  locationExample: ['E.g. Garage, level 2', 'Ex.: Garagem, 2º subsolo'],
   description: ['What is wrong?', 'O que aconteceu?'],
   descriptionHint: ['What you saw, and since when', 'Conte o que você viu e desde quando'],
   photos: ['Photos', 'Fotos'],
