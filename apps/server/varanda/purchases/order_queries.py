@@ -29,6 +29,10 @@ DUE_CENTS = case(
     (GroupPurchase.status == CampaignStatus.CANCELLED, 0),
     else_=GroupPurchase.price_cents * EFFECTIVE_QTY,
 )
+# A subquery, because each further join multiplies the time that PostgreSQL spends planning.
+COLLECTED_AT = (
+    select(Package.collected_at).where(Package.id == Commitment.package_id).scalar_subquery()
+)
 
 
 def filter_orders(statement: AnySelect, purchase_id: UUID) -> AnySelect:
@@ -36,7 +40,6 @@ def filter_orders(statement: AnySelect, purchase_id: UUID) -> AnySelect:
         statement.select_from(Commitment)
         .join(GroupPurchase, GroupPurchase.id == Commitment.purchase_id)
         .join(Charge, Charge.id == Commitment.charge_id)
-        .outerjoin(Package, Package.id == Commitment.package_id)
         .where(Commitment.purchase_id == purchase_id)
     )
 
@@ -55,7 +58,7 @@ def select_orders(purchase_id: UUID) -> AnySelect:
         Charge.amount_cents,
         Charge.refunded_cents,
         manual_refund.label("manual_refund_cents"),
-        Package.collected_at,
+        COLLECTED_AT.label("collected_at"),
     )
     return (
         filter_orders(columns, purchase_id)
@@ -82,7 +85,7 @@ def get_order_totals(purchase_id: UUID) -> OrderTotals:
         func.coalesce(func.sum(EFFECTIVE_QTY), 0).label("qty"),
         func.count().label("order_count"),
         func.count().filter(IS_PAID).label("paid_count"),
-        func.count(Package.collected_at).label("collected_count"),
+        func.count(COLLECTED_AT).label("collected_count"),
         func.coalesce(func.sum(DUE_CENTS), 0).label("total_cents"),
         func.coalesce(func.sum(DUE_CENTS).filter(IS_PAID), 0).label("paid_cents"),
     )
