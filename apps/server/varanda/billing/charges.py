@@ -86,12 +86,20 @@ def match_visible_charges(member: Member) -> ColumnElement[bool]:
     return true() if member.is_manager else match_own_charges(member)
 
 
-def select_charges(condo_id: Any, schema: type[Schema]) -> AnySelect:
+def select_charges(
+    condo_id: Any, schema: type[Schema], *, has_own_filter: bool = False
+) -> AnySelect:
+    """Pass `has_own_filter` when filtering for the caller's charges. The condo is then matched
+    by an operator that uses no index, so PostgreSQL starts from the units, not the whole condo."""
+    is_in_condo = (
+        Charge.condo_id.is_not_distinct_from(condo_id)
+        if has_own_filter
+        else Charge.condo_id == condo_id
+    )
     return (
         select(*get_columns(Charge, schema), Unit.label.label("unit_label"))
         .join_from(Charge, Unit)
-        # Given `Charge.condo_id`, PostgreSQL may walk the whole condo to find one unit's charges.
-        .where(Unit.condo_id == condo_id)
+        .where(is_in_condo)
     )
 
 
@@ -99,13 +107,11 @@ def select_charges(condo_id: Any, schema: type[Schema]) -> AnySelect:
 def build_charge_list(
     is_own_only: bool, filter_names: tuple[str, ...]
 ) -> PagedStatement[ChargeLine]:
-    statement = select_charges(bindparam("condo_id"), ChargeLine)
+    statement = select_charges(bindparam("condo_id"), ChargeLine, has_own_filter=is_own_only)
     statement = statement.where(*(FILTERS[name] for name in filter_names))
     if is_own_only:
         unit_lists = (bindparam(name, type_=UUID_ARRAY) for name in ("unit_ids", "owned_unit_ids"))
         statement = statement.where(match_addressed_charges(bindparam("user_id"), *unit_lists))
-    else:
-        statement = statement.where(Charge.condo_id == bindparam("condo_id"))
     if "fee_run_id" in filter_names:
         return PagedStatement(statement, ChargeLine, (Unit.position,), descending=False)
     return PagedStatement(statement, ChargeLine, (Charge.due_date, Charge.id))
@@ -125,7 +131,7 @@ def list_charges(member: Member, query: ChargeQuery) -> Page[ChargeLine]:
 
 
 def get_balance(member: Member) -> ChargeBalance:
-    statement = select_charges(member.condo_id, ChargeLine).where(
+    statement = select_charges(member.condo_id, ChargeLine, has_own_filter=True).where(
         match_own_charges(member), IS_UNPAID
     )
     unpaid = fetch_all(statement.order_by(Charge.due_date, Charge.id), ChargeLine)
