@@ -146,7 +146,7 @@ def use_read_only_connection() -> Iterator[None]:
 
 
 def get_connection() -> sa.Connection:
-    """Return the session's connection. It selects columns at half the CPU cost of the session."""
+    """Return the session's connection. It selects columns with less overhead than the ORM."""
     if scope := read_only_scope.get():
         return scope.connect()
     session.flush()
