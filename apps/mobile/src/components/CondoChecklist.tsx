@@ -1,6 +1,7 @@
 import { Avatar, ListGroup, ListRow, type ListRowProps } from '@varanda/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { defineMessages } from '@/i18n/messages';
+import { toggleValue } from './form/toggleValue';
 import { VirtualList } from './PagedList';
 
 const t = defineMessages({ allCondos: ['All {{count}} condos', 'Todos os {{count}} condomínios'] });
@@ -23,18 +24,14 @@ function buildRows({ condos, selectedIds, onChange }: CondoChecklistProps): Chec
     isChecked: isAllSelected,
     onPress: () => onChange(isAllSelected ? [] : condos.map(({ id }) => id)),
   };
-  const condoRows = condos.map(({ id, name, subtitle }) => {
-    const isChecked = selectedIds.includes(id);
-    return {
-      id,
-      leading: <Avatar name={name} />,
-      title: name,
-      subtitle,
-      isChecked,
-      onPress: () =>
-        onChange(isChecked ? selectedIds.filter((other) => other !== id) : [...selectedIds, id]),
-    };
-  });
+  const condoRows = condos.map(({ id, name, subtitle }) => ({
+    id,
+    leading: <Avatar name={name} />,
+    title: name,
+    subtitle,
+    isChecked: selectedIds.includes(id),
+    onPress: () => onChange(toggleValue(selectedIds, id)),
+  }));
   return condos.length > 1 ? [allRow, ...condoRows] : condoRows;
 }
 

@@ -1,6 +1,5 @@
 """The client's Socket.IO events. Each rechecks the session and is one transaction."""
 
-import logging
 from collections.abc import Callable
 from typing import Any, TypeVar
 from uuid import UUID
@@ -19,13 +18,12 @@ from varanda.chat.schemas import (
     ThreadPayload,
 )
 from varanda.core.database import commit, rollback
-from varanda.core.errors import ApiError, InvalidInputError, UnavailableError
+from varanda.core.error_handlers import convert_database_error
+from varanda.core.errors import ApiError
 from varanda.core.rate_limits import enforce_rate_limit
 from varanda.core.routing import convert_validation_error
 from varanda.identity.access import load_caller
 from varanda.realtime.server import socketio
-
-logger = logging.getLogger(__name__)
 
 # For each user, because the phones of a building or a carrier share one address.
 MESSAGE_RATE_LIMIT = "60/minute"
@@ -43,11 +41,8 @@ def run_handler(
         commit()
     except ValidationError as error:
         raise convert_validation_error(error) from error
-    except DataError as error:
-        raise InvalidInputError("invalid_input", str(error.orig).splitlines()[0]) from error
-    except (OperationalError, PoolTimeoutError) as error:
-        logger.error("Database operation failed: %s", error)
-        raise UnavailableError("unavailable", "The database is unavailable; retry") from error
+    except (DataError, OperationalError, PoolTimeoutError) as error:
+        raise convert_database_error(error) from error
     return acknowledgement or ChatAcknowledgement()
 
 

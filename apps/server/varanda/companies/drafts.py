@@ -11,7 +11,7 @@ from varanda.companies.portfolio import get_current_month
 from varanda.companies.schemas import BulkFeeDraft, BulkFeeDrafts, BulkReportDraft, BulkReportDrafts
 from varanda.core.database import AnySelect, fetch_all, session
 from varanda.core.money import sum_cents
-from varanda.core.months import add_months
+from varanda.core.months import add_months, count_months_between
 from varanda.identity.models import Condo
 from varanda.overview import statuses
 from varanda.spending.models import BudgetAmount, ClosedMonth
@@ -34,7 +34,7 @@ def propose_due_date(
     """Keep the last fee's due day and its offset from the reference month, unless that is past."""
     due_date = month.replace(day=DEFAULT_DUE_DAY)
     if last_month and last_due_date:
-        month_count = (month.year - last_month.year) * 12 + month.month - last_month.month
+        month_count = count_months_between(last_month, month)
         due_date = add_months(last_due_date, month_count)
     return due_date if due_date > today else today + LATE_ISSUE_NOTICE
 

@@ -7,7 +7,7 @@ from sqlalchemy.exc import DataError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
-from varanda.core.errors import ApiError
+from varanda.core.errors import ApiError, InvalidInputError, UnavailableError
 
 logger = logging.getLogger(__name__)
 
@@ -21,10 +21,21 @@ def build_error_response(
     return jsonify(body), status
 
 
+def handle_api_error(error: ApiError) -> tuple[Response, int]:
+    return build_error_response(error.status, error.code, error.message, error.fields)
+
+
+def convert_database_error(error: Exception) -> ApiError:
+    """Convert a `DataError`, an `OperationalError` or a pool timeout."""
+    if isinstance(error, DataError):
+        # PostgreSQL rejects NUL characters and out-of-range numbers.
+        return InvalidInputError("invalid_input", str(error.orig).splitlines()[0])
+    logger.error("Database operation failed: %s", error)
+    return UnavailableError("unavailable", "The database is unavailable; retry")
+
+
 def register_error_handlers(app: Flask) -> None:
-    @app.errorhandler(ApiError)
-    def handle_api_error(error: ApiError) -> tuple[Response, int]:
-        return build_error_response(error.status, error.code, error.message, error.fields)
+    app.register_error_handler(ApiError, handle_api_error)
 
     @app.errorhandler(HTTPException)
     def handle_http_error(error: HTTPException) -> tuple[Response, int]:
@@ -33,12 +44,7 @@ def register_error_handlers(app: Flask) -> None:
         return build_error_response(status, code, error.description or error.name)
 
     @app.errorhandler(DataError)
-    def handle_unstorable_value(error: DataError) -> tuple[Response, int]:
-        """PostgreSQL rejects NUL characters and out-of-range numbers."""
-        return build_error_response(422, "invalid_input", str(error.orig).splitlines()[0])
-
     @app.errorhandler(OperationalError)
     @app.errorhandler(PoolTimeoutError)
-    def handle_database_outage(error: Exception) -> tuple[Response, int]:
-        logger.error("Database operation failed: %s", error)
-        return build_error_response(503, "unavailable", "The database is unavailable; retry")
+    def handle_database_error(error: Exception) -> tuple[Response, int]:
+        return handle_api_error(convert_database_error(error))

@@ -7,6 +7,7 @@ from sqlalchemy import case, func, select
 from varanda.billing.charges import IS_UNPAID
 from varanda.billing.models import CancelReason, Charge, ChargeStatus
 from varanda.core.database import AnySelect, fetch_one, session
+from varanda.core.money import sum_cents
 from varanda.core.pagination import Page, fetch_page
 from varanda.core.search import match_search
 from varanda.files.schemas import select_person
@@ -86,7 +87,7 @@ def get_order_totals(purchase_id: UUID) -> OrderTotals:
         func.count().label("order_count"),
         func.count().filter(IS_PAID).label("paid_count"),
         func.count(COLLECTED_AT).label("collected_count"),
-        func.coalesce(func.sum(DUE_CENTS), 0).label("total_cents"),
-        func.coalesce(func.sum(DUE_CENTS).filter(IS_PAID), 0).label("paid_cents"),
+        sum_cents(DUE_CENTS).label("total_cents"),
+        sum_cents(DUE_CENTS, IS_PAID).label("paid_cents"),
     )
     return fetch_one(filter_orders(totals, purchase_id).where(IS_ORDER_ACTIVE), OrderTotals)

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from varanda.core.database import AnySelect, fetch_all, fetch_one, get_columns
+from varanda.core.money import sum_cents
 from varanda.core.pagination import Page, PageQuery, fetch_page
 from varanda.core.schemas import Schema
 from varanda.files.schemas import select_person
@@ -93,10 +94,8 @@ def get_savings(member: Member) -> PurchaseSavings:
     statement = (
         select_purchases(member, GroupPurchaseLine)
         .with_only_columns(
-            func.coalesce(func.sum(unit_saving * Commitment.delivered_qty), 0).label("my_cents"),
-            func.coalesce(func.sum(unit_saving * GroupPurchase.delivered_qty), 0).label(
-                "building_cents"
-            ),
+            sum_cents(unit_saving * Commitment.delivered_qty).label("my_cents"),
+            sum_cents(unit_saving * GroupPurchase.delivered_qty).label("building_cents"),
             func.count(GroupPurchase.shop_price_cents).label("campaign_count"),
         )
         .where(GroupPurchase.status == CampaignStatus.DELIVERED)

@@ -12,7 +12,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 
 from varanda.core.database import fetch_all, get_connection, session
 from varanda.core.money import sum_cents
-from varanda.core.months import add_months, start_of_month
+from varanda.core.months import add_months, count_months_between, start_of_month
 from varanda.identity.callers import Member
 from varanda.identity.models import Unit
 from varanda.spending.budgets import get_monthly_budget
@@ -67,7 +67,7 @@ def list_bar_months(month: date, current_month: date, period: SpendingPeriod) ->
     """Return the chart's months. The window stays still while the selection moves within it."""
     if period == SpendingPeriod.YEAR:
         return [month.replace(month=number) for number in range(1, 13)]
-    age = (current_month.year - month.year) * 12 + current_month.month - month.month
+    age = count_months_between(month, current_month)
     last_month = add_months(current_month, -(age // BAR_COUNT) * BAR_COUNT)
     return [add_months(last_month, offset) for offset in range(1 - BAR_COUNT, 1)]
 

@@ -19,9 +19,9 @@ export interface Binding<Values extends FieldValues> {
   name: FieldPath<Values>;
 }
 
-export function useField<Values extends FieldValues>({ control, name }: Binding<Values>) {
-  const { field, fieldState } = useController({ control, name });
-  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
+export function useField<Values extends FieldValues>(binding: Binding<Values>) {
+  const { value, onChange, error } = useInputField(binding);
+  return { value, onChange, error };
 }
 
 /** With `ref`, a refused submit focuses the first invalid input, which scrolls it into view. */

@@ -1,6 +1,7 @@
 import type { FeeShare } from '@varanda/api';
-import { ListRow, Text } from '@varanda/ui';
+import { ListRow } from '@varanda/ui';
 import { formatMoney, formatMoneyChange, formatPercent, joinParts } from '@/i18n/format';
+import { FeeChange } from './FeeChange';
 import { t } from './messages';
 
 export function FeeShareRow({ share }: { share: FeeShare }) {
@@ -14,13 +15,7 @@ export function FeeShareRow({ share }: { share: FeeShare }) {
           t('rounding', { amount: formatMoneyChange(share.roundingCents) }),
       )}
       value={formatMoney(share.amountCents)}
-      trailing={
-        changeCents !== 0 && (
-          <Text variant="caption" color={changeCents < 0 ? 'success' : 'warning'} numeric>
-            {formatMoneyChange(changeCents)}
-          </Text>
-        )
-      }
+      trailing={changeCents !== 0 && <FeeChange cents={changeCents} />}
     />
   );
 }

@@ -3,13 +3,14 @@ import { Column, Field, ListGroup, ListRow, SearchField, Text } from '@varanda/u
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { type Binding, useField } from '@/components/form/fields';
+import { toggleValue } from '@/components/form/toggleValue';
 import { PersonAvatar } from '@/components/PersonAvatar';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { useSearch } from '@/data/useSearch';
 import { tCommon } from '@/i18n/common';
 import { joinParts } from '@/i18n/format';
 import { useAccount, useCondo } from '@/session/AccountProvider';
-import { formatCategories, toggleValue } from './display';
+import { formatCategories } from './display';
 import { t, tQuote } from './messages';
 import { RatingLine } from './Ratings';
 

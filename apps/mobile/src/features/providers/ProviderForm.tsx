@@ -10,12 +10,13 @@ import type { ReactNode } from 'react';
 import { FormAttachments } from '@/components/files/AttachmentField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormText, useField } from '@/components/form/fields';
+import { toggleValue } from '@/components/form/toggleValue';
 import { useAppForm } from '@/components/form/useAppForm';
 import { QueryScreen } from '@/components/QueryScreen';
 import { goBack } from '@/components/ScreenHeader';
 import { tCommon } from '@/i18n/common';
 import { CitiesField } from './CitiesField';
-import { CATEGORY_OPTIONS, toggleValue } from './display';
+import { CATEGORY_OPTIONS } from './display';
 import { t } from './messages';
 
 interface ProviderFormProps {

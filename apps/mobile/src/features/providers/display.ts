@@ -53,7 +53,3 @@ export function isLowestPrice({ priceCents, status, alternatives }: QuoteDetail)
   if (status !== 'offered' || priceCents === null || otherPrices.length === 0) return false;
   return priceCents < Math.min(...otherPrices);
 }
-
-export function toggleValue<Value>(values: Value[], value: Value): Value[] {
-  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
-}

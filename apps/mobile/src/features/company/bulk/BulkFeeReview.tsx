@@ -7,14 +7,9 @@ import { VirtualList } from '@/components/PagedList';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { ScreenFrame } from '@/components/Screen';
 import { SubmitButton } from '@/components/SubmitButton';
+import { FeeChange } from '@/features/billing/FeeChange';
 import { getErrorCodeText } from '@/i18n/errors';
-import {
-  capitalize,
-  formatDate,
-  formatMoney,
-  formatMoneyChange,
-  formatRoundMoney,
-} from '@/i18n/format';
+import { capitalize, formatDate, formatMoney, formatRoundMoney } from '@/i18n/format';
 import { FeePlanEditor } from './FeePlanEditor';
 import type { FeePlan } from './feePlans';
 import { tBulk } from './messages';
@@ -66,13 +61,7 @@ function PlanRow({ plan: { name, run, lastTotalCents }, preview, onPress }: Plan
         tBulk('dueOn', { date: formatDate(run.dueDate, 'day') }),
       ].join('\n')}
       value={formatMoney(run.totalCents)}
-      trailing={
-        changeCents !== 0 && (
-          <Text variant="caption" color={changeCents > 0 ? 'warning' : 'success'} numeric>
-            {formatMoneyChange(changeCents)}
-          </Text>
-        )
-      }
+      trailing={changeCents !== 0 && <FeeChange cents={changeCents} />}
       onPress={onPress}
     />
   );
