@@ -30,7 +30,11 @@ export function refetchThreadLists(): void {
 /** Refetches the history if it ends before `lastSequence`. */
 export function fetchMissedMessages(threadId: string, lastSequence: number): void {
   if (getCachedSequence(threadId) >= lastSequence) return;
-  void queryClient.invalidateQueries({ queryKey: getHistoryKey(threadId) });
+  const queryKey = getHistoryKey(threadId);
+  // Invalidating alone would reuse a first request in flight, whose response may be too old.
+  void queryClient
+    .cancelQueries({ queryKey })
+    .then(() => queryClient.invalidateQueries({ queryKey }));
 }
 
 /** Adds `message` to the cached history. A duplicate is ignored, and a gap causes a refetch. */
